@@ -1,0 +1,30 @@
+/** In the order that a lap visits them. */
+export const WHEELS = ['FL', 'RL', 'RR', 'FR'] as const;
+export type Wheel = (typeof WHEELS)[number];
+
+export const AXLES = ['front', 'rear'] as const;
+export type Axle = (typeof AXLES)[number];
+
+export const WHEEL_NAMES: Record<Wheel, string> = {
+  FL: 'front left',
+  RL: 'rear left',
+  RR: 'rear right',
+  FR: 'front right',
+};
+
+export const AXLE_WHEELS = {
+  front: { left: 'FL', right: 'FR' },
+  rear: { left: 'RL', right: 'RR' },
+} as const satisfies Record<Axle, { left: Wheel; right: Wheel }>;
+
+export const axleOf = (wheel: Wheel): Axle => (wheel[0] === 'F' ? 'front' : 'rear');
+
+export const isLeft = (wheel: Wheel): boolean => wheel[1] === 'L';
+
+export function perWheel<T>(value: (wheel: Wheel) => T): Record<Wheel, T> {
+  return { FL: value('FL'), FR: value('FR'), RL: value('RL'), RR: value('RR') };
+}
+
+export function perAxle<T>(value: (axle: Axle) => T): Record<Axle, T> {
+  return { front: value('front'), rear: value('rear') };
+}

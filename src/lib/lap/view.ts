@@ -1,0 +1,29 @@
+import type { Wheel } from '../alignment/wheels';
+import type { CaptureView, LevelView } from '../capture/view';
+import type { HoldKind, LapOutcome } from './measurement';
+
+export interface LapStep {
+  /** 1 and 2, then 3 and on with One more round. */
+  round: number;
+  wheel: Wheel;
+  kind: HoldKind;
+}
+
+export interface LapView extends CaptureView {
+  step: LapStep;
+  /** Rises by one with every hold taken, refused ones included. */
+  holdsTaken: number;
+  holdsDone: number;
+  holdsTotal: number;
+  level: LevelView;
+  /** A and B disagreed, and `step` is back at A. It clears on Retry, or when A has been taken again. */
+  failedRepeat: { wheel: Wheel; triesLeft: number } | null;
+  /** Something seen at this wheel that puts the lap in doubt without ending it. */
+  warning: string | null;
+  outcome: LapOutcome | null;
+  /**
+   * The lap failed in a way that another round can mend, and `step` is that round's first hold. While
+   * samples keep coming, `oneMoreRound()` or simply taking that hold clears `outcome`.
+   */
+  canGoOn: boolean;
+}
