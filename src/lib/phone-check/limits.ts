@@ -1,0 +1,37 @@
+/** What a phone must achieve to measure a car. */
+export const PHONE_LIMITS = {
+  /** Sample-to-sample noise. It grows with the sample rate, so this limit is wide. */
+  gyroNoiseDegPerS: 0.5,
+  /** Allan deviation at 1 s, which is what sets a lap's accuracy. */
+  allanDeviationDegPerS: 0.012,
+  /** Allan deviation at `biasWindowS`. */
+  biasStabilityDegPerS: 0.015,
+  sampleHz: 50,
+} as const;
+
+/** How the check is run. None of these depends on the sample rate. */
+export const CHECK_TUNING = {
+  durationS: 120,
+  /** A recording that ends early gets a verdict from this length on. */
+  shortestS: 30,
+  biasWindowS: 10,
+  /** Seconds of rest before counting starts, so that the tap on Start is left out. */
+  settleS: 2,
+  /** Give up when the phone has not come to rest by then. */
+  longestWaitS: 30,
+  /** A longer pause between two samples means that some were lost. */
+  gapS: 1,
+  /** A second with more noise than this is motion on any phone. */
+  motionDegPerS: 1.5,
+  /** So is one with this many times the phone's usual noise, unless it stays under `bumpFloorDegPerS`. */
+  bumpRatio: 4,
+  bumpFloorDegPerS: 0.3,
+  /** From one second to the next: more than any bias step, and about 0.6° of tilt. */
+  rateChangeDegPerS: 0.6,
+  gravityChangeMS2: 0.1,
+  /** A change of bias this many times the median one is a step, unless it is under `stepFloorDegPerS`. */
+  stepRatio: 6,
+  stepFloorDegPerS: 0.015,
+  /** More steps than this are not the system correcting its bias: something shook the phone. */
+  mostSteps: 6,
+} as const;
