@@ -1,0 +1,64 @@
+import { LIMITS } from '../limits';
+import { difference, half, shownDeg, sum } from './angle';
+import { DEFAULT_TOE_DISPLAY, formatSize } from './format';
+import type { AlignmentResults } from './results';
+import { midpointDeg, perWheelRange } from './spec';
+
+export const FRONT_WHEELS = ['FL', 'FR'] as const;
+export type FrontWheel = (typeof FRONT_WHEELS)[number];
+
+export interface Instruction {
+  /** Toe less its target: positive when the front of the tire must go out. */
+  amountDeg: number;
+  onTarget: boolean;
+  /** "Turn the front of the tire out 0.20°", or that it is on target. */
+  text: string;
+}
+
+export interface AdjustPlan {
+  /** The toe to aim for. */
+  targetToeDeg: number;
+  /** What the bracket reads there: the target, plus the rim's runout where a rim check has found it. */
+  rimTargetToeDeg: number;
+  /** The rear wheel on the same side, and the toe that the bracket reads on it as the car now stands. */
+  referenceWheel: 'RL' | 'RR';
+  referenceToeDeg: number;
+}
+
+const withinBand = (deg: number): boolean => shownDeg(deg).abs().lte(LIMITS.adjustBandDeg);
+
+export function instructionFor(
+  toeDeg: number,
+  targetToeDeg: number,
+  display = DEFAULT_TOE_DISPLAY,
+): Instruction {
+  const amountDeg = difference(toeDeg, targetToeDeg);
+  const onTarget = withinBand(amountDeg);
+  const turn = `Turn the front of the tire ${amountDeg > 0 ? 'out' : 'in'} ${formatSize(amountDeg, display)}`;
+  return { amountDeg, onTarget, text: onTarget ? 'On target: leave it as it is' : turn };
+}
+
+/** On the thrust line, both front wheels point where the rear axle does, which centers the steering wheel. */
+export function adjustPlan(results: AlignmentResults, wheel: FrontWheel, onThrustLine: boolean): AdjustPlan {
+  const { spec, thrust, rimCheck, wheels } = results;
+  const shiftDeg = onThrustLine ? thrust.deg : 0;
+  const targetToeDeg = sum(
+    midpointDeg(perWheelRange(spec.front.totalToe)),
+    wheel === 'FL' ? shiftDeg : -shiftDeg,
+  );
+  // Only the pair's runout is known. Half on each wheel leaves total toe right.
+  const runoutDeg = rimCheck.state === 'removed' ? half(rimCheck.runout.toeDeg.frontPair) : 0;
+  const referenceWheel = wheel === 'FL' ? 'RL' : 'RR';
+  return {
+    targetToeDeg,
+    rimTargetToeDeg: difference(targetToeDeg, runoutDeg),
+    referenceWheel,
+    referenceToeDeg: wheels[referenceWheel].rimToeDeg,
+  };
+}
+
+export const offersThrustLine = (results: AlignmentResults): boolean => !withinBand(results.thrust.deg);
+
+/** The front is set against the rear, so a rear axle that is out comes first. */
+export const rearNeedsWork = (results: AlignmentResults): boolean =>
+  results.totalToe.rear.state !== 'in' || results.thrust.state !== 'in';

@@ -1,0 +1,97 @@
+import Decimal from 'decimal.js';
+import { z } from 'zod';
+import { inchesToMm, shownDeg, toeDegToLength } from './angle';
+import type { Range } from './spec';
+
+export const TOE_UNITS = ['degrees', 'minutes', 'mm', 'inches'] as const;
+export type ToeUnit = (typeof TOE_UNITS)[number];
+
+/** From the smallest rim to the largest tire, in inches. */
+export const TOE_DIAMETER_IN = { min: 10, max: 40 } as const;
+
+/** How toe is shown. The diameter matters only to mm and inches. */
+export const toeDisplaySchema = z.object({
+  unit: z.enum(TOE_UNITS),
+  diameterIn: z.number().min(TOE_DIAMETER_IN.min).max(TOE_DIAMETER_IN.max),
+});
+export type ToeDisplay = z.infer<typeof toeDisplaySchema>;
+
+export const DEFAULT_TOE_DISPLAY: ToeDisplay = { unit: 'degrees', diameterIn: 17 };
+
+interface Scale {
+  amount(deg: number, diameterIn: number): Decimal.Value;
+  decimals: number;
+  /** Writes an amount that is rounded and not negative. */
+  write(amount: Decimal): string;
+}
+
+const SCALES: Record<ToeUnit, Scale> = {
+  degrees: { amount: (deg) => deg, decimals: 2, write: (deg) => `${deg.toFixed(2)}°` },
+  minutes: {
+    amount: (deg) => Decimal.mul(deg, 60),
+    decimals: 0,
+    write: (minutes) => `${minutes.divToInt(60)}°${minutes.mod(60).toFixed(0).padStart(2, '0')}′`,
+  },
+  mm: {
+    amount: (deg, diameterIn) => toeDegToLength(deg, inchesToMm(diameterIn)),
+    decimals: 1,
+    write: (mm) => `${mm.toFixed(1)} mm`,
+  },
+  // The inch sign, because "0.030 in in" and "0.030 in out" cannot be read.
+  inches: { amount: toeDegToLength, decimals: 3, write: (inches) => `${inches.toFixed(3)}″` },
+};
+
+function written(
+  deg: number,
+  { unit, diameterIn }: ToeDisplay,
+  rounding: Decimal.Rounding = Decimal.ROUND_HALF_UP,
+): { size: string; sign: number } {
+  const scale = SCALES[unit];
+  const amount = new Decimal(scale.amount(deg, diameterIn)).toDecimalPlaces(scale.decimals, rounding);
+  return { size: scale.write(amount.abs()), sign: amount.comparedTo(0) };
+}
+
+/** "0.20°", whatever the sign. */
+export const formatSize = (deg: number, display = DEFAULT_TOE_DISPLAY): string => written(deg, display).size;
+
+/** "+0.20°", "−0.20°" or "0.00°". */
+export function formatSigned(deg: number, display = DEFAULT_TOE_DISPLAY): string {
+  const { size, sign } = written(deg, display);
+  return ['−', '', '+'][sign + 1] + size;
+}
+
+/** "±0.04°". Rounded up, so that it never claims more than was measured. */
+export const formatInterval = (intervalDeg: number, display = DEFAULT_TOE_DISPLAY): string =>
+  `±${written(intervalDeg, display, Decimal.ROUND_UP).size}`;
+
+/** "0.00° to +0.20°". */
+export const formatRange = (range: Range, display = DEFAULT_TOE_DISPLAY): string =>
+  `${formatSigned(range.minDeg, display)} to ${formatSigned(range.maxDeg, display)}`;
+
+/** The words for a negative, a zero and a positive angle. */
+const DIRECTIONS = {
+  toe: ['toe-out', 'straight', 'toe-in'],
+  camber: ['top leans in', 'upright', 'top leans out'],
+  heading: ['points left', 'straight', 'points right'],
+} as const;
+export type AngleKind = keyof typeof DIRECTIONS;
+
+/** The sign in words. An angle that shows as zero has no direction. */
+export const directionOf = (kind: AngleKind, deg: number, display = DEFAULT_TOE_DISPLAY): string =>
+  DIRECTIONS[kind][written(deg, display).sign + 1];
+
+/** "1.5° left" or "centered", from an angle that is positive to the right. */
+export function formatSteeringWheel(deg: number): string {
+  const size = new Decimal(deg).abs().toDecimalPlaces(1, Decimal.ROUND_HALF_UP);
+  return size.isZero() ? 'centered' : `${size.toFixed(1)}° ${deg > 0 ? 'right' : 'left'}`;
+}
+
+export const showsAsZero = (deg: number): boolean => shownDeg(deg).isZero();
+
+export const isLength = (unit: ToeUnit): boolean => unit === 'mm' || unit === 'inches';
+
+/** The diameter that goes with every toe shown as a length, or null for an angle. */
+export const diameterNote = ({ unit, diameterIn }: ToeDisplay): string | null =>
+  isLength(unit)
+    ? `Toe is a length across a diameter of ${diameterIn} in (${Math.round(inchesToMm(diameterIn))} mm).`
+    : null;
