@@ -1,0 +1,4 @@
+export { CrashScreen as ErrorBoundary } from '@/screens/root/crash-screen';
+export { RootLayout as default } from '@/screens/root/root-layout';
+
+export const unstable_settings = { anchor: '(tabs)' };

@@ -1,0 +1,20 @@
+import type { ErrorBoundaryProps } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { Button } from '@/components/button';
+import { Notice } from '@/components/notice';
+import { Page } from '@/components/page';
+
+export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactElement {
+  return (
+    <Page
+      back={false}
+      eyebrow="Error"
+      title="Something went wrong"
+      intro="What you have saved is still on this phone."
+    >
+      <Notice tone="bad" message={error.message} />
+      <Button label="Try again" icon="refresh-cw" onPress={retry} />
+    </Page>
+  );
+}

@@ -1,0 +1,41 @@
+import { selectionAsync } from 'expo-haptics';
+import { Tabs } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Icon, type IconName } from '@/components/icon';
+import { font, palette } from '@/constants/tokens';
+
+const TABS: { name: string; title: string; icon: IconName }[] = [
+  { name: 'index', title: 'Home', icon: 'home' },
+  { name: 'gauge', title: 'Gauge', icon: 'crosshair' },
+  { name: 'bracket', title: 'Bracket', icon: 'tool' },
+  { name: 'more', title: 'More', icon: 'menu' },
+];
+
+const BAR_HEIGHT = 60;
+
+export function TabsLayout(): ReactElement {
+  const insets = useSafeAreaInsets();
+  return (
+    <Tabs
+      screenListeners={{ tabPress: () => void selectionAsync() }}
+      screenOptions={{
+        headerShown: false,
+        tabBarInactiveTintColor: palette.muted,
+        tabBarLabelPosition: 'below-icon',
+        tabBarLabelStyle: { fontFamily: font.medium, fontWeight: 'normal', fontSize: 12, lineHeight: 16 },
+        tabBarAllowFontScaling: false,
+        tabBarStyle: { height: BAR_HEIGHT + insets.bottom },
+      }}
+    >
+      {TABS.map(({ name, title, icon }) => (
+        <Tabs.Screen
+          key={name}
+          name={name}
+          options={{ title, tabBarIcon: ({ color }) => <Icon name={icon} size={22} color={color} /> }}
+        />
+      ))}
+    </Tabs>
+  );
+}
