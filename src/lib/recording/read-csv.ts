@@ -30,7 +30,7 @@ function textOf(bytes: Uint8Array): string {
     );
   }
   try {
-    return strFromU8(gzipped ? gunzipSync(bytes) : bytes);
+    return strFromU8(gzipped ? gunzipSync(bytes) : bytes).replace(/\r\n?/g, '\n');
   } catch {
     throw new RecordingError('The gzip file is damaged or cut short.');
   }
