@@ -1,0 +1,27 @@
+import { Asset } from 'expo-asset';
+import { File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+
+import type { SharedFile } from './shared-file';
+
+/** Opens the system's share sheet, which can also save the file. */
+export async function shareFile({ name, mimeType, content }: SharedFile): Promise<void> {
+  const file = new File(Paths.cache, name);
+  file.create({ overwrite: true });
+  file.write(content);
+  await shareAsync(file.uri, { mimeType, dialogTitle: name });
+}
+
+/** Android keeps assets inside the package; this copies one out to where it can be read. */
+async function unpack(moduleId: number): Promise<File> {
+  const asset = await Asset.fromModule(moduleId).downloadAsync();
+  return new File(asset.localUri ?? asset.uri);
+}
+
+export async function readAsset(moduleId: number): Promise<Uint8Array> {
+  return (await unpack(moduleId)).bytes();
+}
+
+export async function readAssetBase64(moduleId: number): Promise<string> {
+  return (await unpack(moduleId)).base64();
+}

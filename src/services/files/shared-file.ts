@@ -1,0 +1,6 @@
+export interface SharedFile {
+  /** With its extension. Pass users' text through `safeFileName` first. */
+  name: string;
+  mimeType: string;
+  content: Uint8Array | string;
+}
