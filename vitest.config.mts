@@ -3,5 +3,17 @@ import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   resolve: { alias: { '@': fileURLToPath(new URL('./src', import.meta.url)) } },
-  test: { include: ['{src,bracket,scripts}/**/__tests__/**/*.test.ts'], testTimeout: 120_000 },
+  test: {
+    reporters: ['verbose'],
+    testTimeout: 180_000,
+    hookTimeout: 180_000,
+    expect: { poll: { timeout: 15_000 } },
+    projects: [
+      { extends: true, test: { name: 'unit', include: ['{src,bracket,scripts}/**/__tests__/**/*.test.ts'] } },
+      {
+        extends: true,
+        test: { name: 'browser', include: ['e2e/*.test.ts'], globalSetup: 'e2e/support/global-setup.ts' },
+      },
+    ],
+  },
 });

@@ -1,0 +1,64 @@
+import axe from 'axe-core';
+import type { Page } from 'playwright-core';
+import { expect } from 'vitest';
+
+import { size } from '@/constants/tokens';
+
+const CONTROLS = 'button, a, input, textarea, [role=button], [role=radio], [role=checkbox], [role=tab]';
+
+async function axeFindings(page: Page) {
+  await page.evaluate(axe.source);
+  const { violations } = await page.evaluate(() =>
+    (window as unknown as { axe: typeof axe }).axe.run({ iframes: false }),
+  );
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html.slice(0, 240)}`));
+}
+
+function smallTargets(page: Page) {
+  return page
+    .getByRole('main')
+    .locator(CONTROLS)
+    .filter({ visible: true })
+    .evaluateAll(
+      (controls, least) =>
+        controls.flatMap((control) => {
+          // A switch is toggled by its whole row.
+          const target = control.role === 'switch' ? control.parentElement!.parentElement! : control;
+          const { width, height } = target.getBoundingClientRect();
+          const name = control.ariaLabel ?? control.textContent;
+          return Math.round(Math.min(width, height)) < least
+            ? [`small target (${width} by ${height}): ${name}`]
+            : [];
+        }),
+      size.target,
+    );
+}
+
+/** Text that runs off the side of the screen or out of its own box. */
+export function clippedText(page: Page) {
+  return page
+    .getByRole('main')
+    .locator('[dir=auto]')
+    .filter({ visible: true })
+    .evaluateAll((texts) =>
+      texts
+        .filter((text) => {
+          const { left, right } = text.getBoundingClientRect();
+          const overflows = !text.matches('input, textarea') && text.scrollWidth > text.clientWidth + 2;
+          return left < -1 || right > window.innerWidth + 1 || overflows;
+        })
+        .map((text) => `clipped: ${text.textContent}`),
+    );
+}
+
+/** No serious axe finding, no target under 48 points and no clipped text on the screen as it stands. */
+export async function expectAccessible(page: Page) {
+  const problems = [
+    ...(await axeFindings(page)),
+    ...(await smallTargets(page)),
+    ...(await clippedText(page)),
+  ];
+  expect(problems, page.url()).toEqual([]);
+}

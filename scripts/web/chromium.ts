@@ -1,0 +1,48 @@
+import { spawnSync } from 'node:child_process';
+import { existsSync } from 'node:fs';
+import { delimiter, join } from 'node:path';
+
+import { chromium } from 'playwright-core';
+
+import { installSystemPackages } from './system-packages';
+
+const COMMANDS = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable'];
+const APPLICATIONS = [
+  '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome',
+  'C:\\Program Files\\Google\\Chrome\\Application\\chrome.exe',
+];
+
+const INSTALLERS = [
+  (): unknown =>
+    spawnSync(
+      process.execPath,
+      ['node_modules/playwright-core/cli.js', 'install', '--no-shell', 'chromium'],
+      { stdio: 'inherit' },
+    ),
+  (): unknown => installSystemPackages(['chromium']),
+];
+
+function findChromium(): string | undefined {
+  const onPath = String(process.env.PATH)
+    .split(delimiter)
+    .flatMap((folder) => COMMANDS.map((name) => join(folder, name)));
+  return [...onPath, ...APPLICATIONS, chromium.executablePath()].find(
+    // One that lacks its system libraries is there but does not start. On Windows --version opens a window.
+    (path) =>
+      existsSync(path) && (process.platform === 'win32' || spawnSync(path, ['--version']).status === 0),
+  );
+}
+
+/** The path of a Chromium: CHROMIUM_PATH, else one that is installed, else one that this installs. */
+export function getChromium(): string {
+  let path = process.env.CHROMIUM_PATH || findChromium();
+  for (const install of INSTALLERS) {
+    if (path) break;
+    console.error('No Chromium found; installing one...');
+    install();
+    path = findChromium();
+  }
+  if (!path)
+    throw new Error('No Chromium could be installed. Install Chromium or Chrome, or set CHROMIUM_PATH.');
+  return path;
+}
