@@ -41,28 +41,33 @@ const SCALES: Record<ToeUnit, Scale> = {
   inches: { amount: toeDegToLength, decimals: 3, write: (inches) => `${inches.toFixed(3)}″` },
 };
 
-function written(
+function rounded(
   deg: number,
   { unit, diameterIn }: ToeDisplay,
   rounding: Decimal.Rounding = Decimal.ROUND_HALF_UP,
-): { size: string; sign: number } {
-  const scale = SCALES[unit];
-  const amount = new Decimal(scale.amount(deg, diameterIn)).toDecimalPlaces(scale.decimals, rounding);
-  return { size: scale.write(amount.abs()), sign: amount.comparedTo(0) };
+): Decimal {
+  const { amount, decimals } = SCALES[unit];
+  return new Decimal(amount(deg, diameterIn)).toDecimalPlaces(decimals, rounding);
 }
+
+const signed = (amount: Decimal, { unit }: ToeDisplay): string =>
+  ['−', '', '+'][amount.comparedTo(0) + 1] + SCALES[unit].write(amount.abs());
 
 /** "0.20°", whatever the sign. */
-export const formatSize = (deg: number, display = DEFAULT_TOE_DISPLAY): string => written(deg, display).size;
+export const formatSize = (deg: number, display = DEFAULT_TOE_DISPLAY): string =>
+  SCALES[display.unit].write(rounded(deg, display).abs());
 
 /** "+0.20°", "−0.20°" or "0.00°". */
-export function formatSigned(deg: number, display = DEFAULT_TOE_DISPLAY): string {
-  const { size, sign } = written(deg, display);
-  return ['−', '', '+'][sign + 1] + size;
-}
+export const formatSigned = (deg: number, display = DEFAULT_TOE_DISPLAY): string =>
+  signed(rounded(deg, display), display);
+
+/** The difference of two angles as they are shown, so that the three figures add up. */
+export const formatChange = (fromDeg: number, toDeg: number, display = DEFAULT_TOE_DISPLAY): string =>
+  signed(rounded(toDeg, display).minus(rounded(fromDeg, display)), display);
 
 /** "±0.04°". Rounded up, so that it never claims more than was measured. */
 export const formatInterval = (intervalDeg: number, display = DEFAULT_TOE_DISPLAY): string =>
-  `±${written(intervalDeg, display, Decimal.ROUND_UP).size}`;
+  `±${SCALES[display.unit].write(rounded(intervalDeg, display, Decimal.ROUND_UP))}`;
 
 /** "0.00° to +0.20°". */
 export const formatRange = (range: Range, display = DEFAULT_TOE_DISPLAY): string =>
@@ -78,7 +83,7 @@ export type AngleKind = keyof typeof DIRECTIONS;
 
 /** The sign in words. An angle that shows as zero has no direction. */
 export const directionOf = (kind: AngleKind, deg: number, display = DEFAULT_TOE_DISPLAY): string =>
-  DIRECTIONS[kind][written(deg, display).sign + 1];
+  DIRECTIONS[kind][rounded(deg, display).comparedTo(0) + 1];
 
 /** "1.5° left" or "centered", from an angle that is positive to the right. */
 export function formatSteeringWheel(deg: number): string {

@@ -1,6 +1,6 @@
 import type { LapMeasurement, WheelMeasurement } from '../lap/measurement';
 import { halfDifference, mean, sum } from './angle';
-import { perAxle, perWheel, WHEEL_NAMES, WHEELS, type Wheel } from './wheels';
+import { perAxle, perWheel, wheelList, WHEELS, type Wheel } from './wheels';
 
 /** The runout that wheel makers allow, 0.7 to 1 mm at the lip, as an angle. */
 export const USUAL_RUNOUT_DEG = 0.1;
@@ -54,11 +54,7 @@ function refusalOf({ toeDeg, camberDeg, steeringDeg }: Runout): RimCheck | null 
         : Math.abs(toeDeg.frontPair) > PLAUSIBLE_RUNOUT_DEG.frontPairToe),
   );
   if (wheels.length > 0) {
-    const where =
-      wheels.length === WHEELS.length
-        ? 'every wheel'
-        : wheels.map((wheel) => `the ${WHEEL_NAMES[wheel]}`).join(' and ');
-    const reason = `The two laps differ at ${where} by more than a usable rim can explain. Something was adjusted or loaded in between, a prong missed the lip, or a rim or joint is damaged.`;
+    const reason = `The two laps differ at ${wheelList(wheels)} by more than a usable rim can explain. Something was adjusted or loaded in between, a prong missed the lip, or a rim or joint is damaged.`;
     return { state: 'refused', reason, wheels };
   }
   if (Math.abs(steeringDeg) > PLAUSIBLE_RUNOUT_DEG.frontPairToe) {

@@ -28,3 +28,11 @@ export function perWheel<T>(value: (wheel: Wheel) => T): Record<Wheel, T> {
 export function perAxle<T>(value: (axle: Axle) => T): Record<Axle, T> {
   return { front: value('front'), rear: value('rear') };
 }
+
+/** "the front left, rear left and rear right wheels". */
+export function wheelList(wheels: readonly Wheel[]): string {
+  const names = wheels.map((wheel) => WHEEL_NAMES[wheel]);
+  if (names.length === WHEELS.length) return 'all four wheels';
+  if (names.length === 1) return `the ${names[0]} wheel`;
+  return `the ${names.slice(0, -1).join(', ')} and ${names[names.length - 1]} wheels`;
+}

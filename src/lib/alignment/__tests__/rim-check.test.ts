@@ -1,0 +1,86 @@
+import fc from 'fast-check';
+import { expect, it } from 'vitest';
+import { adjustPlan } from '../adjustment';
+import { perWheel, WHEELS } from '../wheels';
+import { resultsOf, sampleLap } from './sample-lap';
+
+const TRUE_TOE = { FL: 0.12, FR: 0.03, RL: 0.15, RR: 0.02 };
+
+/** Two laps of one car: each rim adds its runout, then takes it away, and the steering shifts in between. */
+function twoLaps(runout, shiftDeg = 0, camberRunout = {}) {
+  const lap = (sign, steer) =>
+    sampleLap(
+      perWheel(
+        (wheel) => TRUE_TOE[wheel] + sign * (runout[wheel] ?? 0) + ({ FL: steer, FR: -steer }[wheel] ?? 0),
+      ),
+      perWheel((wheel) => ({ camberDeg: -1 + sign * (camberRunout[wheel] ?? 0) })),
+    );
+  return resultsOf(lap(1, 0), { rimCheck: lap(-1, shiftDeg) });
+}
+
+const between = (limit) => fc.double({ min: -limit, max: limit, noNaN: true });
+const perRim = (limit) => fc.record(perWheel(() => between(limit)));
+
+it('removes runout from totals, the rear and camber, however the steering shifted', () => {
+  fc.assert(
+    fc.property(perRim(0.15), between(0.3), perRim(0.3), (runout, shiftDeg, camberRunout) => {
+      const { totalToe, thrust, wheels, rimCheck } = twoLaps(runout, shiftDeg, camberRunout);
+      expect(totalToe.front.deg).toBeCloseTo(0.15, 9);
+      expect(totalToe.rear.deg).toBeCloseTo(0.17, 9);
+      expect(thrust.deg).toBeCloseTo(0.065, 9);
+      expect(rimCheck.runout.toeDeg.frontPair).toBeCloseTo(runout.FL + runout.FR, 9);
+      expect(rimCheck.runout.toeDeg.RR).toBeCloseTo(runout.RR, 9);
+      for (const wheel of WHEELS) {
+        expect(wheels[wheel].camber.deg).toBeCloseTo(-1, 9);
+        expect(rimCheck.runout.camberDeg[wheel]).toBeCloseTo(camberRunout[wheel], 9);
+      }
+    }),
+    { seed: 3, numRuns: 100 },
+  );
+});
+
+it.each([0, 0.1, 0.2, 0.4])(
+  'keeps a front wheel within its ± on 95%% of usual rims with a shift of %f°',
+  (shiftDeg) => {
+    // A sum of three even draws is close to normal, here with 95% within 0.1°.
+    const rim = fc
+      .array(fc.noBias(fc.integer({ min: -51, max: 51 })), { minLength: 3, maxLength: 3 })
+      .map(([a, b, c]) => (a + b + c) / 1000);
+    const held = fc.sample(fc.record({ FL: rim, FR: rim }), { seed: 5, numRuns: 400 }).filter((runout) => {
+      const { toe } = twoLaps(runout, shiftDeg).wheels.FL;
+      return [TRUE_TOE.FL, TRUE_TOE.FL + shiftDeg].every(
+        (truth) => Math.abs(toe.deg - truth) <= toe.intervalDeg,
+      );
+    });
+    expect(held.length / 400).toBeGreaterThanOrEqual(0.95);
+  },
+);
+
+it('lowers only the values that depend on the steering', () => {
+  const levels = ({ wheels, steerAhead, totalToe, thrust }) =>
+    [wheels.FL.toe, steerAhead, totalToe.front, wheels.FL.camber, thrust].map(
+      (value) => value.confidence.level,
+    );
+  expect(levels(twoLaps({}))).toEqual(['Medium', 'Medium', 'High', 'High', 'High']);
+  expect(levels(twoLaps({}, 0.4))).toEqual(['Low', 'Low', 'High', 'High', 'High']);
+});
+
+it.each([
+  ['a rear toe', [{ RL: 0.3 }], /rear left wheel/, 'RL'],
+  ['the front total', [{ FL: 0.2, FR: 0.2 }], /front left and front right wheels/, 'FR'],
+  ['a camber', [{}, 0, { RR: 0.6 }], /rear right wheel/, 'RR'],
+  ['the steering', [{}, 0.8], /not centered/, 'FL'],
+])('refuses two laps that differ too much in %s, and keeps the first', (_, laps, reason, wheel) => {
+  const { rimCheck, wheels } = twoLaps(...laps);
+  expect(rimCheck).toMatchObject({ state: 'refused', reason: expect.stringMatching(reason) });
+  expect(wheels[wheel].toe.deg).toBeCloseTo(TRUE_TOE[wheel] + (laps[0][wheel] ?? 0), 9);
+  expect(wheels[wheel].confidence.level).toBe('Low');
+});
+
+it('sets the true total when the rims are adjusted to their targets as the car stands', () => {
+  const runout = { FL: 0.1, FR: 0.04, RL: -0.08 };
+  const results = twoLaps(runout, 0.1);
+  const [left, right] = ['FL', 'FR'].map((wheel) => adjustPlan(results, wheel, false));
+  expect(left.rimTargetToeDeg + runout.FL + right.rimTargetToeDeg + runout.FR).toBeCloseTo(0.1, 9);
+  expect(left.referenceToeDeg).toBeCloseTo(TRUE_TOE.RL - runout.RL, 9);
+});

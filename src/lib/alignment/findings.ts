@@ -1,0 +1,97 @@
+import { confidenceFrom, type ConfidenceLevel } from './confidence';
+import { directionOf, formatSize, formatSteeringWheel, showsAsZero, type ToeDisplay } from './format';
+import type { AlignmentResults, RatedAngle } from './results';
+import { worstState, type SpecState } from './spec';
+import { allValues, capitalized, toeValues, WHEELS_AS_READ } from './values';
+import { WHEEL_NAMES, wheelList, type Axle } from './wheels';
+
+export const SHOP_CHECK_ADVICE =
+  'Have a qualified shop check the alignment after suspension or steering work, and before highway driving or heavy loads.';
+
+export const GENERIC_TARGETS_NOTE =
+  'These are generic targets, not this car’s factory specs. Some healthy cars are built outside them.';
+
+/** One subject's verdict, in words that need no knowledge of alignment. */
+export interface Finding {
+  title: string;
+  state: SpecState;
+  confidence: ConfidenceLevel;
+  text: string;
+}
+
+const finding = (title: string, angles: RatedAngle[], text: string): Finding => ({
+  title,
+  state: worstState(angles.map((angle) => angle.state)),
+  confidence: confidenceFrom(angles.flatMap((angle) => angle.confidence.doubts)).level,
+  text,
+});
+
+export function headline(results: AlignmentResults): { title: string; detail: string } {
+  const values = allValues(results);
+  const inRange = values.filter((value) => value.state === 'in').length;
+  const against = results.spec.mode === 'generic' ? 'the generic targets' : 'this vehicle’s specs';
+  return {
+    title: { in: 'All in range', near: 'Nearly in range', out: 'Needs attention' }[results.state],
+    detail: `${inRange} of ${values.length} values are within ${against}.`,
+  };
+}
+
+function totalToeVerdict({ deg, range, state }: RatedAngle): string {
+  if (state === 'in') return 'That is within the target.';
+  if (deg > range.maxDeg) {
+    return deg > 0
+      ? 'That is more toe-in than the target, which wears the outer edges of the tread.'
+      : 'That is less toe-out than the target.';
+  }
+  return deg < 0
+    ? 'That is more toe-out than the target, which wears the inner edges of the tread.'
+    : 'That is less toe-in than the target.';
+}
+
+function toeFinding(results: AlignmentResults, axle: Axle, display: ToeDisplay): Finding {
+  const [total, ...wheels] = toeValues(results, axle);
+  const stance =
+    directionOf('toe', total.deg, display) === 'straight'
+      ? 'are parallel'
+      : `point ${total.deg > 0 ? 'toward' : 'away from'} each other by ${formatSize(total.deg, display)}`;
+  const uneven = total.state === 'in' && wheels.some((wheel) => wheel.state !== 'in');
+  const verdict = uneven
+    ? 'The total is within the target, but the two wheels do not share it evenly.'
+    : totalToeVerdict(total);
+  return finding(`${capitalized(axle)} toe`, [total, ...wheels], `The ${axle} tires ${stance}. ${verdict}`);
+}
+
+function camberFinding({ wheels }: AlignmentResults): Finding {
+  const outside = WHEELS_AS_READ.filter((wheel) => wheels[wheel].camber.state !== 'in');
+  const text =
+    outside.length === 0
+      ? 'Seen from the front, all four wheels lean within the target.'
+      : `The lean is outside the target at ${wheelList(outside)}. Too much lean wears one edge of the tread and can make the car pull.`;
+  return finding(
+    'Camber',
+    WHEELS_AS_READ.map((wheel) => wheels[wheel].camber),
+    text,
+  );
+}
+
+export function thrustText({ thrust, offendingWheel }: AlignmentResults): string {
+  if (!offendingWheel) return 'The rear axle points straight ahead.';
+  const effect =
+    thrust.state === 'in'
+      ? 'which is within the target'
+      : 'so it steers the car and the car runs slightly sideways';
+  return `The rear axle ${directionOf('heading', thrust.deg)} by ${formatSize(thrust.deg)}, ${effect}. The ${WHEEL_NAMES[offendingWheel]} wheel (${offendingWheel}) is the one most responsible.`;
+}
+
+export function steeringText({ steerAhead, steeringWheelDeg }: AlignmentResults): string {
+  const position = showsAsZero(steerAhead.deg) ? 'centered' : formatSteeringWheel(steeringWheelDeg);
+  return `When the car drives straight, the steering wheel sits ${position === 'centered' ? position : `about ${position} of center`}.`;
+}
+
+export const findingsOf = (results: AlignmentResults, display: ToeDisplay): Finding[] => [
+  toeFinding(results, 'front', display),
+  toeFinding(results, 'rear', display),
+  camberFinding(results),
+  finding('Thrust angle', [results.thrust], thrustText(results)),
+  finding('Steering wheel', [results.steerAhead], steeringText(results)),
+];

@@ -1,0 +1,58 @@
+import { DEFAULT_TOE_DISPLAY, type AngleKind, type ToeDisplay } from './format';
+import type { AlignmentResults, RatedAngle } from './results';
+import { AXLE_WHEELS, AXLES, WHEEL_NAMES, type Axle, type Wheel } from './wheels';
+
+/** A rated angle with what it takes to show it. */
+export interface NamedValue extends RatedAngle {
+  label: string;
+  kind: AngleKind;
+  /** Its range is a generic target, not the maker's. */
+  generic: boolean;
+}
+
+export const capitalized = (text: string): string => text[0].toUpperCase() + text.slice(1);
+
+export const wheelTitle = (wheel: Wheel): string => capitalized(WHEEL_NAMES[wheel]);
+
+export const wheelsOf = (axle: Axle): Wheel[] => [AXLE_WHEELS[axle].left, AXLE_WHEELS[axle].right];
+
+/** Front before rear and left before right, as printouts list them. */
+export const WHEELS_AS_READ = AXLES.flatMap(wheelsOf);
+
+const named = (results: AlignmentResults, angle: RatedAngle, label: string, kind: AngleKind): NamedValue => ({
+  ...angle,
+  label,
+  kind,
+  generic: results.spec.mode === 'generic',
+});
+
+/** The axle's total, then its left and right wheel. */
+export const toeValues = (results: AlignmentResults, axle: Axle): NamedValue[] => [
+  named(results, results.totalToe[axle], `${capitalized(axle)} total toe`, 'toe'),
+  ...wheelsOf(axle).map((wheel) =>
+    named(results, results.wheels[wheel].toe, `${wheelTitle(wheel)} toe`, 'toe'),
+  ),
+];
+
+export const camberValue = (results: AlignmentResults, wheel: Wheel): NamedValue =>
+  named(results, results.wheels[wheel].camber, `${wheelTitle(wheel)} camber`, 'camber');
+
+export const thrustValue = (results: AlignmentResults): NamedValue =>
+  named(results, results.thrust, 'Thrust angle', 'heading');
+
+export const steerAheadValue = (results: AlignmentResults): NamedValue => ({
+  ...named(results, results.steerAhead, 'Steer-ahead', 'heading'),
+  generic: true,
+});
+
+/** All twelve, in the order in which they are shown. */
+export const allValues = (results: AlignmentResults): NamedValue[] => [
+  ...AXLES.flatMap((axle) => toeValues(results, axle)),
+  ...WHEELS_AS_READ.map((wheel) => camberValue(results, wheel)),
+  thrustValue(results),
+  steerAheadValue(results),
+];
+
+/** Only toe follows the user's choice of unit. */
+export const displayFor = (kind: AngleKind, toeDisplay: ToeDisplay): ToeDisplay =>
+  kind === 'toe' ? toeDisplay : DEFAULT_TOE_DISPLAY;
