@@ -1,0 +1,8 @@
+import { appStorage } from '../storage/app-storage';
+import type { Billing } from './billing';
+import { TestStore } from './test-store';
+
+export const appStore: Billing | null = new TestStore(appStorage, () => navigator.onLine);
+
+/** The demo has no other laps, so there they use up the free alignment. */
+export const simulatedLapsCount: boolean = true;

@@ -1,0 +1,74 @@
+import { useEffect } from 'react';
+import { deriveResults } from '@/lib/alignment/results';
+import { GENERIC_SPEC } from '@/lib/alignment/spec';
+import { findById, withChanged } from './lists';
+import { detailKey } from './persistence/format';
+import { readValue } from './persistence/read';
+import { commit, platform } from './persistence/session';
+import { hasMechanicTools } from './plan';
+import { alignmentDetailSchema, type Alignment, type AlignmentDetail } from './records';
+import { useData } from './store';
+
+/** What an alignment's summary repeats of its detail. The rating does not depend on the spec. */
+export function summaryOf(
+  { calibrationAgeDays }: Alignment,
+  { measurement, rimCheck }: AlignmentDetail,
+): Pick<Alignment, 'confidence' | 'rimChecked'> {
+  const results = deriveResults({ measurement, rimCheck, calibrationAgeDays, spec: GENERIC_SPEC });
+  return { confidence: results.confidence.level, rimChecked: rimCheck !== null };
+}
+
+export function completeAlignment(id: string | undefined): Alignment | undefined {
+  const alignment = findById(useData.getState().alignments, id);
+  return alignment?.state === 'complete' ? alignment : undefined;
+}
+
+export function loadedDetail(id: string): AlignmentDetail | null {
+  const detail = useData.getState().details[id];
+  return typeof detail === 'object' ? detail : null;
+}
+
+/** Null unless the alignment is complete and its detail can be read. One that cannot is left as it is. */
+export async function loadDetail(id: string): Promise<AlignmentDetail | null> {
+  if (loadedDetail(id) || !completeAlignment(id)) return loadedDetail(id);
+  const stored = await readValue(platform().storage, detailKey(id), alignmentDetailSchema);
+  const alignment = completeAlignment(id);
+  // It may have been changed or deleted during the read.
+  if (loadedDetail(id) || !alignment) return loadedDetail(id);
+  const { details, alignments } = useData.getState();
+  useData.setState({ details: { ...details, [id]: stored.kind === 'found' ? stored.value : 'unreadable' } });
+  if (stored.kind !== 'found') return null;
+
+  // The app may have stopped between saving a rim check and saving its summary.
+  const summary = summaryOf(alignment, stored.value);
+  if (summary.confidence !== alignment.confidence || summary.rimChecked !== alignment.rimChecked) {
+    commit({ alignments: withChanged(alignments, id, summary) });
+  }
+  return stored.value;
+}
+
+/** `none`: there is no complete alignment with this id. After `unreadable`, `loadDetail` tries again. */
+export function useAlignmentDetail(
+  id: string | undefined,
+): AlignmentDetail | 'loading' | 'unreadable' | 'none' {
+  const isComplete = useData(({ alignments }) => findById(alignments, id)?.state === 'complete');
+  useEffect(() => {
+    if (id !== undefined && isComplete) void loadDetail(id);
+  }, [id, isComplete]);
+  return useData(({ details }) => (id !== undefined && isComplete ? (details[id] ?? 'loading') : 'none'));
+}
+
+/** False without a Mechanic plan, or when the alignment's detail cannot be read. */
+export async function saveNotes(
+  id: string,
+  { notes, label }: { notes: string; label: Alignment['label'] },
+): Promise<boolean> {
+  await loadDetail(id);
+  const detail = loadedDetail(id);
+  if (detail === null || !hasMechanicTools()) return false;
+  commit({
+    details: { [id]: alignmentDetailSchema.parse({ ...detail, notes }) },
+    alignments: withChanged(useData.getState().alignments, id, { label }),
+  });
+  return true;
+}

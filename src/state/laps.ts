@@ -1,0 +1,75 @@
+import type { LapMeasurement } from '@/lib/lap/measurement';
+import { completeAlignment, loadDetail, loadedDetail, summaryOf } from './alignment-detail';
+import { calibrationAgeDays } from './gauge';
+import { lapBlocker } from './lap-blocker';
+import { findById, withChanged } from './lists';
+import { commit, platform } from './persistence/session';
+import { freeAlignmentSpent } from './plan';
+import { alignmentDetailSchema, type Alignment, type AlignmentDetail, type Device } from './records';
+import { useData } from './store';
+
+/** The new alignment's id, or null when `lapBlocker` has a reason. A rim check does not begin a new one. */
+export function beginLap(vehicleId: string, device: Device): string | null {
+  const data = useData.getState();
+  if (data.calibration === null || lapBlocker(data, { vehicleId, device }) !== null) return null;
+  const alignment: Alignment = {
+    id: platform().newId(),
+    vehicleId,
+    calibrationId: data.calibration.id,
+    calibrationAgeDays: calibrationAgeDays(data.calibration),
+    startedAt: new Date().toISOString(),
+    state: 'in_progress',
+    label: null,
+    simulated: device.simulated,
+    confidence: null,
+    rimChecked: false,
+    reasons: [],
+  };
+  commit({ alignments: [...data.alignments, alignment] });
+  return alignment.id;
+}
+
+/** A failed lap is still open, because one more round can mend it. */
+function openLap(id: string): Alignment | undefined {
+  const alignment = findById(useData.getState().alignments, id);
+  return alignment?.state === 'in_progress' || alignment?.state === 'failed' ? alignment : undefined;
+}
+
+/** The detail is written first, so that no stored summary claims numbers that were never saved. */
+function saveComplete(alignment: Alignment, detail: AlignmentDetail): void {
+  const alignments = withChanged(useData.getState().alignments, alignment.id, {
+    ...summaryOf(alignment, detail),
+    state: 'complete',
+    reasons: [],
+  });
+  commit({ details: { [alignment.id]: detail }, alignments, ...freeAlignmentSpent(alignments) });
+}
+
+export function failLap(id: string, reasons: string[]): void {
+  if (!openLap(id)) return;
+  commit({ alignments: withChanged(useData.getState().alignments, id, { state: 'failed', reasons }) });
+}
+
+export function completeLap(id: string, measurement: LapMeasurement): void {
+  const alignment = openLap(id);
+  if (!alignment) return;
+  const { data: detail } = alignmentDetailSchema.safeParse({ measurement, rimCheck: null, notes: '' });
+  if (detail) saveComplete(alignment, detail);
+  else failLap(id, ['The readings gave no usable result. Measure again.']);
+}
+
+/** Does nothing to a lap that has already completed or failed, so it is safe to call on leaving the screen. */
+export function cancelLap(id: string): void {
+  if (openLap(id)?.state !== 'in_progress') return;
+  commit({ alignments: withChanged(useData.getState().alignments, id, { state: 'cancelled' }) });
+}
+
+/** Only a rim check that completes is stored. False when it could not be joined to its first lap. */
+export async function addRimCheck(id: string, rimCheck: LapMeasurement): Promise<boolean> {
+  await loadDetail(id);
+  const alignment = completeAlignment(id);
+  const { data: detail } = alignmentDetailSchema.safeParse({ ...loadedDetail(id), rimCheck });
+  if (!alignment || !detail) return false;
+  saveComplete(alignment, detail);
+  return true;
+}

@@ -1,0 +1,12 @@
+import type { Billing } from '@/services/billing/billing';
+import type { KeyValueStore, ListableStore } from '@/services/storage/key-value-store';
+
+/** What the state needs of the device. Tests and the benchmark bring their own. */
+export interface Platform {
+  storage: ListableStore;
+  secureStorage: KeyValueStore;
+  appStore: Billing | null;
+  /** Whether a simulated lap uses up the free alignment. */
+  simulatedLapsCount: boolean;
+  newId(): string;
+}

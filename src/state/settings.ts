@@ -1,0 +1,15 @@
+import { commit } from './persistence/session';
+import { hasMechanicTools } from './plan';
+import { settingsSchema, shopProfileSchema, type Settings, type ShopProfile } from './records';
+import { useData } from './store';
+
+export function updateSettings(fields: Partial<Omit<Settings, 'prongMark'>>): void {
+  commit({ settings: settingsSchema.parse({ ...useData.getState().settings, ...fields }) });
+}
+
+/** False without a Mechanic plan. */
+export function updateShopProfile(fields: Partial<ShopProfile>): boolean {
+  if (!hasMechanicTools()) return false;
+  commit({ shopProfile: shopProfileSchema.parse({ ...useData.getState().shopProfile, ...fields }) });
+  return true;
+}
