@@ -1,0 +1,2 @@
+/** Simulated readings give no tap. */
+export const tap = (): Promise<void> => Promise.resolve();

@@ -1,0 +1,26 @@
+import type { AdjustView, FrontWheel } from '@/lib/adjust/view';
+import type { CalibrationView } from '@/lib/calibration/view';
+import type { SampleListener } from '@/lib/inertial/sample';
+import type { LapView } from '@/lib/lap/view';
+
+/** What the user is being asked to do. A phone has no use for it; the simulator's user follows the view. */
+export type Activity =
+  | { kind: 'phone-check' }
+  | { kind: 'calibration'; view: () => CalibrationView }
+  | { kind: 'lap'; view: () => LapView; rimCheck: boolean }
+  | { kind: 'adjust'; view: () => AdjustView; wheel: FrontWheel };
+
+export interface Subscriber {
+  activity: Activity;
+  onSample: SampleListener;
+  /** Samples have stopped coming, and the source has stopped itself. */
+  onSilent: () => void;
+}
+
+export interface SensorSource {
+  hasGyroscope(): Promise<boolean>;
+  /** False while the samples come faster than life. */
+  isRealTime(): boolean;
+  /** Returns the function that stops it. */
+  start(subscriber: Subscriber): () => void;
+}
