@@ -1,6 +1,6 @@
 import { LIMITS } from '../limits';
 import { difference, half, shownDeg, sum } from './angle';
-import { DEFAULT_TOE_DISPLAY, formatSize } from './format';
+import { DEFAULT_TOE_DISPLAY, formatSize, type ToeDisplay } from './format';
 import type { AlignmentResults } from './results';
 import { midpointDeg, perWheelRange } from './spec';
 
@@ -62,3 +62,19 @@ export const offersThrustLine = (results: AlignmentResults): boolean => !withinB
 /** The front is set against the rear, so a rear axle that is out comes first. */
 export const rearNeedsWork = (results: AlignmentResults): boolean =>
   results.totalToe.rear.state !== 'in' || results.thrust.state !== 'in';
+
+export const REAR_FIRST_ADVICE =
+  'Fix the rear first, then measure again: the front wheels are set against the rear axle.';
+
+/** What to do at one front wheel, going by the lap. */
+export const lapInstruction = (
+  results: AlignmentResults,
+  wheel: FrontWheel,
+  onThrustLine: boolean,
+  display: ToeDisplay,
+): Instruction =>
+  instructionFor(
+    results.wheels[wheel].toe.deg,
+    adjustPlan(results, wheel, onThrustLine).targetToeDeg,
+    display,
+  );

@@ -64,3 +64,11 @@ export const intervalDoubts = (subject: string, intervalDeg: number): Doubt[] =>
     reason: `${subject} is known only to ${formatInterval(intervalDeg)}; High needs ${formatInterval(LIMITS.highIntervalDeg)}.`,
     remedy: 'Let the phone warm up for a few minutes, then walk the lap briskly and without pauses.',
   });
+
+/** Each remedy once, with the reasons that it answers. */
+export function reasonsByRemedy({ doubts }: Confidence): { remedy: string; reasons: string[] }[] {
+  return [...new Set(doubts.map((doubt) => doubt.remedy))].map((remedy) => ({
+    remedy,
+    reasons: doubts.filter((doubt) => doubt.remedy === remedy).map((doubt) => doubt.reason),
+  }));
+}

@@ -11,6 +11,16 @@ export const SHOP_CHECK_ADVICE =
 export const GENERIC_TARGETS_NOTE =
   'These are generic targets, not this car’s factory specs. Some healthy cars are built outside them.';
 
+export const DIAGRAM_NOTE =
+  'Seen from above, nose up, with the angles exaggerated. The middle arrow is where the rear axle points.';
+
+export const MEANINGS = {
+  toe: 'Toe is how far the fronts of the tires point toward each other (toe-in, +) or apart (toe-out, −).',
+  camber: 'Camber is how far the top of a wheel leans in (−) or out (+), with the floor’s slope taken out.',
+  thrust: 'Thrust is where the rear axle points: left (−) or right (+).',
+  steerAhead: 'Steer-ahead is where the front wheels point against that line.',
+} as const;
+
 /** One subject's verdict, in words that need no knowledge of alignment. */
 export interface Finding {
   title: string;
@@ -83,8 +93,12 @@ export function thrustText({ thrust, offendingWheel }: AlignmentResults): string
   return `The rear axle ${directionOf('heading', thrust.deg)} by ${formatSize(thrust.deg)}, ${effect}. The ${WHEEL_NAMES[offendingWheel]} wheel (${offendingWheel}) is the one most responsible.`;
 }
 
-export function steeringText({ steerAhead, steeringWheelDeg }: AlignmentResults): string {
-  const position = showsAsZero(steerAhead.deg) ? 'centered' : formatSteeringWheel(steeringWheelDeg);
+/** "centered" or "1.5° left". */
+export const steeringWheelPosition = ({ steerAhead, steeringWheelDeg }: AlignmentResults): string =>
+  formatSteeringWheel(showsAsZero(steerAhead.deg) ? 0 : steeringWheelDeg);
+
+export function steeringText(results: AlignmentResults): string {
+  const position = steeringWheelPosition(results);
   return `When the car drives straight, the steering wheel sits ${position === 'centered' ? position : `about ${position} of center`}.`;
 }
 

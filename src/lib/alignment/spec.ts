@@ -48,12 +48,15 @@ export const perWheelRange = (total: Range): Range => ({
 
 export const eitherSide = (maxDeg: number): Range => ({ minDeg: -maxDeg, maxDeg });
 
-/** Judged at the two decimals shown, ends included. Near is within a quarter of the width outside. */
+/** A value is near when it is outside by at most this share of the range's width. */
+export const NEAR_SHARE = 0.25;
+
+/** Judged at the two decimals shown, ends included. */
 export function specState(deg: number, range: Range): SpecState {
   const [value, min, max] = [deg, range.minDeg, range.maxDeg].map(shownDeg);
   const outside = value.lt(min) ? min.minus(value) : value.minus(max);
   if (outside.lte(0)) return 'in';
-  return outside.lte(max.minus(min).div(4)) ? 'near' : 'out';
+  return outside.lte(max.minus(min).times(NEAR_SHARE)) ? 'near' : 'out';
 }
 
 export const worstState = (states: SpecState[]): SpecState =>

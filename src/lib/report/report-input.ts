@@ -1,0 +1,24 @@
+import type { ToeDisplay } from '../alignment/format';
+import type { AlignmentResults } from '../alignment/results';
+import type { Paper } from '../paper';
+
+export interface ReportedLap {
+  results: AlignmentResults;
+  /** When it was measured, as it should be printed. */
+  date: string;
+  simulated: boolean;
+}
+
+export interface ReportInput extends ReportedLap {
+  /** The lap to show as "before". */
+  before: ReportedLap | null;
+  vehicle: { title: string; description: string };
+  notes: string;
+  /** `logo` is a data URI. */
+  shop: { name: string; contactLine: string; logo: string | null } | null;
+  customer: { name: string; phone: string; email: string } | null;
+  toeDisplay: ToeDisplay;
+  paper: Paper;
+  /** `@font-face` rules for Inter and Bebas Neue. */
+  fontCss: string;
+}
