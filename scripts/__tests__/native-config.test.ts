@@ -1,0 +1,56 @@
+import { execFileSync } from 'node:child_process';
+
+import { expect, test } from 'vitest';
+
+const config = JSON.parse(
+  execFileSync(process.execPath, ['node_modules/expo/bin/cli', 'config', '--type', 'introspect', '--json'], {
+    encoding: 'utf8',
+    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+  }),
+);
+const { android, ios } = config._internal.modResults;
+const { manifest } = android.manifest;
+
+const permissions = (removed: boolean) =>
+  manifest['uses-permission']
+    .filter(({ $ }) => ($['tools:node'] === 'remove') === removed)
+    .map(({ $ }) => $['android:name'].replace('android.permission.', ''))
+    .sort();
+
+test('Android gets the fast sensor rate and no permission that prompts the user', () => {
+  expect(permissions(false)).toEqual([
+    'HIGH_SAMPLING_RATE_SENSORS',
+    'INTERNET',
+    'MODIFY_AUDIO_SETTINGS',
+    'VIBRATE',
+  ]);
+});
+
+test('Android drops the permissions that libraries would add', () => {
+  expect(permissions(true)).toEqual([
+    'ACTIVITY_RECOGNITION',
+    'CAMERA',
+    'READ_EXTERNAL_STORAGE',
+    'RECORD_AUDIO',
+    'SYSTEM_ALERT_WINDOW',
+    'WRITE_EXTERNAL_STORAGE',
+  ]);
+});
+
+test('Android keeps readings out of cloud backups, runs no service and stays upright', () => {
+  const [application] = manifest.application;
+  expect(application.$['android:allowBackup']).toBe('false');
+  expect(application.service ?? []).toEqual([]);
+  expect(application.activity[0].$['android:screenOrientation']).toBe('portrait');
+});
+
+test('Android storage holds 5,000 alignments of 6 KB several times over', () => {
+  const { value } = android.gradleProperties.find(({ key }) => key === 'AsyncStorage_db_size_in_MB');
+  expect(Number(value) * 1024).toBeGreaterThan(4 * 5000 * 6);
+});
+
+test('iOS names only motion and photos, and has no background mode', () => {
+  const uses = Object.keys(ios.infoPlist).filter((key) => key.endsWith('UsageDescription'));
+  expect(uses.sort()).toEqual(['NSMotionUsageDescription', 'NSPhotoLibraryUsageDescription']);
+  expect(ios.infoPlist.UIBackgroundModes ?? []).toEqual([]);
+});
