@@ -1,4 +1,78 @@
 const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
 
-module.exports = defineConfig([expoConfig, { ignores: ['dist', '.expo', '.cache'] }]);
+/** A layer imports only from the layers after it. Components and hooks share one. */
+const LAYERS = [
+  ['app', 'scripts', 'bracket', 'e2e'],
+  ['src/screens'],
+  ['src/components', 'src/hooks'],
+  ['src/state'],
+  ['src/services'],
+  ['src/lib', 'src/constants'],
+];
+
+const TESTS = ['**/__tests__/**', 'e2e/**'];
+
+module.exports = defineConfig([
+  expoConfig,
+  { ignores: ['dist', '.expo', '.cache', 'android', 'ios', 'expo-env.d.ts'] },
+  { files: ['*.js', 'plugins/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
+  // decimal.js and fast-check are meant to be used through their default exports.
+  { rules: { 'import/no-named-as-default': 'off', 'import/no-named-as-default-member': 'off' } },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: TESTS,
+    rules: {
+      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      '@typescript-eslint/no-explicit-any': 'error',
+      'import/no-restricted-paths': [
+        'error',
+        {
+          zones: LAYERS.slice(1).map((target, index) => ({
+            target,
+            from: LAYERS.slice(0, index + 1).flat(),
+            message: 'Imports run one way: app, screens, components and hooks, state, services, lib.',
+          })),
+        },
+      ],
+    },
+  },
+  {
+    files: ['src/{lib,constants}/**'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          patterns: [
+            {
+              regex: '^@?(react|expo|zustand)',
+              message: 'This layer is plain TypeScript: no React, no Expo.',
+            },
+          ],
+        },
+      ],
+    },
+  },
+  {
+    files: ['app/**', 'src/{screens,components}/**'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          paths: [
+            {
+              name: 'react-native',
+              importNames: ['Platform'],
+              message: 'Put x.web.ts beside x.ts in src/services.',
+            },
+            {
+              name: 'react-native',
+              importNames: ['Alert'],
+              message: 'It does nothing on the web. Use askToConfirm.',
+            },
+          ],
+        },
+      ],
+    },
+  },
+]);

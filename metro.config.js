@@ -8,7 +8,7 @@ config.resolver.assetExts.push('stl', '3mf');
 config.resolver.resolveRequest = (context, name, platform) =>
   context.resolveRequest(
     context,
-    name === '@expo/vector-icons/MaterialCommunityIcons' ? '@expo/vector-icons/Feather' : name,
+    name.endsWith('vector-icons/MaterialCommunityIcons') ? '@expo/vector-icons/Feather' : name,
     platform,
   );
 

@@ -13,7 +13,8 @@ import { PaperProvider } from 'react-native-paper';
 
 import { ConfirmDialog } from '@/components/confirm-dialog';
 import { ToastHost } from '@/components/toast-host';
-import { navigationTheme, paperTheme } from '@/constants/themes';
+
+import { navigationTheme, paperTheme } from './themes';
 
 const FONTS = { BebasNeue_400Regular, Inter_400Regular, Inter_500Medium, Inter_700Bold, ...Feather.font };
 

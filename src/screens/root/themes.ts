@@ -1,7 +1,7 @@
 import { DarkTheme, type Theme } from '@react-navigation/native';
 import { configureFonts, MD3DarkTheme, type MD3Theme } from 'react-native-paper';
 
-import { corner, font, palette } from './tokens';
+import { corner, font, palette } from '@/constants/tokens';
 
 export const paperTheme: MD3Theme = {
   ...MD3DarkTheme,
