@@ -1,0 +1,75 @@
+import { AXLE_WHEELS, isLeft, perAxle, perWheel, type Axle, type Wheel } from '../alignment/wheels';
+import type { Mat3 } from '../inertial/rotation';
+import { turnDeg } from './pose';
+import type { Random } from './random';
+
+/** A car where it stands. Toe and camber are the hubs', against the centreline and the floor. */
+export interface Car {
+  toeDeg: Record<Wheel, number>;
+  camberDeg: Record<Wheel, number>;
+  /** What each rim's lip adds to its hub. */
+  runoutDeg: Record<Wheel, { toe: number; camber: number }>;
+  /** By half a wheel turn, which changes the sign of the runout. */
+  rolled: boolean;
+  /** Both sills point in at the front by this much. */
+  sillTaperDeg: number;
+  /** Both sills' faces lean in at the top by this much. */
+  sillSlantDeg: number;
+  /** Positive when the left side is high. */
+  slopeAcrossDeg: number;
+  /** Positive when the nose is high. */
+  slopeAlongDeg: number;
+}
+
+export interface Truth {
+  toeDeg: Record<Wheel, number>;
+  camberDeg: Record<Wheel, number>;
+  totalToeDeg: Record<Axle, number>;
+  thrustDeg: number;
+  steerAheadDeg: number;
+}
+
+export const TRUE_RIMS = perWheel(() => ({ toe: 0, camber: 0 }));
+
+/** Most floors are nearly level; one in six is a driveway of up to 3°. */
+function drawSlope(random: Random): Pick<Car, 'slopeAcrossDeg' | 'slopeAlongDeg'> {
+  if (!random.chance(1 / 6)) return { slopeAcrossDeg: random.normal(0.5), slopeAlongDeg: random.normal(0.4) };
+  const [slopeDeg, direction] = [random.uniform(1, 3), random.uniform(0, 2 * Math.PI)];
+  return { slopeAcrossDeg: slopeDeg * Math.cos(direction), slopeAlongDeg: slopeDeg * Math.sin(direction) };
+}
+
+export function drawCar(random: Random): Car {
+  const camberDeg = random.uniform(-3.3, 0.3);
+  return {
+    toeDeg: perWheel(() => random.uniform(-0.3, 0.45)),
+    camberDeg: perWheel(() => camberDeg + random.uniform(-0.7, 0.7)),
+    runoutDeg: TRUE_RIMS,
+    rolled: false,
+    sillTaperDeg: random.normal(0.7),
+    sillSlantDeg: random.normal(0.7),
+    ...drawSlope(random),
+  };
+}
+
+export function carTruth({ toeDeg, camberDeg }: Car): Truth {
+  const thrustDeg = (toeDeg.RL - toeDeg.RR) / 2;
+  return {
+    toeDeg,
+    camberDeg,
+    totalToeDeg: perAxle((axle) => toeDeg[AXLE_WHEELS[axle].left] + toeDeg[AXLE_WHEELS[axle].right]),
+    thrustDeg,
+    steerAheadDeg: (toeDeg.FL - toeDeg.FR) / 2 - thrustDeg,
+  };
+}
+
+export const worldFromCar = (car: Car): Mat3 => turnDeg(car.slopeAcrossDeg, -car.slopeAlongDeg, 0);
+
+/** The counter-clockwise heading that this toe-in gives a wheel or sill. */
+export const toeAsHeadingDeg = (wheel: Wheel, toeDeg: number): number => (isLeft(wheel) ? -toeDeg : toeDeg);
+
+export function withToeChanged(car: Car, wheel: Wheel, byDeg: number): Car {
+  return { ...car, toeDeg: { ...car.toeDeg, [wheel]: car.toeDeg[wheel] + byDeg } };
+}
+
+export const steeredRight = (car: Car, byDeg: number): Car =>
+  withToeChanged(withToeChanged(car, 'FL', byDeg), 'FR', -byDeg);

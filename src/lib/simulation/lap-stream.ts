@@ -1,0 +1,166 @@
+import type { LapStep, LapView } from '../lap/view';
+import { carTruth, steeredRight, type Truth } from './car';
+import { headingAtDeg, onFloor, onSill, onWheel } from './car-poses';
+import type { LapFault } from './faults';
+import { Hands, MOST_PLACINGS, MOVE_S } from './hands';
+import { LapMistakes, stationOf } from './lap-mistakes';
+import { slide, type Script } from './motion';
+import { strikePhoneFault } from './phone-faults';
+import { tilted, turned, type Pose } from './pose';
+import type { Span } from './random';
+import { Rig } from './rig';
+import { SampleStream } from './stream';
+import type { World } from './world';
+
+const PAUSE_S: Span = [5, 25];
+/** Standard deviation of the steering's shift as the car is rolled. */
+const ROLL_STEERING_DEG = 0.05;
+/** Sway when lifting and replacing, against a walk's. */
+const LIFT_SWAY = 0.7;
+
+export interface LapOptions {
+  fault?: LapFault;
+  /** The rim check: the world's car is first rolled half a wheel turn. */
+  rolled?: boolean;
+  /** After a failed repeat, wait for Retry to be tapped. */
+  waitsForRetry?: boolean;
+  /** Another number gives another lap of the same world. */
+  run?: number;
+}
+
+/** A user who walks the lap by the prompts. */
+class Walker {
+  private readonly hands: Hands;
+  private readonly floorSpinDeg: number;
+  private station: number | null = null;
+  private lastKind: LapStep['kind'] | null = null;
+
+  constructor(
+    private readonly rig: Rig,
+    private readonly view: () => LapView,
+    private readonly mistakes: LapMistakes,
+  ) {
+    this.hands = new Hands(rig, headingAtDeg(mistakes.stationFor(0)));
+    this.floorSpinDeg = 90 * rig.random.sign();
+  }
+
+  *script(waitsForRetry: boolean): Script {
+    const { hands, view } = this;
+    for (let misses = 0; misses < MOST_PLACINGS;) {
+      const { outcome, canGoOn, failedRepeat } = view();
+      if (outcome && !canGoOn) return;
+      if (outcome) yield* hands.waitInHandWhile(() => view().outcome !== null && view().canGoOn);
+      else if (failedRepeat && waitsForRetry) yield* hands.waitInHandWhile(() => this.awaitsRetry());
+      else misses = (yield* this.takeHold()) ? 0 : misses + 1;
+    }
+  }
+
+  private awaitsRetry(): boolean {
+    const { failedRepeat, outcome } = this.view();
+    return failedRepeat !== null && outcome === null;
+  }
+
+  private *takeHold(): Script<boolean> {
+    const { rig, hands, view, mistakes } = this;
+    const { step, holdsTaken } = view();
+    const taken = (): boolean => view().holdsTaken !== holdsTaken || view().outcome !== null;
+    const fault = mistakes.strike(view());
+    const station = mistakes.stationFor(stationOf(step));
+    if (fault?.kind === 'never-lifted') {
+      yield* hands.wait(fault.size);
+      return true;
+    }
+    if (station !== this.station && rig.random.chance(rig.world.user.pauseChance)) yield* this.pause();
+
+    const usualS = this.usualMoveS(station, step);
+    const moveS = hands.timeFor(usualS);
+    const pose = this.poseFor(step, station, mistakes.slipDeg(step, fault !== undefined));
+    const fumble = !fault && rig.random.chance(rig.world.user.fumbleChance);
+    this.station = station;
+    this.lastKind = step.kind;
+    if (fault) yield* strikePhoneFault(rig, hands, fault, moveS);
+
+    if (fumble && step.kind !== 'floor' && rig.random.chance(1 / 3)) {
+      yield* this.levelSlowly(pose, moveS);
+    } else {
+      const grip = step.kind === 'floor' ? 'none' : 'pressed';
+      yield* hands.place(pose, grip, moveS, usualS === MOVE_S.lift ? LIFT_SWAY : 1);
+      if (fumble) return yield* this.liftEarly();
+    }
+    if (yield* hands.holdUntil(taken, view)) return true;
+    mistakes.noticeNudge();
+    return false;
+  }
+
+  private usualMoveS(station: number, step: LapStep): number {
+    if (station === this.station) {
+      const stays = step.kind === this.lastKind || step.kind === 'A' || step.kind === 'B';
+      return stays ? MOVE_S.lift : MOVE_S.reach;
+    }
+    const sameSide = this.station !== null && headingAtDeg(station) === headingAtDeg(this.station);
+    return sameSide ? MOVE_S.alongCar : MOVE_S.roundCar;
+  }
+
+  private poseFor(step: LapStep, station: number, slipDeg: number): Pose {
+    const { rig } = this;
+    const { car } = this.mistakes;
+    if (step.kind === 'floor') return onFloor(rig, car, station, this.floorSpinDeg);
+    if (step.kind === 'sill') return onSill(rig, car, station);
+    return tilted(onWheel(rig, car, station), [0, slipDeg, 0]);
+  }
+
+  /** With the bracket in the hand, or set down on the floor. */
+  private *pause(): Script {
+    const { rig, hands } = this;
+    yield* hands.pickUp();
+    if (rig.random.chance(0.5)) {
+      const spot = onFloor(rig, this.mistakes.car, this.station ?? 0, rig.random.uniform(-90, 90));
+      yield* hands.place(spot, 'none', MOVE_S.reach);
+    }
+    yield* hands.wait(rig.random.uniform(...PAUSE_S));
+  }
+
+  /** Lands off level, then slides along the rim until the bubble is centred. */
+  private *levelSlowly(level: Pose, moveS: number): Script {
+    const { rig, hands } = this;
+    const offDeg = rig.random.uniform(1.2, 3);
+    const landed = tilted(level, [0, 0, offDeg * rig.random.sign()]);
+    yield* hands.place(landed, 'pressed', moveS);
+    yield* hands.react();
+    yield slide(landed, level, offDeg / rig.random.logUniform(0.2, 1.5));
+    hands.pose = level;
+  }
+
+  /** Re-seats the prongs at once, or leaves before the second tone. */
+  private *liftEarly(): Script<boolean> {
+    const { rig, hands } = this;
+    yield* hands.wait(rig.random.uniform(0.3, 2.6));
+    yield* hands.carry(turned(hands.pose, [0, rig.random.uniform(-5, -2), 0]), 0.7, LIFT_SWAY);
+    return true;
+  }
+}
+
+export class LapStream extends SampleStream {
+  constructor(
+    rig: Rig,
+    script: Script,
+    private readonly mistakes: LapMistakes,
+  ) {
+    super(rig, script);
+  }
+
+  /** One, unless a fault moved a wheel: then the car before and after, and either is a right answer. */
+  get truths(): Truth[] {
+    return this.mistakes.cars.map(carTruth);
+  }
+}
+
+/** After a lap that another round can mend, the user waits until the session's outcome is cleared. */
+export function lapStream(world: World, view: () => LapView, options: LapOptions = {}): LapStream {
+  const { fault, rolled = false, waitsForRetry = false, run = 0 } = options;
+  const rig = new Rig(world, `${rolled ? 'rolled lap' : 'lap'} ${run}`);
+  const shiftDeg = rolled ? rig.random.normal(ROLL_STEERING_DEG * world.user.imprecision) : 0;
+  world.car = { ...steeredRight(world.car, shiftDeg), rolled };
+  const mistakes = new LapMistakes(rig, fault);
+  return new LapStream(rig, new Walker(rig, view, mistakes).script(waitsForRetry), mistakes);
+}

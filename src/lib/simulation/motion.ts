@@ -1,0 +1,43 @@
+import type { Mat3 } from '../inertial/rotation';
+import { between, worldFromBracket, type Pose } from './pose';
+
+/** A stretch of what the bracket does. It starts where the last one ended. */
+export interface Motion {
+  durationS: number;
+  /** `share` runs from 0 to 1. */
+  worldFromBracket(share: number): Mat3;
+  /** `none`: it lies by itself. `pressed`: held against something. `free`: in the hand. */
+  grip: 'none' | 'pressed' | 'free';
+  /** 1 while walking; 0 while touching something. */
+  sway: number;
+}
+
+/** What a user does, one motion at a time. Each is asked for only once the last has been sampled. */
+export type Script<Result = void> = Generator<Motion, Result, void>;
+
+/** Minimum jerk, as a hand moves. */
+const eased = (share: number): number => share ** 3 * (10 - 15 * share + 6 * share * share);
+
+export function move(from: Pose, to: Pose, durationS: number, sway: number): Motion {
+  return {
+    durationS,
+    worldFromBracket: (share) => worldFromBracket(between(from, to, eased(share))),
+    grip: 'free',
+    sway,
+  };
+}
+
+/** At a steady rate and without leaving the surface. */
+export function slide(from: Pose, to: Pose, durationS: number): Motion {
+  return {
+    durationS,
+    worldFromBracket: (share) => worldFromBracket(between(from, to, share)),
+    grip: 'pressed',
+    sway: 0,
+  };
+}
+
+export function stay(pose: Pose, durationS: number, grip: Motion['grip'], sway = 0): Motion {
+  const attitude = worldFromBracket(pose);
+  return { durationS, worldFromBracket: () => attitude, grip, sway };
+}

@@ -1,0 +1,86 @@
+import { riseAtMarkMm, USUAL_MARK, type ProngMark } from '../bracket/dimensions';
+import { fromRotationVector, multiply, type Mat3 } from '../inertial/rotation';
+import { GRAVITY_M_S2 } from '../inertial/sample';
+import { RAD_PER_DEG, scale, type Vec3 } from '../inertial/vector';
+import { drawCar, type Car } from './car';
+import { PHONES, type PhoneKind, type PhoneSpec } from './phones';
+import { turnDeg } from './pose';
+import { Random } from './random';
+
+const EARTH_RAD_PER_S = 7.292115e-5;
+
+export interface User {
+  /** A lap without pauses or fumbles takes about this long. */
+  lapS: number;
+  /** For each walk to another wheel. */
+  pauseChance: number;
+  /** For each hold. */
+  fumbleChance: number;
+  /** 1 for a real hand on real surfaces; 0 for exact seating, no tremor and no rough floor. */
+  imprecision: number;
+}
+
+export type MountKind = 'square' | 'tilted' | 'any';
+
+/** One phone in one bracket, one car and one user. Runs in the same world share the phone's errors. */
+export interface World {
+  readonly seed: number;
+  readonly phone: PhoneSpec;
+  readonly bracketFromPhone: Mat3;
+  readonly riseMm: number;
+  readonly user: User;
+  readonly earthRadPerS: Vec3;
+  readonly gravityMS2: number;
+  /** Replaced when a tie rod is turned or the car is rolled. */
+  car: Car;
+}
+
+/** What is left out is drawn from the seed. */
+export interface WorldOptions {
+  seed: number;
+  phone?: PhoneKind | PhoneSpec;
+  mount?: MountKind;
+  prongMark?: ProngMark;
+  car?: Partial<Car>;
+  user?: Partial<User>;
+}
+
+function drawMount(random: Random, chosen?: MountKind): Mat3 {
+  const drawn = random.pick(['square', 'tilted', 'any'] as const);
+  const mounts = {
+    square: turnDeg(0, 0, 0),
+    tilted: turnDeg(-30, 0, 0),
+    any: fromRotationVector(random.arrow(random.uniform(0, Math.PI))),
+  };
+  return multiply(mounts[chosen ?? drawn], turnDeg(...random.vector(2)));
+}
+
+function drawEarthRate(random: Random): Vec3 {
+  const latitude = random.uniform(-60, 60) * RAD_PER_DEG;
+  const north = random.uniform(0, 2 * Math.PI);
+  const level = Math.cos(latitude);
+  return scale([level * Math.cos(north), level * Math.sin(north), Math.sin(latitude)], EARTH_RAD_PER_S);
+}
+
+export function createWorld(options: WorldOptions): World {
+  const { seed, phone = 'typical' } = options;
+  const random = new Random(seed, 'world');
+  const habits = phone === 'ideal' ? { pauseChance: 0, fumbleChance: 0, imprecision: 0 } : {};
+  return {
+    seed,
+    phone: typeof phone === 'string' ? PHONES[phone] : phone,
+    bracketFromPhone: drawMount(random, options.mount),
+    riseMm: riseAtMarkMm(options.prongMark ?? USUAL_MARK),
+    user: {
+      lapS: random.logUniform(135, 360),
+      pauseChance: 0.05,
+      fumbleChance: 0.04,
+      imprecision: 1,
+      ...habits,
+      ...options.user,
+    },
+    earthRadPerS: drawEarthRate(random),
+    gravityMS2: GRAVITY_M_S2 + random.uniform(-0.02, 0.02),
+    car: { ...drawCar(new Random(seed, 'car')), ...options.car },
+  };
+}
