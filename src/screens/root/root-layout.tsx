@@ -12,7 +12,9 @@ import { type ReactElement, useEffect } from 'react';
 import { PaperProvider } from 'react-native-paper';
 
 import { ConfirmDialog } from '@/components/confirm-dialog';
+import { StorageGate } from '@/components/storage-gate';
 import { ToastHost } from '@/components/toast-host';
+import { useData } from '@/state/store';
 
 import { navigationTheme, paperTheme } from './themes';
 
@@ -23,17 +25,20 @@ void SplashScreen.preventAutoHideAsync();
 export function RootLayout(): ReactElement | null {
   const [fontsLoaded, fontError] = useFonts(FONTS);
   const ready = fontsLoaded || fontError !== null;
+  const loading = useData((data) => data.status === 'loading');
 
   useEffect(() => {
-    if (ready) SplashScreen.hide();
-  }, [ready]);
+    if (ready && !loading) SplashScreen.hide();
+  }, [ready, loading]);
 
   if (!ready) return null;
   return (
     <PaperProvider theme={paperTheme}>
       <ThemeProvider value={navigationTheme}>
         <StatusBar style="light" />
-        <Stack screenOptions={{ headerShown: false }} />
+        <StorageGate>
+          <Stack screenOptions={{ headerShown: false }} />
+        </StorageGate>
         <ConfirmDialog />
         <ToastHost />
       </ThemeProvider>

@@ -1,10 +1,11 @@
 import { selectionAsync } from 'expo-haptics';
-import { Tabs } from 'expo-router';
+import { Redirect, Tabs } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, type IconName } from '@/components/icon';
 import { font, palette } from '@/constants/tokens';
+import { useData } from '@/state/store';
 
 const TABS: { name: string; title: string; icon: IconName }[] = [
   { name: 'index', title: 'Home', icon: 'home' },
@@ -17,6 +18,8 @@ const BAR_HEIGHT = 60;
 
 export function TabsLayout(): ReactElement {
   const insets = useSafeAreaInsets();
+  const safetyAccepted = useData((data) => data.settings.safetyAccepted);
+  if (!safetyAccepted) return <Redirect href="/welcome" />;
   return (
     <Tabs
       screenListeners={{ tabPress: () => void selectionAsync() }}
