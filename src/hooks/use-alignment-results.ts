@@ -1,0 +1,35 @@
+import { useMemo } from 'react';
+
+import { type AlignmentResults, deriveResults } from '@/lib/alignment/results';
+import { useAlignmentDetail } from '@/state/alignment-detail';
+import { useAlignment } from '@/state/alignments';
+import type { Alignment, AlignmentDetail, Vehicle } from '@/state/records';
+import { useVehicle } from '@/state/vehicles';
+
+export interface MeasuredAlignment {
+  alignment: Alignment;
+  vehicle: Vehicle;
+  detail: AlignmentDetail;
+  results: AlignmentResults;
+}
+
+/** An alignment judged against its vehicle's present spec. `none`: no complete alignment has this id. */
+export function useAlignmentResults(
+  id: string | undefined,
+): MeasuredAlignment | 'loading' | 'unreadable' | 'none' {
+  const alignment = useAlignment(id);
+  const vehicle = useVehicle(alignment?.vehicleId);
+  const detail = useAlignmentDetail(id);
+  return useMemo(() => {
+    if (!alignment || !vehicle) return 'none';
+    if (typeof detail === 'string') return detail;
+    const results = deriveResults({
+      measurement: detail.measurement,
+      rimCheck: detail.rimCheck,
+      spec: vehicle.spec,
+      calibrationAgeDays: alignment.calibrationAgeDays,
+      steeringRatio: vehicle.steeringRatio,
+    });
+    return { alignment, vehicle, detail, results };
+  }, [alignment, vehicle, detail]);
+}
