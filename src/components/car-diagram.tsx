@@ -13,6 +13,8 @@ import {
 } from '@/lib/alignment/car-drawing';
 import { type Wheel, WHEEL_NAMES } from '@/lib/alignment/wheels';
 
+import { STATE_COLORS } from './spec-state-mark';
+
 const INKS: Record<Ink, string> = {
   body: palette.card,
   panel: palette.border,
@@ -22,9 +24,7 @@ const INKS: Record<Ink, string> = {
   tire: palette.page,
   guide: palette.muted,
   accent: palette.accent,
-  in: palette.good,
-  near: palette.caution,
-  out: palette.bad,
+  ...STATE_COLORS,
 };
 
 interface CarPictureProps {

@@ -84,12 +84,12 @@ export const lapDrawing = (lit: Wheel | null, spot: Spot, done: readonly Wheel[]
   ...WHEELS.flatMap((wheel) => lapWheel(wheel, wheel === lit ? spot : null, done.includes(wheel))),
 ];
 
-const EXAGGERATION = 45;
+const TOE_EXAGGERATION = 45;
 const MOST_DRAWN_DEG = 22;
 
 /** Small angles grow in proportion; large ones level off, so that the wheel stays in the picture. */
-const drawnDeg = (deg: number): string =>
-  (MOST_DRAWN_DEG * Math.tanh((deg * EXAGGERATION) / MOST_DRAWN_DEG)).toFixed(2);
+export const exaggeratedDeg = (deg: number, factor = TOE_EXAGGERATION): string =>
+  (MOST_DRAWN_DEG * Math.tanh((deg * factor) / MOST_DRAWN_DEG)).toFixed(2);
 
 const pointer = (from: number, to: number, ink: Ink, transform: string): Shape[] => [
   { d: `M0 ${from} V${to + 5}`, stroke: ink, width: 1.6, transform },
@@ -108,11 +108,11 @@ export function toeDrawing({ wheels, thrust }: AlignmentResults): Shape[] {
   return [
     ...BODY,
     guide('M0 -112 V110'),
-    ...pointer(0, -88, 'accent', `translate(0 ${AXLE_Y.rear}) rotate(${drawnDeg(thrust.deg)})`),
+    ...pointer(0, -88, 'accent', `translate(0 ${AXLE_Y.rear}) rotate(${exaggeratedDeg(thrust.deg)})`),
     { d: `M-3 ${AXLE_Y.rear} a3 3 0 1 0 6 0 a3 3 0 1 0 -6 0`, fill: 'accent' },
     ...WHEELS.flatMap((wheel) => {
       const { deg, state } = wheels[wheel].toe;
-      const turned = `${atWheel(wheel)} rotate(${drawnDeg(-deg)})`;
+      const turned = `${atWheel(wheel)} rotate(${exaggeratedDeg(-deg)})`;
       return [
         guide('M0 -54 V30', atWheel(wheel)),
         ...pointer(-18, -52, state, turned),

@@ -23,6 +23,8 @@ export interface Confidence {
 export const HIGH_CONFIDENCE_REASON =
   'The readings repeated closely, the floor was level enough, the calibration was recent and the ± is narrow.';
 
+export const INTERVAL_NOTE = 'The true value is within the ± about 19 times in 20.';
+
 /** The lowest rating that the doubts allow, with each reason once. */
 export function confidenceFrom(doubts: Doubt[]): Confidence {
   const distinct = [...new Map(doubts.map((doubt) => [doubt.reason, doubt])).values()];

@@ -58,7 +58,7 @@ function totalToeVerdict({ deg, range, state }: RatedAngle): string {
     : 'That is less toe-in than the target.';
 }
 
-function toeFinding(results: AlignmentResults, axle: Axle, display: ToeDisplay): Finding {
+export function toeFinding(results: AlignmentResults, axle: Axle, display: ToeDisplay): Finding {
   const [total, ...wheels] = toeValues(results, axle);
   const stance =
     directionOf('toe', total.deg, display) === 'straight'

@@ -53,6 +53,9 @@ export const allValues = (results: AlignmentResults): NamedValue[] => [
   steerAheadValue(results),
 ];
 
+export const targetName = ({ generic }: NamedValue): string =>
+  generic ? 'generic target' : 'vehicle’s spec';
+
 /** Only toe follows the user's choice of unit. */
 export const displayFor = (kind: AngleKind, toeDisplay: ToeDisplay): ToeDisplay =>
   kind === 'toe' ? toeDisplay : DEFAULT_TOE_DISPLAY;

@@ -1,4 +1,9 @@
-import { confidenceFrom, HIGH_CONFIDENCE_REASON, reasonsByRemedy } from '../alignment/confidence';
+import {
+  confidenceFrom,
+  HIGH_CONFIDENCE_REASON,
+  INTERVAL_NOTE,
+  reasonsByRemedy,
+} from '../alignment/confidence';
 import { MEANINGS, steeringWheelPosition } from '../alignment/findings';
 import {
   directionOf,
@@ -14,6 +19,7 @@ import {
   camberValue,
   displayFor,
   steerAheadValue,
+  targetName,
   thrustValue,
   toeValues,
   WHEELS_AS_READ,
@@ -32,11 +38,7 @@ function valueRow(value: NamedValue, toeDisplay: ToeDisplay, aside?: string | nu
       <b>${formatSigned(value.deg, display)}</b> ${formatInterval(value.intervalDeg, display)}
       <small>${directionOf(value.kind, value.deg, display)}</small>
     </td>
-    <td>
-      ${formatRange(value.range, display)}<small
-        >${value.generic ? 'generic target' : 'vehicle’s spec'}</small
-      >
-    </td>
+    <td>${formatRange(value.range, display)}<small>${targetName(value)}</small></td>
     <td>${rangeBar(value)}</td>
     <td>${stateMark(value.state)}</td>
     <td>${value.confidence.level}</td>
@@ -54,10 +56,7 @@ function confidenceNotes(results: AlignmentResults): Markup {
   );
   return html`<div class="small">
     <h2>Confidence</h2>
-    <p>
-      The true value is within the ± about 19 times in 20.
-      ${groups.length === 0 && `Every value is High. ${HIGH_CONFIDENCE_REASON}`}
-    </p>
+    <p>${INTERVAL_NOTE} ${groups.length === 0 && `Every value is High. ${HIGH_CONFIDENCE_REASON}`}</p>
     ${groups.map(({ reasons, remedy }) => html`<p style="margin-top:0.8mm">${reasons.join(' ')} <b>${remedy}</b></p>`)}
   </div>`;
 }

@@ -1,0 +1,73 @@
+import type { ReactElement } from 'react';
+
+import { AppText } from '@/components/app-text';
+import { Row } from '@/components/row';
+import { Section } from '@/components/section';
+import { ToeUnitPicker } from '@/components/toe-unit-picker';
+import { MEANINGS, steeringText, thrustText, toeFinding } from '@/lib/alignment/findings';
+import { formatSize } from '@/lib/alignment/format';
+import { camberValue, steerAheadValue, thrustValue, toeValues, wheelsOf } from '@/lib/alignment/values';
+import { AXLES } from '@/lib/alignment/wheels';
+
+import { CamberPicture } from './camber-picture';
+import { GaugeCard } from './gauge-card';
+import type { ShownResults } from './shown-results';
+import { SteeringWheelPicture } from './steering-wheel-picture';
+import { ValueGauge } from './value-gauge';
+
+export function ToeSection({ results, toeDisplay }: ShownResults): ReactElement {
+  return (
+    <Section title="Toe" detail={`${MEANINGS.toe} Tap a value for the reasons behind its confidence.`}>
+      <ToeUnitPicker />
+      {AXLES.map((axle) => (
+        <GaugeCard key={axle}>
+          <AppText>{toeFinding(results, axle, toeDisplay).text}</AppText>
+          {toeValues(results, axle).map((value) => (
+            <ValueGauge key={value.label} value={value} toeDisplay={toeDisplay} />
+          ))}
+        </GaugeCard>
+      ))}
+    </Section>
+  );
+}
+
+export function CamberSection({ results, toeDisplay }: ShownResults): ReactElement {
+  return (
+    <Section title="Camber" detail={`${MEANINGS.camber} Drawn from behind, exaggerated.`}>
+      {AXLES.map((axle) => (
+        <GaugeCard key={axle}>
+          <CamberPicture results={results} axle={axle} />
+          {wheelsOf(axle).map((wheel) => (
+            <ValueGauge
+              key={wheel}
+              value={camberValue(results, wheel)}
+              toeDisplay={toeDisplay}
+              aside={`floor slope ${formatSize(results.wheels[wheel].floorSlopeDeg)}`}
+            />
+          ))}
+        </GaugeCard>
+      ))}
+    </Section>
+  );
+}
+
+export function ThrustSection({ results, toeDisplay }: ShownResults): ReactElement {
+  return (
+    <Section title="Thrust and steering" detail={`${MEANINGS.thrust} ${MEANINGS.steerAhead}`}>
+      <GaugeCard>
+        <ValueGauge value={thrustValue(results)} toeDisplay={toeDisplay} />
+        <AppText>{thrustText(results)}</AppText>
+      </GaugeCard>
+      <GaugeCard>
+        <ValueGauge value={steerAheadValue(results)} toeDisplay={toeDisplay} aside="generic target" />
+        <Row>
+          <SteeringWheelPicture deg={results.steeringWheelDeg} />
+          <AppText>
+            {steeringText(results)}{' '}
+            <AppText tone="muted">This takes a steering ratio of {results.steeringRatio} to 1.</AppText>
+          </AppText>
+        </Row>
+      </GaugeCard>
+    </Section>
+  );
+}

@@ -1,0 +1,22 @@
+import { Children, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '@/components/card';
+import { palette, space } from '@/constants/tokens';
+
+/** A card with a rule between its children. */
+export function GaugeCard({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <Card style={styles.card}>
+      {Children.map(children, (child, index) => (
+        <View style={[styles.part, index > 0 && styles.ruled]}>{child}</View>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { backgroundColor: palette.bar, padding: 0, gap: 0 },
+  part: { padding: space.gap },
+  ruled: { borderTopColor: palette.border, borderTopWidth: 1 },
+});

@@ -1,0 +1,72 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/app-text';
+import { Icon } from '@/components/icon';
+import { Notice } from '@/components/notice';
+import { Row } from '@/components/row';
+import { Section } from '@/components/section';
+import { SwitchRow } from '@/components/switch-row';
+import { palette } from '@/constants/tokens';
+import {
+  FRONT_WHEELS,
+  lapInstruction,
+  offersThrustLine,
+  REAR_FIRST_ADVICE,
+  rearNeedsWork,
+} from '@/lib/alignment/adjustment';
+import { wheelTitle } from '@/lib/alignment/values';
+import { isLeft } from '@/lib/alignment/wheels';
+
+import { GaugeCard } from './gauge-card';
+import type { ShownResults } from './shown-results';
+
+export function InstructionsSection({ results, toeDisplay }: ShownResults): ReactElement {
+  const [thrustLineChosen, setThrustLineChosen] = useState(false);
+  const offered = offersThrustLine(results);
+
+  return (
+    <Section
+      title="What to turn"
+      detail="This brings each front wheel to the middle of its target. Adjust guides you live while you turn the tie rod."
+    >
+      {rearNeedsWork(results) && <Notice tone="caution" message={REAR_FIRST_ADVICE} />}
+      <GaugeCard>
+        {FRONT_WHEELS.map((wheel) => {
+          const { amountDeg, onTarget, text } = lapInstruction(
+            results,
+            wheel,
+            offered && thrustLineChosen,
+            toeDisplay,
+          );
+          const arrow = amountDeg > 0 === isLeft(wheel) ? 'corner-up-left' : 'corner-up-right';
+          return (
+            <Row key={wheel}>
+              <Icon
+                name={onTarget ? 'check-circle' : arrow}
+                size={26}
+                color={onTarget ? palette.good : palette.accent}
+              />
+              <View style={styles.words}>
+                <AppText variant="label" tone="muted">
+                  {wheelTitle(wheel)}
+                </AppText>
+                <AppText variant="lead">{text}</AppText>
+              </View>
+            </Row>
+          );
+        })}
+      </GaugeCard>
+      {offered && (
+        <SwitchRow
+          label="Aim along the thrust line"
+          detail="Points both front wheels the way the rear axle does, so that the steering wheel ends up centered."
+          value={thrustLineChosen}
+          onChange={setThrustLineChosen}
+        />
+      )}
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({ words: { flex: 1 } });

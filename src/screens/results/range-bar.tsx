@@ -1,0 +1,72 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/app-text';
+import { STATE_COLORS, STATE_TONES } from '@/components/spec-state-mark';
+import { palette, tones } from '@/constants/tokens';
+import { formatSigned, type ToeDisplay } from '@/lib/alignment/format';
+import { BAR_ZONES, barMarks, RANGE_START_PERCENT } from '@/lib/alignment/range-bar';
+import type { RatedAngle } from '@/lib/alignment/results';
+
+const POINTER = 6;
+const TRACK = 12;
+
+/** The range in the middle of a track, a pointer at the value, and a line through it as long as its ±. */
+export function RangeBar({ angle, display }: { angle: RatedAngle; display: ToeDisplay }): ReactElement {
+  const { at, from, to } = barMarks(angle);
+  return (
+    <View aria-hidden>
+      <View style={styles.bar}>
+        {BAR_ZONES.map((zone) => (
+          <View
+            key={zone.state}
+            style={[
+              styles.zone,
+              { left: `${zone.from}%`, width: `${zone.width}%` },
+              { backgroundColor: tones[STATE_TONES[zone.state]].border },
+            ]}
+          />
+        ))}
+        <View style={[styles.interval, { left: `${from}%`, width: `${to - from}%` }]} />
+        <View style={[styles.needle, { left: `${at}%` }]} />
+        <View style={[styles.pointer, { left: `${at}%`, borderTopColor: STATE_COLORS[angle.state] }]} />
+      </View>
+      <View style={styles.ends}>
+        {[angle.range.minDeg, angle.range.maxDeg].map((deg, index) => (
+          <AppText key={index} variant="small" tone="muted" digits centered style={styles.end}>
+            {formatSigned(deg, display)}
+          </AppText>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const END_WIDTH_PERCENT = 100 - 2 * RANGE_START_PERCENT;
+
+const styles = StyleSheet.create({
+  bar: { height: TRACK + 10 },
+  zone: { position: 'absolute', bottom: 0, height: TRACK, borderRadius: 2 },
+  interval: { position: 'absolute', bottom: TRACK / 2 - 1, height: 2, backgroundColor: palette.text },
+  needle: {
+    position: 'absolute',
+    bottom: 0,
+    width: 3,
+    marginLeft: -1.5,
+    height: TRACK,
+    backgroundColor: palette.text,
+  },
+  pointer: {
+    position: 'absolute',
+    top: 0,
+    marginLeft: -POINTER,
+    borderTopWidth: 9,
+    borderLeftWidth: POINTER,
+    borderRightWidth: POINTER,
+    borderLeftColor: 'transparent',
+    borderRightColor: 'transparent',
+  },
+  // Two labels, each as wide as the range, are centered under its two ends.
+  ends: { flexDirection: 'row', justifyContent: 'center' },
+  end: { width: `${END_WIDTH_PERCENT}%` },
+});

@@ -1,0 +1,68 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AlignmentGate } from '@/components/alignment-gate';
+import { Button } from '@/components/button';
+import { Notice } from '@/components/notice';
+import { Page } from '@/components/page';
+import { Row } from '@/components/row';
+import { SimulatedTag } from '@/components/simulated-tag';
+import type { MeasuredAlignment } from '@/hooks/use-alignment-results';
+import { headline, SHOP_CHECK_ADVICE } from '@/lib/alignment/findings';
+import { formatMoment } from '@/lib/dates';
+import { useData } from '@/state/store';
+import { vehicleTitle } from '@/state/vehicles';
+
+import { CamberSection, ThrustSection, ToeSection } from './angle-sections';
+import { InstructionsSection } from './instructions-section';
+import { RecordSection } from './record-section';
+import { ResultNotices } from './result-notices';
+import { RimCheckSection } from './rim-check-section';
+import { ToeOverview } from './toe-overview';
+
+function ResultsPage(measured: MeasuredAlignment): ReactElement {
+  const { alignment, vehicle, results } = measured;
+  const toeDisplay = useData(({ settings }) => settings.toeDisplay);
+  const shown = { results, toeDisplay };
+  const { title, detail } = headline(results);
+  const open = (screen: 'adjust' | 'report') => (): void =>
+    router.push(`/alignment/${alignment.id}/${screen}`);
+
+  return (
+    <Page
+      eyebrow={`${vehicleTitle(vehicle)} · ${formatMoment(alignment.startedAt)}`}
+      title={title}
+      intro={detail}
+      corner={alignment.simulated && <SimulatedTag />}
+      footer={
+        <Row wrap>
+          <Button label="Adjust" icon="tool" onPress={open('adjust')} style={styles.action} />
+          <Button
+            label="Report"
+            icon="file-text"
+            kind="outline"
+            onPress={open('report')}
+            style={styles.action}
+          />
+        </Row>
+      }
+    >
+      <ToeOverview {...shown} />
+      <ResultNotices {...measured} />
+      <ToeSection {...shown} />
+      <CamberSection {...shown} />
+      <ThrustSection {...shown} />
+      <InstructionsSection {...shown} />
+      <RimCheckSection alignment={alignment} {...shown} />
+      <RecordSection {...measured} />
+      <Notice icon="life-buoy" message={SHOP_CHECK_ADVICE} />
+    </Page>
+  );
+}
+
+export function ResultsScreen(): ReactElement {
+  return <AlignmentGate screen={ResultsPage} />;
+}
+
+const styles = StyleSheet.create({ action: { flexGrow: 1 } });
