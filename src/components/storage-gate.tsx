@@ -16,7 +16,7 @@ import { describeKeys } from './storage-notice';
 export function StorageGate({ children }: { children: ReactNode }): ReactNode {
   const status = useData((data) => data.status);
   const unreadKeys = useData((data) => data.unreadKeys);
-  const saveFailing = useData((data) => data.saveFailing);
+  const failedSaves = useData((data) => data.failedSaves);
 
   useEffect(() => {
     // After a crash screen the gate mounts again, and memory may hold changes that are not yet saved.
@@ -26,8 +26,8 @@ export function StorageGate({ children }: { children: ReactNode }): ReactNode {
   }, []);
 
   useEffect(() => {
-    if (saveFailing) showToast('error', 'Could not save. Keep the app open: it will try again.');
-  }, [saveFailing]);
+    if (failedSaves > 0) showToast('error', 'Could not save. Keep the app open: it will try again.');
+  }, [failedSaves]);
 
   if (status === 'ready') return children;
   if (status === 'loading') return null;

@@ -6,7 +6,7 @@ import { commit, platform } from './persistence/session';
 import { currentRights, freeAlignmentSpent } from './plan';
 import { useData } from './store';
 
-const STORE_TIMEOUT_MS = 20_000;
+const STORE_TIMEOUT_MS = 30_000;
 
 export type StoreOutcome =
   | { kind: 'done' | 'nothing-owned' | 'cancelled' }

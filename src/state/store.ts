@@ -42,6 +42,8 @@ export interface DataState extends Collections, Singles {
   unfinishedSaves: number;
   /** A write has failed and is being tried again. */
   saveFailing: boolean;
+  /** Rises when a change fails for the first time, not with each retry. */
+  failedSaves: number;
 }
 
 export const INITIAL_DATA: DataState = {
@@ -59,6 +61,7 @@ export const INITIAL_DATA: DataState = {
   setAsideFrom: [],
   unfinishedSaves: 0,
   saveFailing: false,
+  failedSaves: 0,
 };
 
 /** Read with a selector; change only through the actions in this folder, which also save. */

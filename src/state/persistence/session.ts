@@ -26,7 +26,11 @@ export function openSession(platform: Platform, pages: Session['pages']): void {
   closeSession();
   const queue = new WriteQueue(
     (key) => storeFor(platform, key),
-    (saveFailing) => useData.setState({ saveFailing }),
+    ({ failing, newlyFailed }) =>
+      useData.setState(({ failedSaves }) => ({
+        saveFailing: failing,
+        failedSaves: failedSaves + Number(newlyFailed),
+      })),
   );
   session = { platform, pages, queue };
 }

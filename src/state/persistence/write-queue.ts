@@ -15,7 +15,9 @@ const LONGEST_RETRY_MS = 30_000;
  */
 export class WriteQueue {
   private readonly latest = new Map<string, string | null>();
-  private changes: string[][] = [];
+  /** Changes, as their keys in order: those not yet tried, and those that have failed. */
+  private readonly untried: string[][] = [];
+  private waiting: string[][] = [];
   private running: Promise<void> = Promise.resolve();
   private retryMs = FIRST_RETRY_MS;
   private retryTimer: ReturnType<typeof setTimeout> | undefined;
@@ -23,12 +25,12 @@ export class WriteQueue {
 
   constructor(
     private readonly storeFor: (key: string) => KeyValueStore,
-    private readonly onAttempt: (failed: boolean) => void,
+    private readonly onAttempt: (outcome: { failing: boolean; newlyFailed: boolean }) => void,
   ) {}
 
   add(change: Write[]): void {
     for (const { key, value } of change) this.latest.set(key, value);
-    this.changes.push(change.map(({ key }) => key));
+    this.untried.push(change.map(({ key }) => key));
     void this.flush();
   }
 
@@ -47,15 +49,16 @@ export class WriteQueue {
     clearTimeout(this.retryTimer);
     const failedKeys = new Set<string>();
     const unfinished: string[][] = [];
-    for (const keys of this.changes.splice(0)) {
+    const untried = this.untried.splice(0);
+    for (const keys of [...this.waiting, ...untried]) {
       if (!(await this.writeInOrder(keys, failedKeys))) unfinished.push(keys);
     }
     if (this.closed) return;
-    this.changes = [...unfinished, ...this.changes];
-    const failed = unfinished.length > 0;
-    if (failed) this.retryTimer = setTimeout(() => void this.flush(), this.retryMs);
-    this.retryMs = failed ? Math.min(2 * this.retryMs, LONGEST_RETRY_MS) : FIRST_RETRY_MS;
-    this.onAttempt(failed);
+    this.waiting = unfinished;
+    const failing = unfinished.length > 0;
+    if (failing) this.retryTimer = setTimeout(() => void this.flush(), this.retryMs);
+    this.retryMs = failing ? Math.min(2 * this.retryMs, LONGEST_RETRY_MS) : FIRST_RETRY_MS;
+    this.onAttempt({ failing, newlyFailed: untried.some((keys) => unfinished.includes(keys)) });
   }
 
   private async writeInOrder(keys: string[], failedKeys: Set<string>): Promise<boolean> {

@@ -1,0 +1,184 @@
+import { beforeEach, describe, expect, test } from 'vitest';
+import { loadDetail, saveNotes } from '../alignment-detail';
+import { addCustomer } from '../customers';
+import { SAMPLE_PHONE_CHECK, SAMPLE_SENSOR_CALIBRATION, sampleMeasurement } from '../dev/sample-data';
+import { SAMPLE_PHONE } from '../dev/shop-data';
+import { saveCalibration, savePhoneCheck } from '../gauge';
+import { addRimCheck } from '../laps';
+import { loadData } from '../launch';
+import { saveNow } from '../persistence/session';
+import { currentRights } from '../plan';
+import { buy, restorePurchases } from '../purchases';
+import { updateSettings, updateShopProfile } from '../settings';
+import { addVehicle } from '../vehicles';
+import { CAR, CUSTOMER, data, launch, measure, relaunch, shopValues, visibleRecords } from './phone';
+
+const LAUNCH_KEYS = [
+  'settings',
+  'shopProfile',
+  'phoneCheck',
+  'calibration',
+  'entitlement',
+  'vehicles/0',
+  'customers/0',
+  'alignments/0',
+];
+
+const DAMAGE = {
+  'cut short': (text) => text.slice(0, -9),
+  'not JSON': () => '\u0000\ufffd',
+  'without its version': (text) => JSON.stringify(JSON.parse(text).data),
+  'of the wrong shape': () => '{"version":1,"data":7}',
+  null: () => 'null',
+};
+
+let values;
+let everything;
+beforeEach(async () => {
+  values = await shopValues();
+  everything = await visibleRecords();
+});
+
+async function changeEverything() {
+  await restorePurchases();
+  updateSettings({ speechOn: false });
+  updateShopProfile({ name: 'Shop B' });
+  savePhoneCheck(SAMPLE_PHONE_CHECK, SAMPLE_PHONE);
+  saveCalibration(SAMPLE_SENSOR_CALIBRATION, SAMPLE_PHONE);
+  measure(addVehicle({ ...CAR, customerId: addCustomer(CUSTOMER) }));
+  expect(await saveNow()).toBe(true);
+}
+
+const setAside = (phone) =>
+  [...phone.values].filter(([key]) => key.startsWith('set-aside/')).map(([, text]) => text);
+
+const failingReads = (failing) => (phone) => {
+  phone.fails = (operation, key) => operation === 'get' && key === failing;
+};
+
+test('these tests cover every key', () => {
+  const keys = Object.keys(values).filter((key) => !/^(lap\/|test-store)/.test(key));
+  expect(keys.sort()).toEqual([...LAUNCH_KEYS].sort());
+});
+
+describe.each(LAUNCH_KEYS)('%s', (key) => {
+  test('that cannot be read stops the launch, and is all there on the next try', async () => {
+    const phone = await launch(values, failingReads(key));
+    expect(data()).toMatchObject({ status: 'unreadable', unreadKeys: [key] });
+    expect(phone.contents()).toEqual(values);
+    phone.fails = () => false;
+    await loadData(phone);
+    expect(await visibleRecords()).toEqual(everything);
+  });
+
+  test('is not overwritten when the user goes on without it', async () => {
+    const phone = await launch(values, failingReads(key));
+    await loadData(phone, { withoutUnread: true });
+    expect(data()).toMatchObject({ status: 'ready', unreadKeys: [key] });
+    await changeEverything();
+    expect(phone.values.get(key)).toBe(values[key]);
+    await relaunch(phone);
+    expect([data().vehicles.length, data().customers.length, data().alignments.length]).toEqual([3, 2, 5]);
+  });
+
+  test('from a newer version stops the launch, and nothing is written', async () => {
+    const newer = { ...values, settings: 'damaged too', [key]: '{"version":2,"shape":"unknown"}' };
+    const phone = await launch(newer);
+    await loadData(phone, { withoutUnread: true });
+    expect(data().status).toBe('newer');
+    expect(() => updateSettings({ speechOn: false })).toThrow();
+    expect(phone.contents()).toEqual(newer);
+  });
+
+  test.each(Object.keys(DAMAGE))('%s is reported and set aside', async (kind) => {
+    const damaged = DAMAGE[kind](values[key]);
+    const phone = await launch({ ...values, [key]: damaged });
+    expect(data()).toMatchObject({ status: 'ready', setAsideFrom: [key] });
+    for (const other of Object.keys(values)) {
+      if (other !== key) expect(phone.values.get(other)).toBe(values[other]);
+    }
+    await changeEverything();
+    expect(setAside(await relaunch(phone))).toEqual([damaged]);
+    expect(data().setAsideFrom).toEqual([key]);
+  });
+
+  test('that is damaged stays in place when there is no room to set it aside', async () => {
+    const phone = await launch({ ...values, [key]: 'damaged' }, (each) => {
+      each.fails = (operation, name) => operation === 'set' && name.startsWith('set-aside/');
+    });
+    expect(data()).toMatchObject({ status: 'ready', unreadKeys: [key] });
+    await changeEverything();
+    expect(phone.values.get(key)).toBe('damaged');
+  });
+});
+
+describe('an invalid record', () => {
+  const withInvalidVehicle = () => {
+    const page = JSON.parse(values['vehicles/0']);
+    page.data[0].year = 'last year';
+    return { invalid: page.data[0], damaged: { ...values, 'vehicles/0': JSON.stringify(page) } };
+  };
+
+  test('is skipped and kept, with its alignments, wherever the app stops', async () => {
+    const { invalid, damaged } = withInvalidVehicle();
+    const stops = [];
+    await launch(damaged, (phone) => (phone.onWrite = () => stops.push(phone.contents())));
+    expect(stops).toHaveLength(2);
+    for (const stop of stops) {
+      const phone = await launch(stop);
+      expect(data().vehicles.map(({ name }) => name)).toEqual(['Car B']);
+      expect(data().alignments).toHaveLength(4);
+      await changeEverything();
+      expect(JSON.parse(setAside(phone)[0]).data).toEqual([invalid]);
+    }
+  });
+
+  test('includes a second record with the same id', async () => {
+    const page = JSON.parse(values['customers/0']);
+    await launch({ ...values, 'customers/1': JSON.stringify(page) });
+    expect(data()).toMatchObject({ customers: page.data, setAsideFrom: ['customers/1'] });
+  });
+});
+
+test('a read that fails once is tried again', async () => {
+  const tried = new Set();
+  await launch(values, (phone) => {
+    phone.fails = (operation, key) => operation === 'get' && !tried.has(key) && Boolean(tried.add(key));
+  });
+  expect(await visibleRecords()).toEqual(everything);
+});
+
+test('when the keys cannot be listed there is no going on', async () => {
+  const phone = await launch(values, (each) => (each.fails = (operation) => operation === 'keys'));
+  await loadData(phone, { withoutUnread: true });
+  expect(data().status).toBe('unreadable');
+  expect(phone.contents()).toEqual(values);
+});
+
+test('an unread plan is not taken for Free, sells nothing, and can be restored', async () => {
+  const phone = await launch(values, failingReads('entitlement'));
+  await loadData(phone, { withoutUnread: true });
+  expect(currentRights()).toMatchObject({ plan: null, mechanicTools: 'view' });
+  expect(await buy('diyer')).toMatchObject({ kind: 'refused' });
+  await restorePurchases();
+  expect(currentRights().plan).toBe('mech_pro');
+});
+
+test.each([
+  ['unreadable', (text) => text],
+  ['too large for Android to read', (text) => text + ' '.repeat(2.1 * 2 ** 20)],
+  ['from a newer version', (text) => text.replace('"version":1', '"version":2')],
+  ['missing a wheel', (text) => text.replace('"FL":{', '"XX":{')],
+  ...Object.entries(DAMAGE),
+])('a lap whose detail is %s shows no numbers and is not overwritten', async (kind, damage) => {
+  const { id } = data().alignments[3];
+  const key = `lap/${id}`;
+  const damaged = { ...values, [key]: damage(values[key]) };
+  const phone = await launch(damaged, failingReads(kind === 'unreadable' ? key : null));
+  expect(await loadDetail(id)).toBeNull();
+  expect(data().details[id]).toBe('unreadable');
+  expect(await saveNotes(id, { notes: 'New', label: null })).toBe(false);
+  expect(await addRimCheck(id, sampleMeasurement())).toBe(false);
+  await saveNow();
+  expect(phone.contents()).toEqual(damaged);
+});

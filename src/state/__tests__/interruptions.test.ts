@@ -1,0 +1,159 @@
+import { describe, expect, test, vi } from 'vitest';
+import { saveNotes } from '../alignment-detail';
+import { deleteAlignment } from '../alignments';
+import { deleteCustomer } from '../customers';
+import { sampleMeasurement } from '../dev/sample-data';
+import { SAMPLE_PHONE } from '../dev/shop-data';
+import { setProngMark } from '../gauge';
+import { addRimCheck, beginLap, completeLap } from '../laps';
+import { saveNow } from '../persistence/session';
+import { addVehicle, deleteVehicle } from '../vehicles';
+import { CAR, data, launch, measure, readyPhone, relaunch, shopValues, visibleRecords } from './phone';
+
+const lastLap = () => data().alignments.at(-1).id;
+const shaky = () => ({ ...sampleMeasurement(), totalToeIntervalDeg: { front: 0.5, rear: 0.5 } });
+
+const CHANGES = {
+  'a lap': async () => {
+    const id = beginLap(data().vehicles[0].id, SAMPLE_PHONE);
+    await saveNow();
+    completeLap(id, sampleMeasurement());
+  },
+  'a vehicle and its lap in one go': () => measure(addVehicle(CAR)),
+  'a rim check': () => addRimCheck(lastLap(), shaky()),
+  'notes and a label': () => saveNotes(lastLap(), { notes: 'New tie rod ends', label: 'after' }),
+  'deleting an alignment': () => deleteAlignment(lastLap()),
+  'deleting a vehicle': () => deleteVehicle(data().vehicles[1].id),
+  'deleting a customer': () => deleteCustomer(data().customers[0].id),
+  'moving the center prong': () => setProngMark('13'),
+};
+
+/** Makes the change once, keeping what the phone held after each of its writes. */
+async function record(change) {
+  const values = await shopValues();
+  const phone = await launch(values);
+  const before = await visibleRecords();
+  const stops = [];
+  phone.onWrite = () => stops.push(phone.contents());
+  await change();
+  await saveNow();
+  return { values, before, after: await visibleRecords(), stops };
+}
+
+async function expectSound(before, after) {
+  expect(data()).toMatchObject({ status: 'ready', setAsideFrom: [], unreadKeys: [] });
+  await visibleRecords();
+  const now = await visibleRecords();
+  for (const [id, was] of Object.entries(before)) {
+    if (JSON.stringify(was) === JSON.stringify(after[id])) expect(now[id]).toEqual(was);
+    else if (after[id]) expect(now[id]).toBeDefined();
+    if (was.detail && after[id]) expect(now[id].detail.measurement).toEqual(was.detail.measurement);
+  }
+  for (const { id, state, confidence, rimChecked } of data().alignments) {
+    expect(state).not.toBe('in_progress');
+    expect(now[id].detail !== null).toBe(state === 'complete');
+    expect(confidence !== null).toBe(state === 'complete');
+    expect(rimChecked).toBe(Boolean(now[id].detail?.rimCheck));
+  }
+}
+
+describe.each(Object.entries(CHANGES))('%s', (_name, change) => {
+  test('loses nothing when the app stops after any write', async () => {
+    const { before, after, stops } = await record(change);
+    expect(stops.length).toBeGreaterThan(1);
+    for (const stop of stops) {
+      await launch(stop);
+      await expectSound(before, after);
+      if (stop !== stops.at(-1) && change !== CHANGES['a vehicle and its lap in one go']) {
+        for (const { vehicleId } of data().alignments)
+          expect(data().vehicles.map(({ id }) => id)).toContain(vehicleId);
+        for (const { customerId } of data().vehicles) {
+          expect([null, ...data().customers.map(({ id }) => id)]).toContain(customerId);
+        }
+      }
+    }
+    expect(await visibleRecords()).toEqual(after);
+  });
+
+  test('is reported, kept in memory and saved later when any write fails', async () => {
+    const { values, stops } = await record(change);
+    vi.useFakeTimers();
+    for (let failing = 0; failing < stops.length; failing++) {
+      const phone = await launch(values);
+      const before = await visibleRecords();
+      let written = 0;
+      let failingKey;
+      phone.onWrite = () => written++;
+      phone.fails = (operation, key) =>
+        operation !== 'get' && written >= failing && key === (failingKey ??= key);
+      await change();
+      expect(await saveNow()).toBe(false);
+      const after = await visibleRecords();
+      expect(after).not.toEqual(before);
+      const ifClosedNow = phone.contents();
+
+      phone.fails = () => false;
+      await vi.advanceTimersByTimeAsync(30_000);
+      expect(data().saveFailing).toBe(false);
+      await launch(phone.contents());
+      expect(await visibleRecords()).toEqual(after);
+
+      await launch(ifClosedNow);
+      await expectSound(before, after);
+    }
+  });
+});
+
+test('the free alignment is used up exactly when its lap was saved', async () => {
+  const { phone } = await readyPhone();
+  const stops = [];
+  phone.onWrite = () => stops.push(phone.contents());
+  await CHANGES['a lap']();
+  await saveNow();
+  const seen = [];
+  for (const stop of stops) {
+    await launch(stop);
+    seen.push([data().alignments[0].state, data().entitlement.freeAlignmentUsed]);
+  }
+  expect(seen).toEqual([
+    ['cancelled', false],
+    ['cancelled', false],
+    ['complete', true],
+    ['complete', true],
+  ]);
+});
+
+test('a lap whose readings never reached storage is listed as cancelled, and the user is told', async () => {
+  const { phone, vehicleId } = await readyPhone();
+  phone.fails = (operation, key) => operation === 'set' && key.startsWith('lap/');
+  measure(vehicleId);
+  await relaunch(phone);
+  expect(data().alignments).toMatchObject([{ state: 'cancelled', confidence: null }]);
+  expect(data()).toMatchObject({ unfinishedSaves: 1, entitlement: { freeAlignmentUsed: false } });
+});
+
+test('on a full phone, deleting an old alignment makes room for the waiting one', async () => {
+  const { phone, vehicleId } = await readyPhone('diyer');
+  do measure(vehicleId);
+  while (await saveNow());
+  const laps = data().alignments;
+  expect(laps.length).toBeGreaterThan(500);
+
+  laps.slice(0, 2).forEach(({ id }) => deleteAlignment(id));
+  await saveNow();
+  expect(await saveNow()).toBe(true);
+  await relaunch(phone);
+  expect(data().alignments).toEqual(laps.slice(2));
+});
+
+test('each change that fails is reported once, however often it is tried', async () => {
+  const { phone, vehicleId } = await readyPhone('garage');
+  vi.useFakeTimers();
+  phone.fails = () => true;
+  measure(vehicleId);
+  await vi.advanceTimersByTimeAsync(120_000);
+  expect(data().failedSaves).toBe(1);
+  addVehicle(CAR);
+  await vi.advanceTimersByTimeAsync(120_000);
+  expect(data()).toMatchObject({ failedSaves: 2, saveFailing: true });
+});

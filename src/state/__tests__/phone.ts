@@ -1,0 +1,78 @@
+import { afterEach, vi } from 'vitest';
+import { loadDetail } from '../alignment-detail';
+import { addCustomer } from '../customers';
+import { MemoryPlatform } from '../dev/memory-platform';
+import { SAMPLE_PHONE_CHECK, SAMPLE_SENSOR_CALIBRATION, sampleMeasurement } from '../dev/sample-data';
+import { SAMPLE_PHONE } from '../dev/shop-data';
+import { saveCalibration, savePhoneCheck } from '../gauge';
+import { beginLap, completeLap } from '../laps';
+import { loadData } from '../launch';
+import { closeSession, saveNow } from '../persistence/session';
+import { buy } from '../purchases';
+import { updateSettings, updateShopProfile } from '../settings';
+import { useData } from '../store';
+import { addVehicle } from '../vehicles';
+
+afterEach(() => {
+  closeSession();
+  vi.useRealTimers();
+});
+
+export const data = useData.getState;
+
+export const CAR = { name: 'Car A', make: 'Mazda', model: 'MX-5' };
+export const CUSTOMER = { name: 'Customer A', phone: '', email: '', notes: '' };
+
+/** Starts the app on a phone that holds these values. */
+export async function launch(values = {}, prepare = (_phone) => {}) {
+  const phone = new MemoryPlatform(values);
+  prepare(phone);
+  await loadData(phone);
+  await saveNow();
+  return phone;
+}
+
+export async function relaunch(phone) {
+  await saveNow();
+  return launch(phone.contents());
+}
+
+/** A phone that is ready for a lap of its one vehicle. */
+export async function readyPhone(plan = 'free', device = SAMPLE_PHONE) {
+  const phone = await launch();
+  if (plan !== 'free') await buy(plan);
+  savePhoneCheck(SAMPLE_PHONE_CHECK, device);
+  saveCalibration(SAMPLE_SENSOR_CALIBRATION, device);
+  const vehicleId = addVehicle(CAR);
+  await saveNow();
+  return { phone, vehicleId };
+}
+
+export function measure(vehicleId, measurement = sampleMeasurement(), device = SAMPLE_PHONE) {
+  const id = beginLap(vehicleId, device);
+  completeLap(id, measurement);
+  return id;
+}
+
+/** Something under every kind of key: two vehicles with two laps each, the second a customer's. */
+export async function shopValues() {
+  const { phone, vehicleId } = await readyPhone('mech_pro');
+  updateSettings({ safetyAccepted: true, paper: 'a4' });
+  updateShopProfile({ name: 'Shop A' });
+  const second = addVehicle({ ...CAR, name: 'Car B', customerId: addCustomer(CUSTOMER) });
+  [vehicleId, vehicleId, second, second].forEach((id, index) =>
+    measure(id, sampleMeasurement({ FL: index / 10 })),
+  );
+  await saveNow();
+  return phone.contents();
+}
+
+/** All that the user can see, by name or id. */
+export async function visibleRecords() {
+  const { vehicles, customers, alignments, settings, shopProfile, phoneCheck, calibration, entitlement } =
+    data();
+  const records = { settings, shopProfile, phoneCheck, calibration, entitlement };
+  for (const record of [...vehicles, ...customers]) records[record.id] = record;
+  for (const lap of alignments) records[lap.id] = { ...lap, detail: await loadDetail(lap.id) };
+  return records;
+}

@@ -1,0 +1,64 @@
+import { GENERIC_SPEC } from '@/lib/alignment/spec';
+import { FREE_ENTITLEMENT, withPurchase } from '@/lib/plans/entitlement';
+import { FIELD_LIMITS } from '../field-limits';
+import type { Device } from '../records';
+import {
+  SAMPLE_PHONE_CHECK,
+  sampleCalibration,
+  sampleLap,
+  sampleMeasurement,
+  type SampleData,
+} from './sample-data';
+
+export const SAMPLE_PHONE: Device = { deviceModel: 'Phone A', simulated: false };
+
+const SPEC_FORM_FIELDS = 16;
+
+/** As long as the field allows, in a script that takes three bytes a character. */
+const fullText = (field: keyof typeof FIELD_LIMITS): string => '車'.repeat(FIELD_LIMITS[field]);
+
+/** As long as a uuid. */
+const idOf = (kind: string, index: number): string => `${kind}-${index}-`.padEnd(36, '0');
+
+/** A shop's years of work at its largest: a customer for each vehicle, every field full, every lap rim-checked. */
+export function shopData(vehicleCount: number, lapCount: number): SampleData {
+  const now = new Date().toISOString();
+  const lap = sampleLap({
+    id: '',
+    vehicleId: '',
+    calibrationId: idOf('calibration', 0),
+    label: 'before',
+    rimCheck: sampleMeasurement(),
+    notes: fullText('alignmentNotes'),
+  });
+  return {
+    entitlement: withPurchase(FREE_ENTITLEMENT, { productId: 'mech_pro', token: 'sample' }),
+    phoneCheck: { ...SAMPLE_PHONE_CHECK, ...SAMPLE_PHONE, takenAt: now },
+    calibration: sampleCalibration(SAMPLE_PHONE, 1),
+    customers: Array.from({ length: vehicleCount }, (_, index) => ({
+      id: idOf('customer', index),
+      name: fullText('customerName'),
+      phone: fullText('phone'),
+      email: fullText('email'),
+      notes: fullText('customerNotes'),
+    })),
+    vehicles: Array.from({ length: vehicleCount }, (_, index) => ({
+      id: idOf('vehicle', index),
+      name: fullText('nickname'),
+      make: fullText('make'),
+      model: fullText('model'),
+      year: 2016,
+      customerId: idOf('customer', index),
+      spec: { ...GENERIC_SPEC, mode: 'custom' },
+      specText: Object.fromEntries(
+        Array.from({ length: SPEC_FORM_FIELDS }, (_, field) => [`field${field}`, fullText('specText')]),
+      ),
+      steeringRatio: 15,
+      createdAt: now,
+    })),
+    laps: Array.from({ length: lapCount }, (_, index) => ({
+      detail: lap.detail,
+      summary: { ...lap.summary, id: idOf('lap', index), vehicleId: idOf('vehicle', index % vehicleCount) },
+    })),
+  };
+}
