@@ -16,7 +16,7 @@ import {
   type Vehicle,
 } from '@/state/records';
 
-const DEMO_DEVICE: Device = { deviceModel: 'Simulator', simulated: true };
+const DEMO_DEVICE: Device = { deviceModel: 'Simulator (typical)', simulated: true };
 
 export interface Seed {
   plan?: PlanId;

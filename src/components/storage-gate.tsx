@@ -8,9 +8,21 @@ import { saveNow } from '@/state/persistence/session';
 import { useData } from '@/state/store';
 
 import { Button } from './button';
+import { askToConfirm } from './confirm-dialog';
 import { Notice } from './notice';
 import { Page } from './page';
 import { describeKeys } from './storage-notice';
+
+async function goOnWithoutUnread(): Promise<void> {
+  // AsyncStorage on iOS unlists a file that it could not read with its next write of any key.
+  const confirmed = await askToConfirm({
+    title: 'Go on without it?',
+    message: 'The phone may then lose that part for good. Restart the phone first, if you have not.',
+    confirmLabel: 'Go on',
+    destructive: true,
+  });
+  if (confirmed) await loadData(devicePlatform, { withoutUnread: true });
+}
 
 /** Loads the stored data, and shows the app only once it is safe to change. */
 export function StorageGate({ children }: { children: ReactNode }): ReactNode {
@@ -48,16 +60,12 @@ export function StorageGate({ children }: { children: ReactNode }): ReactNode {
       back={false}
       eyebrow="Saved data"
       title="Could not be read"
-      intro="Nothing has been changed. Try again, or restart the phone."
+      intro="Nothing has been changed. Try again. If that fails, restart the phone and open the app."
     >
       {unreadKeys.length > 0 && <Notice tone="caution" message={`Not read: ${describeKeys(unreadKeys)}.`} />}
       <Button label="Try again" icon="refresh-cw" onPress={() => void loadData(devicePlatform)} />
       {unreadKeys.length > 0 && (
-        <Button
-          label="Go on without it"
-          kind="outline"
-          onPress={() => void loadData(devicePlatform, { withoutUnread: true })}
-        />
+        <Button label="Go on without it" kind="outline" onPress={() => void goOnWithoutUnread()} />
       )}
     </Page>
   );

@@ -45,7 +45,7 @@ export function StorageNotice(): ReactElement {
         <Notice
           tone="caution"
           title="Some data could not be read"
-          message={`Affected: ${describeKeys(unreadKeys)}. That part is left as it was, and changes to it are not saved. Reopen the app to try again.`}
+          message={`Affected: ${describeKeys(unreadKeys)}. Changes to that part are not saved. Reopen the app to try again.`}
         />
       )}
       {damaged.length > 0 && (

@@ -19,8 +19,6 @@ export class BillingError extends Error {
 
 /** An app store. Its calls reject with a `BillingError`. */
 export interface Billing {
-  /** True when nothing is charged; the Plans screen then says so. */
-  readonly isTestStore: boolean;
   /** The five plans and the extra vehicle. */
   getProducts(): Promise<Product[]>;
   purchase(productId: ProductId): Promise<Receipt>;

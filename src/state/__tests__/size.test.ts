@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import app from '../../../app.json';
 import { loadDetail } from '../alignment-detail';
 import { deleteCustomer } from '../customers';
 import { byteLength } from '../dev/memory-platform';
@@ -10,7 +11,7 @@ import { deleteVehicle } from '../vehicles';
 import { data, launch, measure, readyPhone, relaunch } from './phone';
 
 const MB = 2 ** 20;
-const TOTAL_MB = 256;
+const TOTAL_MB = app.expo.plugins.find(([name]) => name.endsWith('storage-size'))[1].megabytes;
 
 const launchShop = (vehicles, laps) =>
   launch(storedValues(shopData(vehicles, laps)), (phone) => (phone.totalBytes = TOTAL_MB * MB));

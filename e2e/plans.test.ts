@@ -1,0 +1,83 @@
+import { subDays } from 'date-fns';
+import { expect, test } from 'vitest';
+
+import { expectAccessible } from './support/access';
+import { screenshot, see, shown, tap } from './support/actions';
+import { LARGE_PHONE, openApp } from './support/browser';
+import { seed } from './support/seed';
+
+const currentPlan = (page) => shown(page, 'Current plan').locator('..').innerText();
+const forSale = (page) => page.getByRole('button', { name: /^Buy/ }).allInnerTexts();
+
+test('Acceptance 12: offline, buying DIYer asks for a connection and leaves the plan unchanged', async () => {
+  const page = await openApp('/plans', { storage: seed() });
+  await see(page, 'Current plan');
+  await page.context().setOffline(true);
+  await tap(page, 'Buy DIYer');
+  await see(page, 'Purchase needs a connection');
+  expect(await currentPlan(page)).toMatch(/Free$/);
+
+  await page.context().setOffline(false);
+  await page.reload();
+  expect(await currentPlan(page)).toMatch(/Free$/);
+});
+
+test('purchases raise the plan, outlast a restart, and come back with Restore', async () => {
+  const page = await openApp('/plans', { storage: seed() });
+  await see(page, 'It charges nothing');
+  await expectAccessible(page);
+  await screenshot(page, 'plans free');
+  expect(await forSale(page)).toEqual([
+    'Buy DIYer',
+    'Buy Garage',
+    'Buy Mobile Mechanic',
+    'Buy Mobile Mechanic Pro',
+  ]);
+
+  await tap(page, 'Buy Garage');
+  await see(page, 'Your plan is Garage');
+  await tap(page, 'Buy Extra vehicle');
+  await see(page, '1 of 6');
+  await screenshot(page, 'plans bought');
+  await page.reload();
+  await see(page, '1 of 6');
+  expect(await forSale(page)).toEqual([
+    'Buy Mobile Mechanic',
+    'Buy Mobile Mechanic Pro',
+    'Buy Extra vehicle',
+  ]);
+
+  await page.evaluate(() => localStorage.removeItem('entitlement'));
+  await page.reload();
+  await see(page, '1 of 1');
+  await tap(page, 'Restore purchases');
+  await see(page, '1 of 6');
+});
+
+test('a store that refuses or does not answer leaves the plan unchanged', async () => {
+  const page = await openApp('/plans', {
+    storage: seed({ plan: 'diyer' }),
+    prepare: (each) => each.clock.install(),
+  });
+  await tap(page, 'Refuses', 'radio');
+  await tap(page, 'Buy Garage');
+  await see(page, 'The test store refused');
+
+  await tap(page, 'Times out', 'radio');
+  await tap(page, 'Restore purchases');
+  expect(await page.getByRole('button', { name: 'Buy Garage' }).isDisabled()).toBe(true);
+  await page.clock.fastForward(30_000);
+  await see(page, 'Purchase needs a connection');
+  expect(await currentPlan(page)).toMatch(/DIYer$/);
+});
+
+test('an expired yearly plan falls back to the one-time plan, and can be bought again', async () => {
+  const entitlement = { oneTimePlan: 'diyer', expiresAt: subDays(new Date(), 1).toISOString() } as const;
+  const storage = seed({ plan: 'mech_yearly', entitlement, vehicles: [{}, {}, {}] });
+  const page = await openApp('/plans', { storage, viewport: LARGE_PHONE });
+  await see(page, 'Your yearly plan ended');
+  await see(page, '1 in use, 2 view-only');
+  await screenshot(page, 'plans expired');
+  await tap(page, 'Buy Mobile Mechanic');
+  await see(page, '3, no limit');
+});

@@ -1,0 +1,74 @@
+import { expect, test } from 'vitest';
+
+import { expectAccessible } from './support/access';
+import { screenshot, see, shown, tap } from './support/actions';
+import { openApp } from './support/browser';
+import { seed } from './support/seed';
+
+const stored = (page) => page.evaluate(() => ({ ...localStorage }));
+
+/** Makes one of localStorage's methods throw for a key, until the page's `mended` is set. */
+const breaking = (method, key) => (page) =>
+  page.addInitScript(`{
+    const real = Storage.prototype.${method};
+    Storage.prototype.${method} = function (...args) {
+      if (args[0] === '${key}' && !window.mended) throw new Error('Storage failed');
+      return real.apply(this, args);
+    };
+  }`);
+
+test('a damaged record is skipped and reported until the notice is dismissed', async () => {
+  const storage = seed({ plan: 'garage', vehicles: [{}, {}] });
+  storage['vehicles/0'] = storage['vehicles/0'].replace('"name":"Car A"', '"name":7');
+  const page = await openApp('/', { storage });
+  await see(page, 'Car B');
+  await page.reload();
+  await see(page, 'Damaged data was set aside');
+  await screenshot(page, 'storage damaged');
+  await tap(page, 'Dismiss');
+  await page.reload();
+  await see(page, 'Car B');
+  expect(await shown(page, 'Damaged data').count()).toBe(0);
+  expect((await stored(page))['set-aside/0/vehicles/0']).toContain('"name":7');
+});
+
+test('a failed read is explained, changes nothing, and can be tried again', async () => {
+  const page = await openApp('/', { storage: seed(), prepare: breaking('getItem', 'vehicles/0') });
+  await see(page, 'Not read: vehicles');
+  await expectAccessible(page);
+  await screenshot(page, 'storage unreadable');
+  await page.evaluate('window.mended = true');
+  await tap(page, 'Try again');
+  await see(page, 'Car A');
+});
+
+test('the user can go on without what cannot be read', async () => {
+  const storage = seed({ plan: 'garage' });
+  const page = await openApp('/', { storage, prepare: breaking('getItem', 'entitlement') });
+  await tap(page, 'Go on without it');
+  await tap(page, 'Go on');
+  await see(page, 'Some data could not be read');
+  await screenshot(page, 'storage without plan');
+  expect(await stored(page)).toEqual(storage);
+});
+
+test('data from a newer version is left alone', async () => {
+  const storage = { ...seed(), settings: '{"version":2}' };
+  const page = await openApp('/', { storage });
+  await see(page, 'Update the app');
+  await screenshot(page, 'storage newer');
+  expect(await stored(page)).toEqual(storage);
+});
+
+test('a failed write is shown, kept in memory and saved when storage works again', async () => {
+  const page = await openApp('/plans', { storage: seed(), prepare: breaking('setItem', 'entitlement') });
+  await tap(page, 'Buy Garage');
+  await see(page, 'Could not save');
+  await see(page, '1 of 5');
+  await tap(page, 'Back');
+  await see(page, 'Recent changes are not saved');
+  await screenshot(page, 'storage failing');
+  await page.evaluate('window.mended = true');
+  await shown(page, 'Recent changes are not saved').waitFor({ state: 'hidden' });
+  expect((await stored(page)).entitlement).toContain('garage');
+});

@@ -1,0 +1,79 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/app-text';
+import { cardStyle } from '@/components/card';
+import { ConfidenceChip } from '@/components/confidence-chip';
+import { askToConfirm } from '@/components/confirm-dialog';
+import { IconButton } from '@/components/icon-button';
+import { Row } from '@/components/row';
+import { SimulatedTag } from '@/components/simulated-tag';
+import { Tag } from '@/components/tag';
+import { Touchable } from '@/components/touchable';
+import { palette, space } from '@/constants/tokens';
+import { formatMoment } from '@/lib/dates';
+import { deleteAlignment } from '@/state/alignments';
+import { currentRights } from '@/state/plan';
+import type { Alignment } from '@/state/records';
+
+async function confirmDeletion({ id, startedAt, state }: Alignment): Promise<void> {
+  const { plan, canMeasure } = currentRights();
+  const wasTheFreeOne = state === 'complete' && plan === 'free' && !canMeasure;
+  const confirmed = await askToConfirm({
+    title: 'Delete this alignment?',
+    message: `The alignment of ${formatMoment(startedAt)} will be removed from this phone for good.${
+      wasTheFreeOne ? ' Deleting it does not give the free alignment back.' : ''
+    }`,
+    confirmLabel: 'Delete',
+    destructive: true,
+  });
+  if (confirmed) deleteAlignment(id);
+}
+
+export function HistoryRow({ alignment }: { alignment: Alignment }): ReactElement {
+  const { id, state, confidence, label, rimChecked, simulated } = alignment;
+  const moment = formatMoment(alignment.startedAt);
+  const summary = (
+    <>
+      <AppText variant="strong">{moment}</AppText>
+      <Row wrap style={styles.tags}>
+        {confidence && <ConfidenceChip level={confidence} />}
+        {state === 'failed' && <Tag label="Inconsistent, no results" tone="bad" icon="alert-triangle" />}
+        {state === 'cancelled' && <Tag label="Cancelled" icon="slash" />}
+        {label && <Tag label={label === 'before' ? 'Before' : 'After'} icon="tag" />}
+        {rimChecked && <Tag label="Rim check" icon="rotate-cw" />}
+        {simulated && <SimulatedTag />}
+      </Row>
+    </>
+  );
+  return (
+    <View style={[cardStyle, styles.row]}>
+      {state === 'cancelled' ? (
+        <View style={styles.summary}>{summary}</View>
+      ) : (
+        <Touchable style={styles.summary} onPress={() => router.push(`/alignment/${id}`)}>
+          {summary}
+        </Touchable>
+      )}
+      <IconButton
+        icon="trash-2"
+        label={`Delete the alignment of ${moment}`}
+        onPress={() => void confirmDeletion(alignment)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 0,
+    padding: 0,
+    paddingRight: 4,
+    backgroundColor: palette.bar,
+  },
+  summary: { flex: 1, gap: space.tight, paddingVertical: space.gap, paddingLeft: 16 },
+  tags: { columnGap: space.tight },
+});

@@ -1,0 +1,41 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { Button } from '@/components/button';
+import { EmptyState } from '@/components/empty-state';
+import { ListPage } from '@/components/list-page';
+import { MissingPage } from '@/components/missing-page';
+import { useVehicleAlignments } from '@/state/alignments';
+import { useVehicle, vehicleTitle } from '@/state/vehicles';
+
+import { HistoryRow } from './history-row';
+
+export function HistoryScreen(): ReactElement {
+  const { vehicleId } = useLocalSearchParams<{ vehicleId: string }>();
+  const vehicle = useVehicle(vehicleId);
+  const alignments = useVehicleAlignments(vehicleId);
+
+  if (!vehicle) return <MissingPage what="vehicle" />;
+  return (
+    <ListPage
+      eyebrow={vehicleTitle(vehicle)}
+      title="History"
+      intro={alignments.length > 0 ? 'Newest first. Tap a lap to open it.' : undefined}
+      items={alignments}
+      renderItem={(alignment) => <HistoryRow alignment={alignment} />}
+      empty={
+        <EmptyState
+          icon="clock"
+          title="No alignments yet"
+          message="Each lap of this vehicle will be listed here."
+        >
+          <Button
+            label="Measure"
+            icon="crosshair"
+            onPress={() => router.replace(`/vehicle/${vehicleId}/lap`)}
+          />
+        </EmptyState>
+      }
+    />
+  );
+}

@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+
+import { Card } from '@/components/card';
+import { Notice } from '@/components/notice';
+import { ValueRow } from '@/components/value-row';
+import { formatMoment } from '@/lib/dates';
+import { usePlanRights } from '@/state/plan';
+import { useData } from '@/state/store';
+import { useHasRoomForVehicle } from '@/state/vehicles';
+
+import { vehicleUse } from './plan-wording';
+
+export function CurrentPlan(): ReactElement {
+  const rights = usePlanRights();
+  const hasRoom = useHasRoomForVehicle();
+  const vehicleCount = useData(({ vehicles }) => vehicles.length);
+  const expiresAt = useData(({ entitlement }) => entitlement?.expiresAt);
+
+  if (rights.plan === null) {
+    return (
+      <Notice
+        tone="caution"
+        title="Your plan could not be read"
+        message="Restore your purchases, or reopen the app."
+      />
+    );
+  }
+  const freeLaps = rights.canMeasure ? '1 free alignment left' : 'Free alignment used';
+  return (
+    <>
+      <Card>
+        <ValueRow label="Current plan" value={rights.name} tone="accent" />
+        <ValueRow label="Vehicles" value={vehicleUse(rights, vehicleCount)} />
+        <ValueRow label="Measuring" value={rights.plan === 'free' ? freeLaps : 'Unlimited'} />
+        {rights.plan === 'mech_yearly' && expiresAt && (
+          <ValueRow label="Paid until" value={formatMoment(expiresAt)} />
+        )}
+      </Card>
+      {rights.yearlyExpired && expiresAt ? (
+        <Notice
+          tone="caution"
+          title={`Your yearly plan ended on ${formatMoment(expiresAt)}`}
+          message="Nothing was deleted, and all of it can still be read. If you have renewed, restore your purchases."
+        />
+      ) : (
+        !hasRoom && <Notice message={`The ${rights.name} plan has no room for another vehicle.`} />
+      )}
+    </>
+  );
+}

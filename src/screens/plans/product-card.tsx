@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/app-text';
+import { Card } from '@/components/card';
+import { Row } from '@/components/row';
+import { Tag } from '@/components/tag';
+import { palette, space } from '@/constants/tokens';
+import { type ProductId, productName } from '@/lib/plans/catalog';
+
+import { paymentOf, PRODUCT_DETAILS } from './plan-wording';
+
+interface ProductCardProps {
+  product: ProductId;
+  isCurrent: boolean;
+  price?: string;
+  /** The button that buys it, if it is for sale. */
+  children?: ReactElement | false;
+}
+
+export function ProductCard({ product, isCurrent, price, children }: ProductCardProps): ReactElement {
+  return (
+    <Card style={[styles.card, isCurrent && styles.current]}>
+      <View style={styles.words}>
+        <Row spread wrap>
+          <AppText variant="heading" role="heading" aria-level={2}>
+            {productName(product)}
+          </AppText>
+          {isCurrent && <Tag label="Your plan" tone="accent" icon="check" />}
+        </Row>
+        <AppText variant="small" tone="muted">
+          {PRODUCT_DETAILS[product]}
+        </AppText>
+        {product !== 'free' && (
+          <AppText variant="label">{[paymentOf(product), price].filter(Boolean).join(' · ')}</AppText>
+        )}
+      </View>
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { backgroundColor: palette.bar },
+  current: { borderColor: palette.accent },
+  words: { gap: space.tight },
+});
