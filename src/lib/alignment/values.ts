@@ -5,6 +5,8 @@ import { AXLE_WHEELS, AXLES, WHEEL_NAMES, type Axle, type Wheel } from './wheels
 /** A rated angle with what it takes to show it. */
 export interface NamedValue extends RatedAngle {
   label: string;
+  /** For a chart's axis. */
+  shortLabel: string;
   kind: AngleKind;
   /** Its range is a generic target, not the maker's. */
   generic: boolean;
@@ -19,29 +21,36 @@ export const wheelsOf = (axle: Axle): Wheel[] => [AXLE_WHEELS[axle].left, AXLE_W
 /** Front before rear and left before right, as printouts list them. */
 export const WHEELS_AS_READ = AXLES.flatMap(wheelsOf);
 
-const named = (results: AlignmentResults, angle: RatedAngle, label: string, kind: AngleKind): NamedValue => ({
+const named = (
+  results: AlignmentResults,
+  angle: RatedAngle,
+  kind: AngleKind,
+  label: string,
+  shortLabel: string,
+): NamedValue => ({
   ...angle,
   label,
+  shortLabel,
   kind,
   generic: results.spec.mode === 'generic',
 });
 
 /** The axle's total, then its left and right wheel. */
 export const toeValues = (results: AlignmentResults, axle: Axle): NamedValue[] => [
-  named(results, results.totalToe[axle], `${capitalized(axle)} total toe`, 'toe'),
+  named(results, results.totalToe[axle], 'toe', `${capitalized(axle)} total toe`, capitalized(axle)),
   ...wheelsOf(axle).map((wheel) =>
-    named(results, results.wheels[wheel].toe, `${wheelTitle(wheel)} toe`, 'toe'),
+    named(results, results.wheels[wheel].toe, 'toe', `${wheelTitle(wheel)} toe`, wheel),
   ),
 ];
 
 export const camberValue = (results: AlignmentResults, wheel: Wheel): NamedValue =>
-  named(results, results.wheels[wheel].camber, `${wheelTitle(wheel)} camber`, 'camber');
+  named(results, results.wheels[wheel].camber, 'camber', `${wheelTitle(wheel)} camber`, wheel);
 
 export const thrustValue = (results: AlignmentResults): NamedValue =>
-  named(results, results.thrust, 'Thrust angle', 'heading');
+  named(results, results.thrust, 'heading', 'Thrust angle', 'Thrust');
 
 export const steerAheadValue = (results: AlignmentResults): NamedValue => ({
-  ...named(results, results.steerAhead, 'Steer-ahead', 'heading'),
+  ...named(results, results.steerAhead, 'heading', 'Steer-ahead', 'Steer'),
   generic: true,
 });
 

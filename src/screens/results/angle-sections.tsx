@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { AppText } from '@/components/app-text';
+import { DividedCard } from '@/components/divided-card';
 import { Row } from '@/components/row';
 import { Section } from '@/components/section';
 import { ToeUnitPicker } from '@/components/toe-unit-picker';
@@ -10,7 +11,6 @@ import { camberValue, steerAheadValue, thrustValue, toeValues, wheelsOf } from '
 import { AXLES } from '@/lib/alignment/wheels';
 
 import { CamberPicture } from './camber-picture';
-import { GaugeCard } from './gauge-card';
 import type { ShownResults } from './shown-results';
 import { SteeringWheelPicture } from './steering-wheel-picture';
 import { ValueGauge } from './value-gauge';
@@ -20,12 +20,12 @@ export function ToeSection({ results, toeDisplay }: ShownResults): ReactElement 
     <Section title="Toe" detail={`${MEANINGS.toe} Tap a value for the reasons behind its confidence.`}>
       <ToeUnitPicker />
       {AXLES.map((axle) => (
-        <GaugeCard key={axle}>
+        <DividedCard key={axle}>
           <AppText>{toeFinding(results, axle, toeDisplay).text}</AppText>
           {toeValues(results, axle).map((value) => (
             <ValueGauge key={value.label} value={value} toeDisplay={toeDisplay} />
           ))}
-        </GaugeCard>
+        </DividedCard>
       ))}
     </Section>
   );
@@ -35,7 +35,7 @@ export function CamberSection({ results, toeDisplay }: ShownResults): ReactEleme
   return (
     <Section title="Camber" detail={`${MEANINGS.camber} Drawn from behind, exaggerated.`}>
       {AXLES.map((axle) => (
-        <GaugeCard key={axle}>
+        <DividedCard key={axle}>
           <CamberPicture results={results} axle={axle} />
           {wheelsOf(axle).map((wheel) => (
             <ValueGauge
@@ -45,7 +45,7 @@ export function CamberSection({ results, toeDisplay }: ShownResults): ReactEleme
               aside={`floor slope ${formatSize(results.wheels[wheel].floorSlopeDeg)}`}
             />
           ))}
-        </GaugeCard>
+        </DividedCard>
       ))}
     </Section>
   );
@@ -54,11 +54,11 @@ export function CamberSection({ results, toeDisplay }: ShownResults): ReactEleme
 export function ThrustSection({ results, toeDisplay }: ShownResults): ReactElement {
   return (
     <Section title="Thrust and steering" detail={`${MEANINGS.thrust} ${MEANINGS.steerAhead}`}>
-      <GaugeCard>
+      <DividedCard>
         <ValueGauge value={thrustValue(results)} toeDisplay={toeDisplay} />
         <AppText>{thrustText(results)}</AppText>
-      </GaugeCard>
-      <GaugeCard>
+      </DividedCard>
+      <DividedCard>
         <ValueGauge value={steerAheadValue(results)} toeDisplay={toeDisplay} aside="generic target" />
         <Row>
           <SteeringWheelPicture deg={results.steeringWheelDeg} />
@@ -67,7 +67,7 @@ export function ThrustSection({ results, toeDisplay }: ShownResults): ReactEleme
             <AppText tone="muted">This takes a steering ratio of {results.steeringRatio} to 1.</AppText>
           </AppText>
         </Row>
-      </GaugeCard>
+      </DividedCard>
     </Section>
   );
 }

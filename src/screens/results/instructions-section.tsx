@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
+import { DividedCard } from '@/components/divided-card';
 import { Icon } from '@/components/icon';
 import { Notice } from '@/components/notice';
 import { Row } from '@/components/row';
@@ -18,7 +19,6 @@ import {
 import { wheelTitle } from '@/lib/alignment/values';
 import { isLeft } from '@/lib/alignment/wheels';
 
-import { GaugeCard } from './gauge-card';
 import type { ShownResults } from './shown-results';
 
 export function InstructionsSection({ results, toeDisplay }: ShownResults): ReactElement {
@@ -31,7 +31,7 @@ export function InstructionsSection({ results, toeDisplay }: ShownResults): Reac
       detail="This brings each front wheel to the middle of its target. Adjust guides you live while you turn the tie rod."
     >
       {rearNeedsWork(results) && <Notice tone="caution" message={REAR_FIRST_ADVICE} />}
-      <GaugeCard>
+      <DividedCard>
         {FRONT_WHEELS.map((wheel) => {
           const { amountDeg, onTarget, text } = lapInstruction(
             results,
@@ -56,7 +56,7 @@ export function InstructionsSection({ results, toeDisplay }: ShownResults): Reac
             </Row>
           );
         })}
-      </GaugeCard>
+      </DividedCard>
       {offered && (
         <SwitchRow
           label="Aim along the thrust line"

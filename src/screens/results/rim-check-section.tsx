@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { AppText } from '@/components/app-text';
+import { DividedCard } from '@/components/divided-card';
 import { Button } from '@/components/button';
 import { Notice } from '@/components/notice';
 import { Row } from '@/components/row';
@@ -12,7 +13,6 @@ import { rimCheckRefusal } from '@/state/lap-blocker';
 import type { Alignment } from '@/state/records';
 import { useData } from '@/state/store';
 
-import { GaugeCard } from './gauge-card';
 import type { ShownResults } from './shown-results';
 
 const TONES = { none: 'neutral', removed: 'good', refused: 'bad' } as const;
@@ -48,7 +48,7 @@ export function RimCheckSection({
       {rimCheck.state === 'none' && <RimCheckOffer alignment={alignment} />}
       {rimCheck.state === 'removed' && (
         <>
-          <GaugeCard>
+          <DividedCard>
             {runoutRows(rimCheck.runout, toeDisplay).map(({ label, toe, camber, bent }) => (
               <Row key={label} spread wrap>
                 <AppText variant="strong">{label}</AppText>
@@ -58,7 +58,7 @@ export function RimCheckSection({
                 {bent && <Tag tone="caution" icon="alert-triangle" label="More runout than makers allow" />}
               </Row>
             ))}
-          </GaugeCard>
+          </DividedCard>
           <AppText variant="small" tone="muted">
             {FRONT_PAIR_NOTE}
           </AppText>

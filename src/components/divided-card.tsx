@@ -1,11 +1,12 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Card } from '@/components/card';
 import { palette, space } from '@/constants/tokens';
 
+import { Card } from './card';
+
 /** A card with a rule between its children. */
-export function GaugeCard({ children }: { children: ReactNode }): ReactElement {
+export function DividedCard({ children }: { children: ReactNode }): ReactElement {
   return (
     <Card style={styles.card}>
       {Children.map(children, (child, index) => (

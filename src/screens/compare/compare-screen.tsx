@@ -1,0 +1,82 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+
+import { Button } from '@/components/button';
+import { EmptyState } from '@/components/empty-state';
+import { ListPage } from '@/components/list-page';
+import { MechanicOnlyPage } from '@/components/mechanic-only-page';
+import { MissingPage } from '@/components/missing-page';
+import { Page } from '@/components/page';
+import { useCompleteAlignments } from '@/hooks/use-complete-alignments';
+import { suggestedPair } from '@/lib/alignment/pairing';
+import { usePlanRights } from '@/state/plan';
+import type { Alignment, Vehicle } from '@/state/records';
+import { useVehicle, vehicleTitle } from '@/state/vehicles';
+
+import { Changes } from './changes';
+import { LapRow } from './lap-row';
+
+type Side = 'before' | 'after';
+
+interface ComparePageProps {
+  vehicle: Vehicle;
+  laps: Alignment[];
+  openedId?: string;
+}
+
+function ComparePage({ vehicle, laps, openedId }: ComparePageProps): ReactElement {
+  const [pair, setPair] = useState(() => suggestedPair(laps, openedId));
+  const [choosing, setChoosing] = useState<Side | null>(null);
+  const eyebrow = vehicleTitle(vehicle);
+
+  if (choosing) {
+    const choose = (lap: Alignment): void => {
+      const otherSide = choosing === 'before' ? 'after' : 'before';
+      const swapped = { before: pair.after, after: pair.before };
+      setPair(lap.id === pair[otherSide].id ? swapped : { ...pair, [choosing]: lap });
+      setChoosing(null);
+    };
+    return (
+      <ListPage
+        eyebrow={eyebrow}
+        title={`Choose the ${choosing} lap`}
+        items={laps}
+        renderItem={(lap) => <LapRow lap={lap} onPress={() => choose(lap)} />}
+        footer={<Button label="Keep the same lap" kind="outline" onPress={() => setChoosing(null)} />}
+      />
+    );
+  }
+  return (
+    <Page eyebrow={eyebrow} title="Compare">
+      <LapRow side="Before" lap={pair.before} onPress={() => setChoosing('before')} />
+      <LapRow side="After" lap={pair.after} onPress={() => setChoosing('after')} />
+      <Changes beforeId={pair.before.id} afterId={pair.after.id} />
+    </Page>
+  );
+}
+
+export function CompareScreen(): ReactElement {
+  const { vehicleId, alignmentId } = useLocalSearchParams<{ vehicleId: string; alignmentId?: string }>();
+  const vehicle = useVehicle(vehicleId);
+  const laps = useCompleteAlignments(vehicleId);
+  const { mechanicTools } = usePlanRights();
+
+  if (!vehicle) return <MissingPage what="vehicle" />;
+  if (mechanicTools === 'none') {
+    return (
+      <MechanicOnlyPage title="Compare" intro="See what changed between two alignments, value by value." />
+    );
+  }
+  if (laps.length >= 2) return <ComparePage vehicle={vehicle} laps={laps} openedId={alignmentId} />;
+  return (
+    <Page eyebrow={vehicleTitle(vehicle)} title="Compare">
+      <EmptyState
+        icon="bar-chart-2"
+        title="Two laps needed"
+        message="Comparing takes two complete laps of this vehicle. Measure it before and after the work."
+      >
+        <Button label="Measure" onPress={() => router.replace(`/vehicle/${vehicle.id}/lap`)} />
+      </EmptyState>
+    </Page>
+  );
+}

@@ -1,0 +1,64 @@
+import { format } from 'date-fns';
+
+import { type MeasuredAlignment, useAlignmentResults } from '@/hooks/use-alignment-results';
+import { useCompleteAlignments } from '@/hooks/use-complete-alignments';
+import { labeledBefore } from '@/lib/alignment/pairing';
+import { formatMoment } from '@/lib/dates';
+import { safeFileName } from '@/lib/file-name';
+import { reportHtml } from '@/lib/report/report';
+import type { ReportedLap } from '@/lib/report/report-input';
+import { readLogo } from '@/services/logo';
+import { sharePdf } from '@/services/printing';
+import { fontFaceCss } from '@/services/printing/fonts';
+import { useCustomer } from '@/state/customers';
+import { usePlanRights } from '@/state/plan';
+import type { Customer, ShopProfile } from '@/state/records';
+import { useData } from '@/state/store';
+import { vehicleDescription, vehicleTitle } from '@/state/vehicles';
+
+interface Report {
+  /** What the plan adds to the report; null where it adds nothing. */
+  shop: ShopProfile | null;
+  customer: Customer | null;
+  beforeId: string | undefined;
+  before: ReturnType<typeof useAlignmentResults>;
+  share: () => Promise<void>;
+}
+
+const reported = ({ alignment, results }: MeasuredAlignment): ReportedLap => ({
+  results,
+  date: formatMoment(alignment.startedAt),
+  simulated: alignment.simulated,
+});
+
+/** Gathers what goes into an alignment's report, and shares it as a PDF. */
+export function useReport(measured: MeasuredAlignment): Report {
+  const { alignment, vehicle, detail } = measured;
+  const { toeDisplay, paper } = useData((data) => data.settings);
+  const isMechanic = usePlanRights().mechanicTools !== 'none';
+  const shop = useData((data) => (isMechanic ? data.shopProfile : null));
+  const customer = useCustomer(isMechanic ? vehicle.customerId : null) ?? null;
+  const laps = useCompleteAlignments(vehicle.id);
+  const beforeId =
+    isMechanic && alignment.label === 'after' ? labeledBefore(laps, alignment.id)?.id : undefined;
+  const before = useAlignmentResults(beforeId);
+
+  async function share(): Promise<void> {
+    const title = vehicleTitle(vehicle);
+    const html = reportHtml({
+      ...reported(measured),
+      before: typeof before === 'object' ? reported(before) : null,
+      vehicle: { title, description: vehicle.name && vehicleDescription(vehicle) },
+      notes: detail.notes,
+      shop: shop && { ...shop, logo: await readLogo(shop.logoUri) },
+      customer,
+      toeDisplay,
+      paper,
+      fontCss: await fontFaceCss(),
+    });
+    const name = safeFileName(`Alignment ${format(alignment.startedAt, 'yyyy-MM-dd')} ${title}`, 'pdf');
+    await sharePdf({ html, paper, name });
+  }
+
+  return { shop, customer, beforeId, before, share };
+}
