@@ -34,6 +34,8 @@ export type WheelMeasurement = z.infer<typeof wheelMeasurementSchema>;
 /** What a lap that passed every gate measured, unrounded. */
 export const lapMeasurementSchema = z.object({
   wheels: z.record(z.enum(WHEELS), wheelMeasurementSchema),
+  /** Along the car; positive when the nose is up. */
+  floorPitchDeg: z.number(),
   totalToeIntervalDeg: z.record(z.enum(AXLES), z.number()),
   thrustIntervalDeg: z.number(),
   steerAheadIntervalDeg: z.number(),

@@ -82,6 +82,7 @@ export const sampleMeasurement = (toeDeg: Angles = {}, camberDeg: Angles = {}): 
     repeatDiffDeg: 0.01,
   })),
   totalToeIntervalDeg: { front: 0.04, rear: 0.04 },
+  floorPitchDeg: 0.2,
   thrustIntervalDeg: 0.03,
   steerAheadIntervalDeg: 0.03,
   closureResidualDeg: 0.02,

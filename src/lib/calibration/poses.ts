@@ -1,0 +1,77 @@
+import type { Pose } from '../capture/attitude-tracker';
+import { apply, fromColumns, transpose, type Mat3 } from '../inertial/rotation';
+import { angleBetweenRad, cross, DEG_PER_RAD, dot, scale, unit, type Vec3 } from '../inertial/vector';
+import type { CalibrationHold } from './view';
+
+export type TakenPoses = Partial<Record<CalibrationHold, Pose>>;
+
+/** Floor and wall need not be level or plumb, nor the turns exact, so these are wide. */
+const FLAT_DEG = 10;
+const FACE_DOWN_DEG = 40;
+const TURN_DEG = 35;
+const WEDGE_DEG = { least: 4, most: 25 };
+
+const NOT_ON_WALL = 'Put all three prongs against the same wall.';
+
+const apartDeg = (a: Vec3, b: Vec3): number => angleBetweenRad(a, b) * DEG_PER_RAD;
+
+/** `phoneFromBracket` to a few degrees, from gravity on the floor and at the wall. */
+export function roughMount(floor: Pose, wall: Pose): Mat3 {
+  const x = unit(cross(wall.up, floor.up));
+  return fromColumns(x, cross(floor.up, x), floor.up);
+}
+
+/** What is wrong with a pose for this hold, judged against the holds before it, since the mount is not known yet. */
+export function judgePose(hold: CalibrationHold, pose: Pose, taken: TakenPoses): string | null {
+  const { floor, wall } = taken;
+  if (!floor) return null;
+  const flat = apartDeg(pose.up, floor.up) < FLAT_DEG;
+  if (hold === 'floor' || hold === 'floor-half-turn') {
+    if (!flat) return 'Stand the bracket on its prongs, screen up.';
+    if (hold === 'floor') return null;
+    const turn = apply(
+      transpose(floor.worldFromPhone),
+      apply(pose.worldFromPhone, unit(cross(floor.up, [1, 2, 3]))),
+    );
+    return apartDeg(turn, cross([1, 2, 3], floor.up)) < TURN_DEG
+      ? null
+      : 'Turn it half way round on the same spot.';
+  }
+  if (hold === 'face-down') {
+    return apartDeg(pose.up, scale(floor.up, -1)) < FACE_DOWN_DEG ? null : 'Turn it over, screen down.';
+  }
+  const leanDeg = (of: Pose): number => 90 - apartDeg(of.up, floor.up);
+  if (!wall) return Math.abs(leanDeg(pose)) < FLAT_DEG ? null : 'Hold it upright, prongs against the wall.';
+
+  const [x, y] = apply(transpose(roughMount(floor, wall)), pose.up);
+  const facing = (of: Pose): Vec3 => apply(of.worldFromPhone, floor.up);
+  const near = (rollDeg: number): boolean =>
+    dot([x, y, 0], [Math.sin(rollDeg / DEG_PER_RAD), Math.cos(rollDeg / DEG_PER_RAD), 0]) >
+    Math.cos(TURN_DEG / DEG_PER_RAD);
+  const offWall = apartDeg(facing(pose), facing(wall)) > TURN_DEG;
+  const seated = offWall || Math.abs(leanDeg(pose) - leanDeg(wall)) > FLAT_DEG ? NOT_ON_WALL : null;
+
+  switch (hold) {
+    case 'wall':
+      return near(0) ? seated : 'Hold it upright, prongs against the wall.';
+    case 'wall-after-circle':
+      if (!near(0)) return 'Hold it upright, prongs against the wall.';
+      if (taken[hold] || Math.abs(pose.turnedRad - wall.turnedRad) > Math.PI) return seated;
+      return 'Turn yourself once round to the left first.';
+    case 'wall-quarter-left':
+      return near(90) ? seated : 'Turn it so that the center prong points left.';
+    case 'wall-quarter-right':
+      return near(-90) ? seated : 'Turn it so that the center prong points right.';
+    case 'wall-upside-down':
+      return near(180) ? seated : 'Turn it upside down.';
+    case 'wall-upside-down-wedge': {
+      if (!near(180)) return 'Keep it upside down.';
+      const tiltDeg = leanDeg(pose) - leanDeg(taken['wall-upside-down']!);
+      if (tiltDeg < -WEDGE_DEG.least) {
+        return 'It leans the wrong way. The wedge goes on the center prong; if it is there, start again with the screen up.';
+      }
+      if (tiltDeg < WEDGE_DEG.least) return 'Put the wedge on the center prong.';
+      return offWall || tiltDeg > WEDGE_DEG.most ? NOT_ON_WALL : null;
+    }
+  }
+}

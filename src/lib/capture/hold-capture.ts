@@ -1,0 +1,158 @@
+import { Evidence } from '../inertial/evidence';
+import { Intake, type SampleFault } from '../inertial/intake';
+import type { SampleListener } from '../inertial/sample';
+import type { SensorModel } from '../inertial/sensor-model';
+import type { Span, TickLog } from '../inertial/ticks';
+import { RAD_PER_DEG } from '../inertial/vector';
+import { LIMITS } from '../limits';
+import { AttitudeTracker, type Pose } from './attitude-tracker';
+import type { RunFault } from './faults';
+import { Stillness } from './stillness';
+import type { CaptureView, Cue } from './view';
+
+export interface Hold extends Span {
+  pose: Pose;
+}
+
+/** What a run decides about its holds. */
+export interface HoldGuide {
+  /** What is wrong with this pose for the hold being asked for, or null. */
+  judge(pose: Pose): string | null;
+  taken(hold: Hold): void;
+  /** The user held a wrong pose for as long as a reading takes. */
+  refused?(pose: Pose): void;
+  /** The heading was lost after the first hold, or time is up. */
+  fault(fault: RunFault): void;
+}
+
+/** A lift turns the bracket at least this far and lasts this long; a tap on the screen does neither. */
+const LIFT_RAD = 1.5 * RAD_PER_DEG;
+const LIFT_S = 0.5;
+/** A pose is nudged once it has been held this long, and a missing lift after this long. */
+const NUDGE_S = 0.7;
+const LIFT_NUDGE_S = 2;
+const HOLD_S = LIMITS.settleS + LIMITS.readingS;
+
+export const LIFT_NUDGE = 'Lift the bracket clear first.';
+
+/** Turns samples into holds: lift, place, keep still, beep, read. */
+export class HoldCapture {
+  readonly ticks: TickLog;
+  readonly evidence: Evidence;
+  readonly stillness: Stillness;
+  readonly tracker: AttitudeTracker;
+  holdsTaken = 0;
+  private readonly intake = new Intake((fault) => this.onTick(fault));
+  private stopped = false;
+  private phase: CaptureView['phase'] = 'place';
+  private nudge: string | null = null;
+  /** The hold under way. */
+  private hold: Hold | null = null;
+  /** The last tick with a wrong pose or a lift to make; a hold starts after it. */
+  private unready = 0;
+  private refusedRest = -1;
+  private lift = { fromS: 0, fromRad: 0, movingS: 0 };
+
+  constructor(
+    model: SensorModel,
+    private readonly guide: HoldGuide,
+    private readonly onCue: (cue: Cue) => void,
+  ) {
+    this.ticks = this.intake.ticks;
+    this.evidence = new Evidence(this.ticks);
+    this.stillness = new Stillness(this.ticks, model);
+    this.tracker = new AttitudeTracker(this.ticks, model, this.stillness);
+  }
+
+  readonly push: SampleListener = (t, gx, gy, gz, ax, ay, az) => {
+    if (!this.stopped) this.intake.push(t, gx, gy, gz, ax, ay, az);
+  };
+
+  /** The rest that has not ended yet. */
+  get openRest(): Span | null {
+    const { since } = this.stillness;
+    return since === null ? null : { from: since, to: this.ticks.length };
+  }
+
+  view(): CaptureView {
+    const { phase, nudge, hold } = this;
+    const progress = hold ? Math.min(1, this.ticks.spanS(hold) / HOLD_S) : 0;
+    return { phase, nudge, progress, stillness: this.stillness.meter };
+  }
+
+  /** Takes a reading that has had its beep, since no more samples will come. */
+  flush(): void {
+    if (!this.stopped && this.phase === 'reading') this.take();
+  }
+
+  stop(): void {
+    this.stopped = true;
+  }
+
+  private onTick(fault: SampleFault | null): void {
+    const { ticks } = this;
+    if (ticks.startS(ticks.length) > LIMITS.longestRunS) return this.guide.fault('too-long');
+    if (fault && (this.holdsTaken > 0 || this.phase === 'reading')) return this.guide.fault(fault);
+    const restFrom = this.stillness.since;
+    this.stillness.update(fault !== null);
+    this.tracker.update();
+    const rest = this.openRest;
+    if (restFrom !== null && !rest) this.evidence.addRest({ from: restFrom, to: ticks.length - 1 });
+
+    if (this.phase === 'lift') this.awaitLift(rest);
+    else if (this.phase === 'reading') this.read(rest);
+    else this.settle(rest);
+  }
+
+  private awaitLift(rest: Span | null): void {
+    const { ticks, lift } = this;
+    if (!rest) lift.movingS += ticks.durationS(ticks.length - 1);
+    const lifted = lift.movingS >= LIFT_S && this.tracker.travelRad - lift.fromRad >= LIFT_RAD;
+    const idle = rest && ticks.startS(rest.to) - Math.max(lift.fromS, ticks.startS(rest.from)) > LIFT_NUDGE_S;
+    this.nudge = idle ? LIFT_NUDGE : null;
+    // Small shifts with a rest between them do not add up to a lift.
+    if (rest && ticks.spanS(rest) > LIFT_S)
+      this.lift = { ...lift, fromRad: this.tracker.travelRad, movingS: 0 };
+    if (lifted) this.phase = 'place';
+    this.unready = ticks.length;
+  }
+
+  private settle(rest: Span | null): void {
+    this.phase = 'place';
+    this.hold = null;
+    if (!rest) {
+      // A nudge stays up while the user makes the small move that it asks for.
+      if (this.stillness.meter < 0.3) this.nudge = null;
+      return;
+    }
+    const { pose } = this.tracker;
+    const wrong = this.guide.judge(pose);
+    const restS = this.ticks.spanS(rest);
+    if (wrong) {
+      this.unready = rest.to;
+      if (restS >= NUDGE_S) this.nudge = wrong;
+      if (restS < HOLD_S || this.refusedRest === rest.from) return;
+      this.refusedRest = rest.from;
+      return this.guide.refused?.(pose);
+    }
+    this.nudge = null;
+    this.hold = { from: Math.max(rest.from, this.unready), to: rest.to, pose };
+    this.phase = this.ticks.spanS(this.hold) < LIMITS.settleS ? 'settling' : 'reading';
+    if (this.phase === 'reading') this.onCue('beep');
+  }
+
+  private read(rest: Span | null): void {
+    if (rest) this.hold = { from: this.hold!.from, to: rest.to, pose: this.tracker.pose };
+    if (!rest || this.ticks.spanS(this.hold!) >= HOLD_S) this.take();
+  }
+
+  private take(): void {
+    const hold = this.hold!;
+    this.hold = null;
+    this.phase = 'lift';
+    this.lift = { fromS: this.ticks.startS(hold.to), fromRad: this.tracker.travelRad, movingS: 0 };
+    this.holdsTaken++;
+    this.onCue('done');
+    this.guide.taken(hold);
+  }
+}

@@ -1,0 +1,45 @@
+import { DEG_PER_RAD, type Vec3 } from '../inertial/vector';
+import { LIMITS } from '../limits';
+import type { LevelView } from './view';
+
+export type Stance = 'wheel' | 'sill' | 'floor';
+
+const TILT_LIMITS_DEG: Record<Stance, [side: number, lean: number]> = {
+  wheel: [LIMITS.levelDeg, LIMITS.wheelTiltDeg],
+  sill: [LIMITS.levelDeg, LIMITS.levelDeg],
+  floor: [LIMITS.floorTiltDeg, LIMITS.floorTiltDeg],
+};
+
+/** Farther out than this it is another pose, not a matter of levelling. */
+const OTHER_POSE_DEG = 25;
+
+/** `up` is in the bracket's axes. */
+export function levelOf([x, y, z]: Vec3, stance: Stance): LevelView {
+  const [sideLimitDeg, leanLimitDeg] = TILT_LIMITS_DEG[stance];
+  return {
+    sideDeg: Math.atan2(x, Math.hypot(y, z)) * DEG_PER_RAD,
+    sideLimitDeg,
+    leanDeg: (stance === 'floor' ? Math.atan2(y, z) : Math.atan2(z, y)) * DEG_PER_RAD,
+    leanLimitDeg,
+  };
+}
+
+export function isOtherPose({ sideDeg, leanDeg }: LevelView): boolean {
+  return Math.hypot(sideDeg, leanDeg) > OTHER_POSE_DEG;
+}
+
+export function levelNudge(up: Vec3, stance: Stance): string | null {
+  const level = levelOf(up, stance);
+  const sideOff = Math.abs(level.sideDeg) >= level.sideLimitDeg;
+  const leanOff = Math.abs(level.leanDeg) >= level.leanLimitDeg;
+  if (!sideOff && !leanOff) return null;
+  if (stance === 'floor') {
+    return isOtherPose(level)
+      ? 'Lay the bracket on its prongs beside the tire.'
+      : 'The floor is too steep here.';
+  }
+  if (isOtherPose(level)) return `Hold the bracket upright on the ${stance}.`;
+  if (sideOff) return `Lower the ${level.sideDeg > 0 ? 'right' : 'left'} end.`;
+  if (stance === 'wheel') return "Put all three prongs on the rim's lip.";
+  return level.leanDeg > 0 ? 'Tip the top toward you.' : 'Tip the top toward the car.';
+}

@@ -1,0 +1,168 @@
+import { WHEEL_NAMES, type Wheel } from '../alignment/wheels';
+import { mountOf } from '../calibration/mount';
+import { POSE_DOUBT, priorFrom } from '../calibration/priors';
+import type { SensorCalibration } from '../calibration/record';
+import { SENSORS_DISAGREE } from '../capture/faults';
+import type { HoldCapture } from '../capture/hold-capture';
+import type { Segments } from '../inertial/evidence';
+import { fitSegments, SENSORS_DISAGREE_CHI_SQUARED, type Fit, type Prior } from '../inertial/fit';
+import type { Mat3 } from '../inertial/rotation';
+import { measureRoughness, USUAL_ROUGHNESS } from '../inertial/roughness';
+import { SensorModel } from '../inertial/sensor-model';
+import { DEG_PER_RAD } from '../inertial/vector';
+import { LIMITS } from '../limits';
+import { anglesOf } from './angles';
+import { fittedHolds, headingOf, pointerOf, type FittedHold } from './bearings';
+import { CarFit, type Slip } from './car-fit';
+import { driftReasons, measureDrift } from './drift';
+import { holdEquations, roughCar, UNKNOWN, type HoldEquation } from './equations';
+import type { LapOutcome, Reading } from './measurement';
+import type { LapHold } from './order';
+import { takeReadings } from './readings';
+
+export interface Verdict {
+  outcome: LapOutcome;
+  /** Another round could mend it. */
+  canGoOn: boolean;
+}
+
+/** The plateaus before A that its bias is taken from; more would add time and no accuracy. */
+const RECENT_PLATEAUS = 8;
+/** Log odds of a slip from which the fit allows for it, the finished lap fails, and an unfinished one is ended. */
+const SLIP_ODDS = { allowed: -1, failed: 4.5, ended: 9 };
+/** A phone that leans this differently from its calibration has been re-seated. */
+const RESEAT_DEG = 0.4;
+/** χ² of the lap's full turn from which the gyroscope no longer matches its calibration. */
+const TURN_CHI_SQUARED = 30;
+const SILL_REPEAT_DEG = 0.25;
+const LARGEST_TOE_DEG = 4;
+/** A total toe less certain than this is no use for setting it. */
+const WIDEST_INTERVAL_DEG = 0.2;
+
+const refuse = (reasons: string[], canGoOn = false): Verdict => ({
+  outcome: { state: 'failed', reasons },
+  canGoOn,
+});
+
+/** Every verdict that a lap's holds can get: on a repeat, on the lap so far, and on the whole. */
+export class LapJudge {
+  readonly model: SensorModel;
+  readonly phoneFromBracket: Mat3;
+  private readonly prior: Prior;
+
+  constructor(calibration: SensorCalibration) {
+    this.model = new SensorModel(calibration.model);
+    this.phoneFromBracket = mountOf(calibration);
+    this.prior = priorFrom(calibration);
+  }
+
+  /** |A − B| in heading. */
+  repeatDiffDeg(capture: HoldCapture, a: LapHold, b: LapHold): number {
+    const fit = fitSegments(this.segments(capture, [a, b], RECENT_PLATEAUS), this.prior, USUAL_ROUGHNESS);
+    const [first, second] = fittedHolds([a, b], fit, this.phoneFromBracket);
+    return Math.abs(fit.belief.meanOf(headingOf(second, pointerOf(first)))) * DEG_PER_RAD;
+  }
+
+  /** At the end of a visit: a reason to end the lap now, or a warning that it will need another round. */
+  soFar(capture: HoldCapture, taken: readonly LapHold[]): { fatal: string | null; warning: string | null } {
+    const fit = fitSegments(this.segments(capture, taken), this.prior, USUAL_ROUGHNESS);
+    const holds = fittedHolds(taken, fit, this.phoneFromBracket);
+    const { trouble } = checkCradle(
+      fit,
+      holds,
+      holdEquations(holds, fit.belief, roughCar(holds)),
+      SLIP_ODDS.ended,
+    );
+    const { wheel, round } = holds[holds.length - 1];
+    const strayed =
+      round > holds[0].round &&
+      measureDrift(takeReadings(fit, holds).readings).spreadDeg > 1.5 * LIMITS.spreadDeg;
+    const warning = `The rounds disagree by the ${WHEEL_NAMES[wheel]} wheel: the steering or the car may have moved. Finish this round, then go once more.`;
+    return { fatal: trouble, warning: strayed ? warning : null };
+  }
+
+  /** `taken` is two whole rounds. Only a lap that passes every gate gets the fully tied fit. */
+  whole(capture: HoldCapture, taken: readonly LapHold[], repeatDiffDeg: Record<Wheel, number>): Verdict {
+    const run = this.segments(capture, taken);
+    const fit = fitSegments(run, this.prior, measureRoughness(run, this.prior));
+    if (!(fit.worstTilt < SENSORS_DISAGREE_CHI_SQUARED)) return refuse([SENSORS_DISAGREE]);
+    const holds = fittedHolds(taken, fit, this.phoneFromBracket);
+    const worldFromCar = roughCar(holds);
+    const equations = holdEquations(holds, fit.belief, worldFromCar);
+    const { trouble, slip } = checkCradle(fit, holds, equations, SLIP_ODDS.failed);
+    if (trouble) return refuse([trouble]);
+
+    const { readings, turnSurprise } = takeReadings(fit, holds);
+    const { residuals, ...drift } = measureDrift(readings);
+    const biasStepped = run.segments.some(
+      ({ step, move, plateau }) => step && move && plateau.from > taken[0].from,
+    );
+    const reasons = [...driftReasons({ ...drift, residuals }, biasStepped), ...sillReasons(readings)];
+    if (reasons.length) return refuse(reasons, true);
+    if (turnSurprise > TURN_CHI_SQUARED) {
+      return refuse([
+        'The walk round the car did not add up to a full turn. Let the phone settle to the temperature here, then calibrate again.',
+      ]);
+    }
+
+    const car = new CarFit(equations, fit.belief).solve(slip.odds > SLIP_ODDS.allowed ? slip.hold : Infinity);
+    const angles = anglesOf(car, worldFromCar, repeatDiffDeg);
+    if (!Object.values(angles.wheels).every(({ toeDeg }) => Math.abs(toeDeg) < LARGEST_TOE_DEG)) {
+      return refuse([
+        'A wheel points far from straight ahead. Center the steering, and keep the prongs on the metal lip.',
+      ]);
+    }
+    if (!Object.values(angles.totalToeIntervalDeg).every((interval) => interval < WIDEST_INTERVAL_DEG)) {
+      return refuse(
+        [
+          'The gyroscope was too unsteady in this lap to fix the toe. Keep the moves short, and run Phone Check.',
+        ],
+        true,
+      );
+    }
+    return { outcome: { state: 'complete', measurement: { ...angles, ...drift, readings } }, canGoOn: false };
+  }
+
+  private segments(capture: HoldCapture, holds: readonly LapHold[], recent?: number): Segments {
+    return capture.evidence.segments(holds, capture.openRest, this.model, POSE_DOUBT.calibrated, recent);
+  }
+}
+
+/** Judged on tilts alone, so that a wheel that moved is not blamed on the phone. */
+function checkCradle(
+  fit: Fit,
+  holds: readonly FittedHold[],
+  equations: readonly HoldEquation[],
+  failingOdds: number,
+): { trouble: string | null; slip: Slip } {
+  const tilts = new CarFit(
+    equations.filter(({ subject }) => subject === 'camber' || subject === 'floor'),
+    fit.belief,
+  );
+  const plain = tilts.solve();
+  const slip = tilts.likeliestSlip(plain);
+  const reseat = plain.estimate({ index: [UNKNOWN.reseat], weight: [1] });
+  let trouble: string | null = null;
+  if (slip.odds > failingOdds) {
+    trouble = `The phone moved in its cradle, at about the ${WHEEL_NAMES[holds[slip.hold].wheel]} wheel. Clamp it firmly and calibrate again.`;
+  } else if ((Math.abs(reseat.mean) - Math.sqrt(reseat.variance)) * DEG_PER_RAD > RESEAT_DEG) {
+    trouble =
+      'The phone sits differently in the bracket than at its calibration, or the floor is twisted. Calibrate again.';
+  }
+  return { trouble, slip };
+}
+
+/** Each sill is compared with its own wheel, so that drift plays no part. */
+function sillReasons(readings: readonly Reading[]): string[] {
+  return (['RL', 'RR'] as const).flatMap((wheel) => {
+    const of = (kind: string): number[] =>
+      readings.filter((it) => it.wheel === wheel && it.kind === kind).map(({ headingDeg }) => headingDeg);
+    const [sill, rim] = [of('sill'), of('B')];
+    const change = sill[1] - sill[0];
+    return Math.min(Math.abs(change), Math.abs(change - (rim[1] - rim[0]))) <= SILL_REPEAT_DEG
+      ? []
+      : [
+          `The two sill readings by the ${WHEEL_NAMES[wheel]} wheel disagree. Use the same upright, flat spot each time.`,
+        ];
+  });
+}

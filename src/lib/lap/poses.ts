@@ -1,0 +1,51 @@
+import { isLeft, WHEEL_NAMES } from '../alignment/wheels';
+import type { Pose } from '../capture/attitude-tracker';
+import { isOtherPose, levelNudge, levelOf } from '../capture/level';
+import { Z } from '../inertial/bracket-attitude';
+import { apply, column, transpose, type Mat3 } from '../inertial/rotation';
+import { RAD_PER_DEG, wrapRad, type Vec3 } from '../inertial/vector';
+import { stanceOf, type LapHold } from './order';
+import type { LapStep } from './view';
+
+/** No wheel or sill is this far from parallel with the last one. */
+const ASKEW_RAD = 20 * RAD_PER_DEG;
+
+/** Tells whether the bracket is where the lap wants it. */
+export class LapPoses {
+  constructor(private readonly phoneFromBracket: Mat3) {}
+
+  /** In the bracket's axes. */
+  up(pose: Pose): Vec3 {
+    return apply(transpose(this.phoneFromBracket), pose.up);
+  }
+
+  /** `last` is the last hold on a wheel. */
+  nudge(pose: Pose, step: LapStep, last: LapHold | undefined): string | null {
+    return this.misplaced(pose, step, last) ?? levelNudge(this.up(pose), stanceOf(step.kind));
+  }
+
+  /** As `nudge`, but only for a bracket that is somewhere else altogether, not merely off level. */
+  misplaced(pose: Pose, step: LapStep, last: LapHold | undefined): string | null {
+    const stance = stanceOf(step.kind);
+    if (isOtherPose(levelOf(this.up(pose), stance))) return levelNudge(this.up(pose), stance);
+    if (stance === 'floor' || !last) return null;
+    const crossed = isLeft(step.wheel) !== isLeft(last.wheel);
+    const off = Math.abs(wrapRad(this.turnRad(last.pose, pose) - (crossed ? Math.PI : 0)));
+    if (off < ASKEW_RAD) return null;
+    if (off > Math.PI / 2) return `Wrong side of the car. Go to the ${WHEEL_NAMES[step.wheel]} wheel.`;
+    return stance === 'sill'
+      ? 'Put both outer prongs on the sill.'
+      : 'Put all three prongs on the rim, wheels straight.';
+  }
+
+  /** The turn about the vertical between two upright poses, counter-clockwise, whole turns included. */
+  turnRad(from: Pose, to: Pose): number {
+    const turned = to.turnedRad - from.turnedRad;
+    return turned + wrapRad(this.headingRad(to) - this.headingRad(from) - turned);
+  }
+
+  private headingRad({ worldFromPhone }: Pose): number {
+    const [x, y] = apply(worldFromPhone, column(this.phoneFromBracket, Z));
+    return Math.atan2(y, x);
+  }
+}
