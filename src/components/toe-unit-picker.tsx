@@ -1,13 +1,9 @@
 import { type ReactElement, useState } from 'react';
 
-import {
-  diameterNote,
-  isLength,
-  TOE_DIAMETER_IN,
-  type ToeDisplay,
-  toeDisplaySchema,
-  type ToeUnit,
-} from '@/lib/alignment/format';
+import { mmToInches } from '@/lib/alignment/angle';
+import { diameterNote, isLength, type ToeDisplay, type ToeUnit } from '@/lib/alignment/format';
+import { readDiameterMm } from '@/lib/specs/diameter';
+import { attempt, type Reading } from '@/lib/specs/problem';
 import { updateSettings } from '@/state/settings';
 import { useData } from '@/state/store';
 
@@ -21,27 +17,27 @@ const UNITS: { value: ToeUnit; label: string }[] = [
   { value: 'inches', label: 'Inches' },
 ];
 
+const readDiameterIn = (text: string): Reading<number> => attempt(() => mmToInches(readDiameterMm(text)));
+
 function DiameterField({ toeDisplay }: { toeDisplay: ToeDisplay }): ReactElement {
   const [typed, setTyped] = useState<string | null>(null);
-  const displayWith = (text: string): ToeDisplay | undefined =>
-    toeDisplaySchema.safeParse({ ...toeDisplay, diameterIn: Number(text.replace(',', '.')) }).data;
-  const refused = typed !== null && !displayWith(typed);
+  const problem = typed === null ? undefined : readDiameterIn(typed).problem;
   const inUse = diameterNote(toeDisplay);
 
   return (
     <TextBox
-      label="Diameter in inches"
+      label="Diameter, in inches or mm"
       inputMode="decimal"
       returnKeyType="done"
       value={typed ?? String(toeDisplay.diameterIn)}
       onChangeText={(text) => {
         setTyped(text);
-        const changed = displayWith(text);
-        if (changed) updateSettings({ toeDisplay: changed });
+        const diameterIn = readDiameterIn(text).value;
+        if (diameterIn) updateSettings({ toeDisplay: { ...toeDisplay, diameterIn } });
       }}
-      onBlur={() => refused || setTyped(null)}
+      onBlur={() => problem ?? setTyped(null)}
       hint={`${inUse} Use the one that your manual or toe plates use: the rim’s or the tire’s.`}
-      error={refused ? `Enter ${TOE_DIAMETER_IN.min} to ${TOE_DIAMETER_IN.max} inches. ${inUse}` : undefined}
+      error={problem && `${problem} ${inUse}`}
     />
   );
 }

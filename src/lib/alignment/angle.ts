@@ -18,6 +18,9 @@ export const halfDifference = (a: number, b: number): number => Decimal.sub(a, b
 
 export const inchesToMm = (inches: number): number => Decimal.mul(inches, MM_PER_INCH).toNumber();
 
+/** To a hundredth of an inch. */
+export const mmToInches = (mm: number): number => Decimal.div(mm, MM_PER_INCH).toDecimalPlaces(2).toNumber();
+
 /** Toe as a length across a circle of this diameter, in the diameter's unit. */
 export const toeDegToLength = (toeDeg: number, diameter: number): number =>
   diameter * Math.tan((toeDeg * Math.PI) / 180);
