@@ -51,7 +51,7 @@ export function drawCar(random: Random): Car {
   };
 }
 
-export function carTruth({ toeDeg, camberDeg }: Car): Truth {
+export function carTruth({ toeDeg, camberDeg }: Pick<Car, 'toeDeg' | 'camberDeg'>): Truth {
   const thrustDeg = (toeDeg.RL - toeDeg.RR) / 2;
   return {
     toeDeg,
