@@ -17,7 +17,7 @@ interface Spread {
 
 const BETWEEN_PHONES: Spread = {
   gyroScale: 0.02,
-  gyroCross: 0.015,
+  gyroCross: 0.007,
   gSensitivityDegPerS: 0.03,
   accelBiasMS2: 0.4,
   accelScale: 0.02,

@@ -1,4 +1,4 @@
-import type { Plateau } from './plateaus';
+import { rateVariance, type Plateau } from './plateaus';
 import { GRAVITY_M_S2 } from './sample';
 import type { SensorModel } from './sensor-model';
 import { TUNING } from './tuning';
@@ -36,7 +36,7 @@ export function trackBias(
       plateau,
       {
         rate: model.withoutG(plateau.rate, plateau.accel),
-        variance: (noise ** 2 + plateau.wobble) / plateau.weightS,
+        variance: rateVariance(plateau, noise),
       },
     ]),
   );

@@ -1,5 +1,5 @@
 import { trackBias } from './bias-steps';
-import { noiseSquares, pooledNoise } from './gyro-noise';
+import { pooledNoise, scatterOf, type Scatter } from './gyro-noise';
 import { summariseMove, type Move } from './move';
 import { findPlateaus, interiorOf, summarisePlateau, type Plateau } from './plateaus';
 import type { SensorModel } from './sensor-model';
@@ -31,15 +31,15 @@ export interface Segments {
 /** A run's rests and moves, each summarised once. */
 export class Evidence {
   private readonly plateaus: Plateau[] = [];
-  private readonly squares: number[] = [];
+  private readonly scatters: Scatter[] = [];
   private readonly moves = new WeakMap<SensorModel, Map<string, Move>>();
 
   constructor(private readonly ticks: TickLog) {}
 
   addRest(rest: Span): void {
     if (this.ticks.spanS(rest) < TUNING.shortestRestS) return;
-    this.squares.push(...noiseSquares(this.ticks, interiorOf(this.ticks, rest)));
-    this.plateaus.push(...findPlateaus(this.ticks, rest, pooledNoise(this.squares)));
+    this.scatters.push(scatterOf(this.ticks, interiorOf(this.ticks, rest)));
+    this.plateaus.push(...findPlateaus(this.ticks, rest, pooledNoise(this.scatters)));
   }
 
   /**
@@ -56,8 +56,8 @@ export class Evidence {
     const { ticks } = this;
     const ongoing = open && ticks.spanS(open) >= TUNING.shortestRestS ? open : null;
     const noise = pooledNoise([
-      ...this.squares,
-      ...(ongoing ? noiseSquares(ticks, interiorOf(ticks, ongoing)) : []),
+      ...this.scatters,
+      ...(ongoing ? [scatterOf(ticks, interiorOf(ticks, ongoing))] : []),
     ]);
     const all = [...this.plateaus, ...(ongoing ? findPlateaus(ticks, ongoing, noise) : [])];
     const plateaus = all.slice(Math.max(0, all.findIndex(({ to }) => to > holds[0]?.from) - recent));
@@ -74,7 +74,9 @@ export class Evidence {
     plateaus.forEach((whole, i) => {
       const hold = chosen.indexOf(whole);
       const atRest = !turning.has(whole);
-      if (!atRest && hold < 0) return;
+      // A scrap cut from a rest's end is the start of the move, unless the bias stepped there.
+      const scrap = whole.weightS < TUNING.scrapS && !steps[i] && !steps[i + 1];
+      if ((!atRest || scrap) && hold < 0) return;
       const plateau = atRest ? whole : this.middleOf(whole, noise);
       const previous = segments.at(-1)?.plateau;
       const level = atRest || !bias ? model.withoutG(plateau.rate, plateau.accel) : bias;

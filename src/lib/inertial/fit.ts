@@ -1,7 +1,7 @@
 import type { Segment, Segments } from './evidence';
 import { Gaussian, type Linear } from './gaussian';
 import type { Move } from './move';
-import type { Plateau } from './plateaus';
+import { rateVariance, type Plateau } from './plateaus';
 import { apply, fromRotationVector, IDENTITY, multiply, row, shortestTurn, type Mat3 } from './rotation';
 import { GRAVITY_M_S2 } from './sample';
 import { MODEL_SIZE, STATE, STATE_SIZE, SYMMETRIC_ENTRY, type SensorModel } from './sensor-model';
@@ -81,10 +81,12 @@ export function fitSegments(run: Segments, prior: Prior, roughness: Roughness, k
     if (i > 0) for (const k of AXES) belief.mean[STATE.attitude + k] -= levelling[k];
 
     if (segment.atRest) observeRest(belief, worldFromPhone, plateau, noise);
-    fit.worstTilt = Math.max(
-      fit.worstTilt,
-      observeGravity(belief, worldFromPhone, plateau, model, roughness),
-    );
+    if (plateau.weightS >= TUNING.scrapS) {
+      fit.worstTilt = Math.max(
+        fit.worstTilt,
+        observeGravity(belief, worldFromPhone, plateau, model, roughness),
+      );
+    }
     if (keepHolds && segment.hold >= 0) {
       fit.holds[segment.hold] = { worldFromPhone, index: belief.size, plateau };
       for (const k of AXES)
@@ -174,8 +176,8 @@ function observeRest(belief: Gaussian, worldFromPhone: Mat3, plateau: Plateau, n
       addTerm(miss, STATE.gSensitivity + 3 * i + j, g[j], 0);
       addTerm(miss, STATE.earth + j, worldFromPhone[3 * j + i], 0);
     }
-    belief.observeZero(miss, (noise ** 2 + plateau.wobble) / plateau.weightS);
-    belief.widen(STATE.attitude + i, STATE.attitude + i, plateau.wobble * plateau.weightS);
+    belief.observeZero(miss, rateVariance(plateau, noise));
+    belief.widen(STATE.attitude + i, STATE.attitude + i, plateau.turnVariance);
   }
 }
 

@@ -1,4 +1,5 @@
-import { noiseSquares } from './gyro-noise';
+import { median } from '../statistics';
+import { scatterOf, unsteadinessOf } from './gyro-noise';
 import type { Span, TickLog } from './ticks';
 import { TUNING } from './tuning';
 import { add, dot, scale, subtract, ZERO, type Vec3 } from './vector';
@@ -12,8 +13,10 @@ export interface Plateau extends Span {
   accel: Vec3;
   /** Of `accel`, on each axis. */
   accelVariance: number;
-  /** Noise density that the phone's own does not explain, rad²/s: an unsteady hand or a swaying car. */
-  wobble: number;
+  /** What an unsteady hand adds to the variance of `rate`, on each axis. */
+  handVariance: number;
+  /** Of the turn that an unsteady hand hid between the plateau's two ends, on each axis. */
+  turnVariance: number;
 }
 
 /** Left out at each end of a rest until its edges are known. */
@@ -23,14 +26,19 @@ const SHORTEST_S = 0.3;
 const EDGE_CHI_SQUARED = 7;
 /** The slow first or last part of a move hides in the noise for about this long. */
 const EDGE_GUARD_S = 0.05;
-/** A plateau this many times noisier than the phone, in variance, has wobble. */
-const WOBBLY = 5;
+/** A tick's squared distance from the median, over the usual one, from which it is not gravity alone. */
+const STRAY = 5;
+/** With three degrees of freedom. */
+const MEDIAN_CHI_SQUARED = 2.37;
 
 const squared = (v: Vec3): number => dot(v, v);
 
 /** The variance of a plain mean rate over `seconds` in a hand's hold. */
 const meanVariance = (noise: number, seconds: number): number =>
   noise ** 2 / seconds + 2 * (TUNING.tremorRad / seconds) ** 2;
+
+export const rateVariance = ({ weightS, handVariance }: Plateau, noise: number): number =>
+  noise ** 2 / weightS + handVariance;
 
 export function interiorOf(ticks: TickLog, rest: Span): Span {
   return { from: ticks.offset(rest.from, MARGIN_S), to: ticks.offset(rest.to, -MARGIN_S) };
@@ -50,26 +58,36 @@ export function summarisePlateau(ticks: TickLog, span: Span, noise: number): Pla
   const { from, to } = span;
   const shares = Array.from({ length: to - from }, (_, k) => fade(ticks, span, from + k));
   const share = (i: number): number => shares[i - from];
-  const accel = ticks.meanAccel(span, share);
   let sum = 0;
   let sumOfSquares = 0;
-  let scatter = 0;
   for (let i = from; i < to; i++) {
     sum += share(i) * ticks.durationS(i);
     sumOfSquares += share(i) ** 2 * ticks.durationS(i);
-    scatter += squared(subtract(ticks.accel(i), accel));
   }
-  const squares = noiseSquares(ticks, span);
-  const own = squares.reduce((total, square) => total + square / squares.length, 0);
+  const { tremor, wobble } = unsteadinessOf(scatterOf(ticks, span), noise);
+  const turnVariance = (2 * tremor) / TUNING.fadeS + wobble * sum;
   return {
     from,
     to,
     middleS: (ticks.startS(from) + ticks.startS(to)) / 2,
     weightS: (sum * sum) / sumOfSquares,
     rate: ticks.meanRate(span, share),
-    accel,
-    accelVariance: scatter / (3 * (to - from) ** 2),
-    wobble: own > WOBBLY * noise ** 2 ? own : 0,
+    ...gravityIn(ticks, span),
+    handVariance: turnVariance / (sum * sum),
+    turnVariance,
+  };
+}
+
+/** The bracket can slide on and off without turning, so ticks that stray from the median are left out. */
+function gravityIn(ticks: TickLog, span: Span): Pick<Plateau, 'accel' | 'accelVariance'> {
+  const accels = Array.from({ length: span.to - span.from }, (_, k) => ticks.accel(span.from + k));
+  const [x, y, z] = [0, 1, 2].map((axis) => median(accels.map((accel) => accel[axis])));
+  const strays = accels.map((accel) => squared(subtract(accel, [x, y, z])));
+  const usual = median(strays);
+  const kept = strays.map((stray) => (stray <= STRAY * usual ? 1 : 0));
+  return {
+    accel: ticks.meanAccel(span, (i) => kept[i - span.from]),
+    accelVariance: usual / MEDIAN_CHI_SQUARED / kept.filter(Boolean).length,
   };
 }
 

@@ -17,11 +17,13 @@ export const TUNING = {
   swayRadPerS: 2 * Math.PI * 6,
 
   /** A plateau fades in and out over this long, so that tremor at its ends averages away. */
-  fadeS: 0.2,
+  fadeS: 0.3,
   /** Angle of a hand's tremor while it presses the bracket on a wheel. */
   tremorRad: 0.004 * DEG,
   /** A rest that was not asked for counts as evidence from this length. */
   shortestRestS: 1.2,
+  /** In a plateau shorter than this, rest cannot be told from the slow start of a move. */
+  scrapS: 0.7,
   /** Longer rests are cut into pieces, so that the bias can wander through them. */
   longestPlateauS: 5,
   /** χ² (3 degrees of freedom) from which a change in rate is taken for a step in the bias. */
