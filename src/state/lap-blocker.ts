@@ -1,7 +1,7 @@
 import { differenceInMinutes } from 'date-fns';
 import { isViewOnlyVehicle, planRights } from '@/lib/plans/rights';
 import { CALIBRATION_MESSAGES, calibrationState, isSameDevice } from './gauge';
-import type { Device } from './records';
+import type { Device, PhoneCheck } from './records';
 import type { DataState } from './store';
 
 /** Later than this the car has probably been driven or adjusted, and two laps no longer describe one state. */
@@ -38,6 +38,20 @@ export function rimCheckRefusal(
     : null;
 }
 
+/** Why this phone can neither measure nor be calibrated, or null if it can. */
+export function phoneBlocker(phoneCheck: PhoneCheck | null, device: Device): LapBlocker | null {
+  if (phoneCheck === null || phoneCheck.verdict === 'retry' || !isSameDevice(phoneCheck, device)) {
+    return { remedy: 'phone-check', message: 'Run Phone Check first, to see that this phone can measure.' };
+  }
+  if (phoneCheck.verdict === 'fail') {
+    return {
+      remedy: 'phone-check',
+      message: ['This phone failed Phone Check.', ...phoneCheck.reasons].join(' '),
+    };
+  }
+  return null;
+}
+
 function planRefusal(data: DataState, position: number, isRimCheck: boolean, now: Date): string | null {
   const rights = planRights(data.entitlement, now);
   if (rights.plan === null) return 'Your plan could not be read. Restore your purchases, or reopen the app.';
@@ -62,16 +76,8 @@ export function lapBlocker(data: DataState, request: LapRequest, now = new Date(
     if (message !== null) return { remedy: null, message };
   }
 
-  const { phoneCheck } = data;
-  if (phoneCheck === null || phoneCheck.verdict === 'retry' || !isSameDevice(phoneCheck, device)) {
-    return { remedy: 'phone-check', message: 'Run Phone Check first, to see that this phone can measure.' };
-  }
-  if (phoneCheck.verdict === 'fail') {
-    return {
-      remedy: 'phone-check',
-      message: ['This phone failed Phone Check.', ...phoneCheck.reasons].join(' '),
-    };
-  }
+  const ofPhone = phoneBlocker(data.phoneCheck, device);
+  if (ofPhone !== null) return ofPhone;
 
   const message = planRefusal(data, position, rimCheckOf !== undefined, now);
   if (message !== null) return { remedy: 'plans', message };
