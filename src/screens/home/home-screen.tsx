@@ -1,13 +1,77 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 
 import { Button } from '@/components/button';
-import { Page } from '@/components/page';
+import { EmptyState } from '@/components/empty-state';
+import { ListPage } from '@/components/list-page';
+import { StorageNotice } from '@/components/storage-notice';
+import { Tag } from '@/components/tag';
+import { VehicleRow } from '@/components/vehicle-row';
+import { useSearch } from '@/hooks/use-search';
+import { useLatestAlignments } from '@/state/alignments';
+import { usePlanRights } from '@/state/plan';
+import type { Vehicle } from '@/state/records';
+import { useData } from '@/state/store';
+import { useHasRoomForVehicle, vehicleDescription } from '@/state/vehicles';
+
+import { GaugeStatus } from './gauge-status';
 
 export function HomeScreen(): ReactElement {
+  const vehicles = useData((data) => data.vehicles);
+  const customers = useData((data) => data.customers);
+  const latest = useLatestAlignments();
+  const hasRoom = useHasRoomForVehicle();
+  const rights = usePlanRights();
+
+  const customerNames = useMemo(() => new Map(customers.map(({ id, name }) => [id, name])), [customers]);
+  const customerOf = (vehicle: Vehicle): string | undefined => customerNames.get(vehicle.customerId ?? '');
+  const recentFirst = useMemo(() => {
+    const lastUsed = (vehicle: Vehicle): number =>
+      Date.parse(latest.get(vehicle.id)?.startedAt ?? vehicle.createdAt);
+    return [...vehicles].sort((a, b) => lastUsed(b) - lastUsed(a));
+  }, [vehicles, latest]);
+  const { found, searchBox } = useSearch('Search vehicles', recentFirst, (vehicle) =>
+    [vehicle.name, vehicleDescription(vehicle), customerOf(vehicle)].join(' '),
+  );
+
   return (
-    <Page eyebrow="Home" title="Your vehicles">
-      <Button label="Get a Bracket" kind="outline" icon="tool" onPress={() => router.navigate('/bracket')} />
-    </Page>
+    <ListPage
+      eyebrow="Home"
+      title="Your vehicles"
+      corner={<Tag label={rights.plan ? `${rights.name} plan` : rights.name} />}
+      items={found}
+      renderItem={(vehicle) => (
+        <VehicleRow vehicle={vehicle} latest={latest.get(vehicle.id)} customerName={customerOf(vehicle)} />
+      )}
+      after={
+        <>
+          <Button
+            label="Get a Bracket"
+            kind="outline"
+            icon="tool"
+            onPress={() => router.navigate('/bracket')}
+          />
+          <Button label="Plans" kind="outline" icon="award" onPress={() => router.push('/plans')} />
+        </>
+      }
+      footer={
+        <Button
+          label="Add vehicle"
+          icon="plus"
+          onPress={() => router.push(hasRoom ? '/vehicle/new' : '/plans')}
+        />
+      }
+    >
+      <StorageNotice />
+      <GaugeStatus />
+      {searchBox}
+      {vehicles.length === 0 && (
+        <EmptyState
+          icon="disc"
+          title="Add your first vehicle"
+          message="Then measure its toe, camber and thrust angle in one lap of about four minutes."
+        />
+      )}
+    </ListPage>
   );
 }

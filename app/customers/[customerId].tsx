@@ -1,0 +1,1 @@
+export { CustomerScreen as default } from '@/screens/customer/customer-screen';

@@ -1,0 +1,1 @@
+export { ShopProfileScreen as default } from '@/screens/shop-profile/shop-profile-screen';

@@ -1,0 +1,1 @@
+export { VehicleFormScreen as default } from '@/screens/vehicle-form/vehicle-form-screen';

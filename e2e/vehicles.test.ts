@@ -1,0 +1,161 @@
+import { expect, test } from 'vitest';
+
+import { expectAccessible } from './support/access';
+import { field, screenshot, see, shown, tap } from './support/actions';
+import { openApp } from './support/browser';
+import { seed } from './support/seed';
+
+const pathOf = (page) => new URL(page.url()).pathname;
+
+async function fill(page, texts: Record<string, string>) {
+  for (const [label, text] of Object.entries(texts)) await field(page, label).fill(text);
+}
+
+test('Acceptance 2: on the free plan with one vehicle, Add vehicle opens Plans and saves no second one', async () => {
+  const page = await openApp('/', { storage: seed() });
+  await tap(page, 'Add vehicle');
+  await expect.poll(() => pathOf(page)).toBe('/plans');
+
+  await page.goto('/vehicle/new');
+  await fill(page, { Make: 'Second' });
+  await tap(page, 'Save');
+  await expect.poll(() => pathOf(page)).toBe('/plans');
+
+  await page.goto('/');
+  await see(page, 'Car A');
+  expect(await shown(page, /Not measured yet/).count()).toBe(1);
+  expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain('Second');
+});
+
+test('a first vehicle is checked, saved once and listed on Home after a restart', async () => {
+  const page = await openApp('/', { storage: seed({ vehicles: [], plan: 'garage' }) });
+  await see(page, 'Add your first vehicle');
+  await screenshot(page, 'home empty');
+  await tap(page, 'Add vehicle');
+  await tap(page, 'Save');
+  await see(page, 'Give a make, a model or a nickname.');
+
+  await fill(page, {
+    Make: ' Škoda ',
+    Model: 'x'.repeat(41),
+    'Year (optional)': '16',
+    'Steering ratio': '150',
+  });
+  await tap(page, 'Save');
+  for (const error of ['Use at most 40 characters.', /year in four digits/, /ratio from 5 to 40/])
+    await see(page, error);
+  await expectAccessible(page);
+  await screenshot(page, 'form errors');
+
+  await fill(page, { Model: 'Octavia', 'Year (optional)': '2016', 'Steering ratio': '14,5:1' });
+  await page
+    .getByRole('button', { name: 'Save' })
+    .evaluate((save: HTMLElement) => [save.click(), save.click()]);
+  await see(page, /No result yet/);
+  await tap(page, 'Edit vehicle');
+  expect(await field(page, 'Steering ratio').inputValue()).toBe('14.5');
+
+  await page.goto('/');
+  await see(page, '2016 Škoda Octavia');
+  expect(await shown(page, '2016 Škoda Octavia').count()).toBe(1);
+});
+
+test('specs typed from a manual are echoed, saved, and come back as typed', async () => {
+  const page = await openApp('/vehicle/vehicle-1', { storage: seed() });
+  await tap(page, 'Edit vehicle');
+  await tap(page, 'From my manual', 'radio');
+  await page.getByRole('switch', { name: 'Toe is given per wheel' }).click();
+  await fill(page, {
+    'Front toe': '+ 10′ ± 5′',
+    'Rear toe': '2±4 mm total',
+    'Front camber': "-0°34' ± 45'",
+    'Rear camber': '-0.5-1.5',
+  });
+  await see(page, 'Read as +0.17° to +0.50° total, twice the figure for one wheel');
+  await see(page, 'Read as −1.32° to +0.18°');
+  await tap(page, 'Save');
+  for (const error of [/Give the diameter/, /Is the dash/, /Type the range/]) await see(page, error);
+  await expectAccessible(page);
+  await screenshot(page, 'spec errors');
+
+  await fill(page, {
+    'Diameter that toe is measured at': '650',
+    'Rear camber': '-0.5 to -1.5',
+    'Thrust angle': "9'",
+  });
+  await see(page, 'Read as −0.18° to +0.53° total, from a length at 650 mm diameter');
+  await tap(page, 'Save');
+  await see(page, 'Your specs');
+
+  await page.reload();
+  for (const range of ['+0.17° to +0.50°', '−0.18° to +0.53°', '−1.50° to −0.50°', '−0.15° to +0.15°'])
+    await see(page, range);
+  await tap(page, 'Edit vehicle');
+  expect(await field(page, 'Front camber').inputValue()).toBe("-0°34' ± 45'");
+  await page.getByRole('switch').scrollIntoViewIfNeeded();
+  await screenshot(page, 'spec form');
+});
+
+test('leaving a form with unsaved text asks first, by the button or the browser', async () => {
+  const page = await openApp('/', { storage: seed({ vehicles: [] }) });
+  await tap(page, 'Add vehicle');
+  await fill(page, { Make: 'Saab' });
+  await tap(page, 'Back');
+  await see(page, 'Discard changes?');
+  await expectAccessible(page);
+  await screenshot(page, 'dialog');
+  await tap(page, 'Keep editing');
+  expect(await field(page, 'Make').inputValue()).toBe('Saab');
+
+  await page.goBack();
+  await tap(page, 'Discard');
+  await see(page, 'Add your first vehicle');
+});
+
+test('deleting a vehicle asks first, and removes its alignments', async () => {
+  const page = await openApp('/', { storage: seed({ alignments: [{}, {}] }) });
+  await see(page, /confidence/);
+  await tap(page, /Car A/);
+  await see(page, /Last measured/);
+  await screenshot(page, 'vehicle');
+  await tap(page, 'Delete vehicle');
+  await see(page, /Car A and its 2 alignments/);
+  await tap(page, 'Cancel');
+  await tap(page, 'Delete vehicle');
+  await tap(page, 'Delete');
+  await see(page, 'Add your first vehicle');
+  await expect
+    .poll(() => page.evaluate(() => JSON.stringify(localStorage)))
+    .not.toMatch(/alignment-\d|vehicle-1/);
+});
+
+test('Home draws only part of 500 vehicles, and finds one by name or customer', async () => {
+  const vehicles = [
+    ...Array(499).fill({}),
+    { name: 'Café racer', customerId: 'customer-1', createdAt: '2020-01-01T00:00:00Z' },
+  ];
+  const page = await openApp('/', {
+    storage: seed({ plan: 'mech_pro', vehicles, customers: [{}], alignments: [{}] }),
+  });
+  await see(page, 'Car B');
+  await screenshot(page, 'home many');
+  expect(await shown(page, /^Car /).count()).toBeLessThan(100);
+
+  await fill(page, { 'Search vehicles': 'CAFE mx5 customer' });
+  await see(page, 'Café racer');
+  expect(await shown(page, /^Car /).count()).toBe(0);
+  await fill(page, { 'Search vehicles': 'tractor' });
+  await see(page, /Nothing matches/);
+});
+
+test.each([
+  [{ calibration: { ageDays: 30 } }, 'Calibrated 30 days ago', '/calibrate'],
+  [{ calibration: { ageDays: 31 } }, 'Overdue: calibrated 31 days ago', '/calibrate'],
+  [{ calibration: null }, 'Calibration needed', '/calibrate'],
+  [{ phoneCheck: null }, 'Run Phone Check', '/phone-check'],
+  [{ phoneCheck: { verdict: 'fail' as const, reasons: ['No gyroscope.'] } }, 'No gyroscope.', '/phone-check'],
+])('Home gives the state of the gauge for %j', async (stored, words, remedy) => {
+  const page = await openApp('/', { storage: seed(stored) });
+  await tap(page, new RegExp(words));
+  await expect.poll(() => pathOf(page)).toBe(remedy);
+});

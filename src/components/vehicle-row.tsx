@@ -1,0 +1,40 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { formatMoment } from '@/lib/dates';
+import type { Alignment, Vehicle } from '@/state/records';
+import { useIsViewOnly, vehicleDescription, vehicleTitle } from '@/state/vehicles';
+
+import { AlignmentTags } from './alignment-tags';
+import { AppText } from './app-text';
+import { LinkRow } from './link-row';
+import { Row } from './row';
+import { Tag } from './tag';
+
+interface VehicleRowProps {
+  vehicle: Vehicle;
+  /** Its newest complete alignment. */
+  latest?: Alignment;
+  customerName?: string;
+}
+
+export function VehicleRow({ vehicle, latest, customerName }: VehicleRowProps): ReactElement {
+  const viewOnly = useIsViewOnly(vehicle.id);
+  return (
+    <LinkRow
+      title={vehicleTitle(vehicle)}
+      detail={[vehicle.name && vehicleDescription(vehicle), customerName].filter(Boolean).join(' · ')}
+      onPress={() => router.push(`/vehicle/${vehicle.id}`)}
+    >
+      <AppText variant="small" tone="muted">
+        {latest ? `Measured ${formatMoment(latest.startedAt)}` : 'Not measured yet'}
+      </AppText>
+      {latest && <AlignmentTags alignment={latest} />}
+      {viewOnly && (
+        <Row>
+          <Tag label="View-only" icon="lock" />
+        </Row>
+      )}
+    </LinkRow>
+  );
+}

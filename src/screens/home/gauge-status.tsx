@@ -1,0 +1,51 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { LinkRow } from '@/components/link-row';
+import { palette } from '@/constants/tokens';
+import { LIMITS } from '@/lib/limits';
+import { useDevice } from '@/services/device';
+import { CALIBRATION_MESSAGES, calibrationAgeDays, calibrationState, isSameDevice } from '@/state/gauge';
+import { useData } from '@/state/store';
+
+const daysAgo = (days: number): string =>
+  days === 0 ? 'less than a day ago' : `${days} ${days === 1 ? 'day' : 'days'} ago`;
+
+const WARNING = { icon: 'alert-triangle', iconColor: palette.caution } as const;
+
+/** The one thing that the gauge needs next, or how old its calibration is. */
+export function GaugeStatus(): ReactElement {
+  const device = useDevice();
+  const phoneCheck = useData((data) => data.phoneCheck);
+  const calibration = useData((data) => data.calibration);
+
+  const check = phoneCheck && isSameDevice(phoneCheck, device) ? phoneCheck : null;
+  if (check?.verdict !== 'pass') {
+    return (
+      <LinkRow
+        {...WARNING}
+        title={check ? 'This phone cannot measure' : 'Run Phone Check'}
+        detail={check ? check.reasons.join(' ') : 'Two minutes show whether this phone can measure.'}
+        onPress={() => router.push('/phone-check')}
+      />
+    );
+  }
+
+  const state = calibrationState(calibration, device);
+  const age = calibration && daysAgo(calibrationAgeDays(calibration));
+  const calibrate = (): void => router.push('/calibrate');
+  if (state === 'valid') {
+    const detail = `A calibration lasts ${LIMITS.calibrationDays} days.`;
+    return (
+      <LinkRow
+        icon="check-circle"
+        iconColor={palette.good}
+        title={`Calibrated ${age}`}
+        detail={detail}
+        onPress={calibrate}
+      />
+    );
+  }
+  const title = state === 'overdue' ? `Overdue: calibrated ${age}` : 'Calibration needed';
+  return <LinkRow {...WARNING} title={title} detail={CALIBRATION_MESSAGES[state]} onPress={calibrate} />;
+}

@@ -1,0 +1,45 @@
+import Constants from 'expo-constants';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { AppText } from '@/components/app-text';
+import { LinkRow } from '@/components/link-row';
+import { Notice } from '@/components/notice';
+import { Page } from '@/components/page';
+import { usePlanRights } from '@/state/plan';
+
+export function MoreScreen(): ReactElement {
+  const { name, mechanicTools } = usePlanRights();
+  const forMechanics = (detail: string): string =>
+    mechanicTools === 'none' ? 'On the Mechanic plans' : detail;
+  return (
+    <Page eyebrow="More" title="Plan and shop">
+      <LinkRow icon="award" title="Plans" detail={`Current: ${name}`} onPress={() => router.push('/plans')} />
+      <LinkRow
+        icon="users"
+        title="Customers"
+        detail={forMechanics('Details, notes and vehicles')}
+        onPress={() => router.push('/customers')}
+      />
+      <LinkRow
+        icon="briefcase"
+        title="Shop Profile"
+        detail={forMechanics('Your name and logo on reports')}
+        onPress={() => router.push('/shop-profile')}
+      />
+      <LinkRow
+        icon="shield"
+        title="Safety"
+        detail="Chocks, level ground and a shop check"
+        onPress={() => router.push('/welcome')}
+      />
+      <Notice
+        icon="lock"
+        message="Readings stay on this phone, with no account and no backup. Removing the app deletes them, so share the reports that you want to keep."
+      />
+      <AppText variant="small" tone="muted" centered>
+        Version {Constants.expoConfig?.version}
+      </AppText>
+    </Page>
+  );
+}

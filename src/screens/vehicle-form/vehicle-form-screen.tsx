@@ -1,0 +1,110 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { Controller, useController } from 'react-hook-form';
+
+import { Button } from '@/components/button';
+import { FormField } from '@/components/form-field';
+import { MissingPage } from '@/components/missing-page';
+import { Notice } from '@/components/notice';
+import { Page } from '@/components/page';
+import { Section } from '@/components/section';
+import { SegmentedChoice } from '@/components/segmented-choice';
+import { SpecCard } from '@/components/spec-card';
+import { useEditForm } from '@/hooks/use-edit-form';
+import { DEFAULT_STEERING_RATIO, GENERIC_SPEC } from '@/lib/alignment/spec';
+import { goBack } from '@/services/go-back';
+import { useCustomer } from '@/state/customers';
+import { FIELD_LIMITS } from '@/state/field-limits';
+import { usePlanRights } from '@/state/plan';
+import type { VehicleFields } from '@/state/records';
+import { addVehicle, updateVehicle, useHasRoomForVehicle, useIsViewOnly, useVehicle } from '@/state/vehicles';
+
+import { CustomerPicker } from './customer-picker';
+import { formValuesOf, vehicleFormSchema } from './schema';
+import { SpecSheetFields } from './spec-sheet-fields';
+
+const SPEC_MODES = [
+  { value: 'generic', label: 'Generic targets' },
+  { value: 'custom', label: 'From my manual' },
+] as const;
+
+const NAME_KEYBOARD = { autoCapitalize: 'words', autoCorrect: false } as const;
+
+/** Adds a vehicle, or edits the one that the route names. */
+export function VehicleFormScreen(): ReactElement {
+  const { vehicleId, customerId } = useLocalSearchParams<{ vehicleId?: string; customerId?: string }>();
+  const vehicle = useVehicle(vehicleId);
+  const owner = useCustomer(customerId);
+  const hasRoom = useHasRoomForVehicle();
+  const viewOnly = useIsViewOnly(vehicleId ?? '');
+  const { mechanicTools } = usePlanRights();
+  const { form, onValid, close } = useEditForm(
+    vehicleFormSchema,
+    formValuesOf(vehicle ?? { customerId: owner?.id }),
+  );
+  const { control } = form;
+  const { field: specMode } = useController({ control, name: 'specMode' });
+  if (vehicleId && !vehicle) return <MissingPage what="vehicle" />;
+
+  // Plans opens over the form, so that what was typed is still there after a purchase.
+  function save(fields: VehicleFields): void {
+    if (vehicle) return updateVehicle(vehicle.id, fields) ? close(goBack) : router.push('/plans');
+    const id = addVehicle(fields);
+    return id ? close(() => router.replace(`/vehicle/${id}`)) : router.push('/plans');
+  }
+
+  return (
+    <Page
+      eyebrow="Vehicle"
+      title={vehicle ? 'Edit vehicle' : 'Add vehicle'}
+      footer={<Button label="Save" icon="check" onPress={onValid(save)} />}
+    >
+      {(vehicle ? viewOnly : !hasRoom) && (
+        <Notice
+          tone="caution"
+          icon="lock"
+          message="Your plan has no room for this vehicle. Save opens Plans."
+        />
+      )}
+      <FormField control={control} name="make" label="Make" limit={FIELD_LIMITS.make} {...NAME_KEYBOARD} />
+      <FormField control={control} name="model" label="Model" limit={FIELD_LIMITS.model} {...NAME_KEYBOARD} />
+      <FormField control={control} name="year" label="Year (optional)" inputMode="numeric" />
+      <FormField
+        control={control}
+        name="name"
+        label="Nickname (optional)"
+        limit={FIELD_LIMITS.nickname}
+        {...NAME_KEYBOARD}
+      />
+      {mechanicTools === 'full' && (
+        <Section title="Customer" detail="Optional. The report is addressed to them.">
+          <Controller
+            control={control}
+            name="customerId"
+            render={({ field }) => <CustomerPicker customerId={field.value} onChange={field.onChange} />}
+          />
+        </Section>
+      )}
+      <Section title="Specs">
+        <SegmentedChoice
+          label="Judge results against"
+          options={SPEC_MODES}
+          value={specMode.value}
+          onChange={specMode.onChange}
+        />
+        {specMode.value === 'custom' ? (
+          <SpecSheetFields control={control} />
+        ) : (
+          <SpecCard spec={GENERIC_SPEC} />
+        )}
+        <FormField
+          control={control}
+          name="steeringRatio"
+          label="Steering ratio"
+          hint={`Used only to show steer-ahead at the steering wheel. Most cars are near ${DEFAULT_STEERING_RATIO}.`}
+          inputMode="decimal"
+        />
+      </Section>
+    </Page>
+  );
+}

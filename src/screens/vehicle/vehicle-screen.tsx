@@ -1,0 +1,96 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { Button } from '@/components/button';
+import { LinkRow } from '@/components/link-row';
+import { MissingPage } from '@/components/missing-page';
+import { Notice } from '@/components/notice';
+import { Page } from '@/components/page';
+import { Section } from '@/components/section';
+import { SpecCard } from '@/components/spec-card';
+import { useCompleteAlignments } from '@/hooks/use-complete-alignments';
+import { useVehicleAlignments } from '@/state/alignments';
+import { useCustomer } from '@/state/customers';
+import { usePlanRights } from '@/state/plan';
+import { useIsViewOnly, useVehicle, vehicleDescription, vehicleTitle } from '@/state/vehicles';
+
+import { DeleteVehicleButton } from './delete-vehicle-button';
+import { LastResult } from './last-result';
+
+export function VehicleScreen(): ReactElement {
+  const { vehicleId } = useLocalSearchParams<{ vehicleId: string }>();
+  const vehicle = useVehicle(vehicleId);
+  const customer = useCustomer(vehicle?.customerId);
+  const alignments = useVehicleAlignments(vehicleId);
+  const complete = useCompleteAlignments(vehicleId);
+  const viewOnly = useIsViewOnly(vehicleId);
+  const rights = usePlanRights();
+  if (!vehicle) return <MissingPage what="vehicle" />;
+
+  const [latest] = complete;
+  return (
+    <Page
+      eyebrow="Vehicle"
+      title={vehicleTitle(vehicle)}
+      intro={vehicle.name && vehicleDescription(vehicle)}
+      footer={
+        !viewOnly && (
+          <Button label="Measure" icon="crosshair" onPress={() => router.push(`/vehicle/${vehicleId}/lap`)} />
+        )
+      }
+    >
+      {viewOnly && (
+        <Notice
+          icon="lock"
+          title="View-only"
+          message="Your plan does not cover this vehicle. Its history stays readable."
+        >
+          <Button label="See plans" kind="outline" onPress={() => router.push('/plans')} />
+        </Notice>
+      )}
+      {latest ? (
+        <LastResult alignment={latest} />
+      ) : (
+        !viewOnly && (
+          <Notice message="No result yet. Park on level, firm ground, chock the wheels and tap Measure." />
+        )
+      )}
+      {alignments.length > 0 && (
+        <LinkRow
+          icon="clock"
+          title="History"
+          detail={alignments.length === 1 ? '1 lap' : `${alignments.length} laps`}
+          onPress={() => router.push(`/vehicle/${vehicleId}/history`)}
+        />
+      )}
+      {complete.length > 1 && rights.mechanicTools !== 'none' && (
+        <LinkRow
+          icon="bar-chart-2"
+          title="Compare"
+          detail="Before and after"
+          onPress={() => router.push(`/vehicle/${vehicleId}/compare`)}
+        />
+      )}
+      {customer && (
+        <LinkRow
+          icon="user"
+          title={customer.name}
+          detail="Customer"
+          onPress={() => router.push(`/customers/${customer.id}`)}
+        />
+      )}
+      <Section title={vehicle.spec.mode === 'generic' ? 'Generic targets' : 'Your specs'}>
+        <SpecCard spec={vehicle.spec} />
+      </Section>
+      {!viewOnly && (
+        <Button
+          label="Edit vehicle"
+          kind="outline"
+          icon="edit-2"
+          onPress={() => router.push(`/vehicle/${vehicleId}/edit`)}
+        />
+      )}
+      <DeleteVehicleButton vehicle={vehicle} lapCount={alignments.length} />
+    </Page>
+  );
+}
