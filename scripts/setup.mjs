@@ -6,9 +6,14 @@ const packagesIn = (lockfile) =>
   existsSync(lockfile) ? JSON.parse(readFileSync(lockfile, 'utf8')).packages : {};
 
 const installed = packagesIn('node_modules/.package-lock.json');
-const upToDate = Object.entries(packagesIn('package-lock.json')).every(
-  ([path, locked]) => path === '' || locked.optional || installed[path]?.version === locked.version,
-);
+const locked = packagesIn('package-lock.json');
+// npm leaves out some locked packages (other platforms', optional peers), so only direct ones must be there.
+const direct = Object.keys({ ...locked[''].dependencies, ...locked[''].devDependencies });
+const upToDate =
+  direct.every((name) => `node_modules/${name}` in installed) &&
+  Object.keys(locked).every(
+    (path) => !(path in installed) || installed[path].version === locked[path].version,
+  );
 
 if (!upToDate) {
   console.error('Installing dependencies...');
