@@ -24,7 +24,7 @@ test('Acceptance 12: offline, buying DIYer asks for a connection and leaves the 
 
 test('purchases raise the plan, outlast a restart, and come back with Restore', async () => {
   const page = await openApp('/plans', { storage: seed() });
-  await see(page, 'It charges nothing');
+  await see(page, 'Test store: charges nothing');
   await expectAccessible(page);
   await screenshot(page, 'plans free');
   expect(await forSale(page)).toEqual([
@@ -75,7 +75,7 @@ test('an expired yearly plan falls back to the one-time plan, and can be bought 
   const entitlement = { oneTimePlan: 'diyer', expiresAt: subDays(new Date(), 1).toISOString() } as const;
   const storage = seed({ plan: 'mech_yearly', entitlement, vehicles: [{}, {}, {}] });
   const page = await openApp('/plans', { storage, viewport: LARGE_PHONE });
-  await see(page, 'Your yearly plan ended');
+  await see(page, 'Your yearly plan has ended');
   await see(page, '1 in use, 2 view-only');
   await screenshot(page, 'plans expired');
   await tap(page, 'Buy Mobile Mechanic');

@@ -36,10 +36,10 @@ export function CurrentPlan(): ReactElement {
           <ValueRow label="Paid until" value={formatMoment(expiresAt)} />
         )}
       </Card>
-      {rights.yearlyExpired && expiresAt ? (
+      {rights.yearlyExpired ? (
         <Notice
           tone="caution"
-          title={`Your yearly plan ended on ${formatMoment(expiresAt)}`}
+          title="Your yearly plan has ended"
           message="Nothing was deleted, and all of it can still be read. If you have renewed, restore your purchases."
         />
       ) : (

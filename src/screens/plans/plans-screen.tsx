@@ -3,6 +3,7 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { Button } from '@/components/button';
 import { Notice } from '@/components/notice';
 import { Page } from '@/components/page';
+import { Tag } from '@/components/tag';
 import { PRODUCT_IDS, type ProductId, productName } from '@/lib/plans/catalog';
 import { canBuy } from '@/lib/plans/rights';
 import { appStore } from '@/services/billing/app-store';
@@ -50,12 +51,13 @@ export function PlansScreen(): ReactElement {
   });
 
   return (
-    <Page eyebrow="Vehicles and measuring" title="Plans">
+    <Page
+      eyebrow="Vehicles and measuring"
+      title="Plans"
+      corner={appStore instanceof TestStore && <Tag label="Test store: charges nothing" tone="accent" />}
+    >
       <CurrentPlan />
       {appStore === null && <Notice tone="caution" message={UNAVAILABLE} />}
-      {appStore instanceof TestStore && (
-        <Notice icon="shopping-bag" title="Test store" message="It charges nothing." />
-      )}
       {PRODUCT_IDS.map((product) => (
         <ProductCard
           key={product}

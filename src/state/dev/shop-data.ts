@@ -1,5 +1,6 @@
 import { GENERIC_SPEC } from '@/lib/alignment/spec';
 import { FREE_ENTITLEMENT, withPurchase } from '@/lib/plans/entitlement';
+import { specSheetSchema } from '@/lib/specs/sheet';
 import { FIELD_LIMITS } from '../field-limits';
 import type { Device } from '../records';
 import {
@@ -11,8 +12,6 @@ import {
 } from './sample-data';
 
 export const SAMPLE_PHONE: Device = { deviceModel: 'Phone A', simulated: false };
-
-const SPEC_FORM_FIELDS = 16;
 
 /** As long as the field allows, in a script that takes three bytes a character. */
 const fullText = (field: keyof typeof FIELD_LIMITS): string => '車'.repeat(FIELD_LIMITS[field]);
@@ -51,7 +50,7 @@ export function shopData(vehicleCount: number, lapCount: number): SampleData {
       customerId: idOf('customer', index),
       spec: { ...GENERIC_SPEC, mode: 'custom' },
       specText: Object.fromEntries(
-        Array.from({ length: SPEC_FORM_FIELDS }, (_, field) => [`field${field}`, fullText('specText')]),
+        Object.keys(specSheetSchema.shape).map((field) => [field, fullText('specText')]),
       ),
       steeringRatio: 15,
       createdAt: now,

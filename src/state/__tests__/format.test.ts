@@ -1,0 +1,44 @@
+import { expect, test } from 'vitest';
+import { deriveResults } from '@/lib/alignment/results';
+import { planRights } from '@/lib/plans/rights';
+import { loadDetail } from '../alignment-detail';
+import { FORMAT_VERSION } from '../persistence/format';
+import formatOne from './format-1.json';
+import { data, launch } from './phone';
+
+// format-1.json is what the first release stored for a simulated car. Every later release must open it as it is.
+
+test('data in format 1 opens whole, and gives the results that it gave', async () => {
+  await launch(formatOne);
+  expect(data()).toMatchObject({
+    status: 'ready',
+    setAsideFrom: [],
+    settings: { safetyAccepted: true, paper: 'a4', toeDisplay: { unit: 'mm' } },
+    shopProfile: { name: 'Shop A' },
+    phoneCheck: { verdict: 'pass' },
+    calibration: { voidedBy: null },
+    customers: [{ name: 'Customer A' }],
+    vehicles: [{ make: 'Mazda' }, { make: 'Škoda', customerId: data().customers[0].id }],
+    alignments: [{ state: 'cancelled' }, { state: 'failed' }, { state: 'complete', label: 'before' }],
+  });
+  expect(planRights(data().entitlement, new Date('2040-01-01'))).toMatchObject({
+    plan: 'garage',
+    vehicleLimit: 6,
+  });
+
+  const { id, calibrationAgeDays } = data().alignments[2];
+  const detail = await loadDetail(id);
+  const results = deriveResults({ ...detail, calibrationAgeDays, spec: data().vehicles[1].spec });
+  expect(detail.notes).toBe('New tie rod ends');
+  expect(results).toMatchObject({ offendingWheel: 'RL', rimCheck: { state: 'removed' } });
+  expect(results.thrust.deg).toBeCloseTo(0.1, 1);
+});
+
+test('no field has been added, dropped or changed without a new format version', async () => {
+  await launch(formatOne);
+  for (const [key, text] of Object.entries(formatOne)) {
+    const [name, id] = key.split('/');
+    const held = name === 'lap' ? await loadDetail(id) : data()[name];
+    expect({ version: FORMAT_VERSION, data: held }).toEqual(JSON.parse(text));
+  }
+});
