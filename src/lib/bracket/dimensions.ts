@@ -4,6 +4,7 @@
  * Facing the phone, X runs right, Y up and Z out at the user. The origin lies in the plane of the prong tips,
  * midway between the two outer prongs.
  */
+import { RAD_PER_DEG } from '../inertial/vector';
 
 export type PointMm = readonly [x: number, y: number];
 
@@ -50,6 +51,10 @@ export function rimsAtMark(mark: ProngMark): RimInches[] {
   return mark.split('-').map(Number) as RimInches[];
 }
 
+export function markForRim(rim: RimInches): ProngMark {
+  return PRONG_MARKS.find((mark) => rimsAtMark(mark).includes(rim))!;
+}
+
 /** Height of the centre tip above the outer two when all three sit exactly on the crown of this rim's lip. */
 export function riseForRimMm(rim: RimInches): number {
   const radiusMm = LIP_DIAMETER_MM[rim] / 2 - LIP_CROWN_INSET_MM;
@@ -78,9 +83,13 @@ export const WEDGE = {
   soleMm: 18,
 } as const;
 
-/** The tilt with the wedge on. The bracket pivots on the far edges of the outer tips. */
+/** The tilt with the wedge on. The bracket rests on the far edges of the outer tips and on one edge of the sole. */
 export function wedgeTiltDeg(riseMm: number): number {
-  return (Math.atan2(WEDGE.liftMm, riseMm + PRONG.tipDiameterMm / 2) * 180) / Math.PI;
+  const slope = Math.tan(WEDGE.angleDeg * RAD_PER_DEG);
+  const tiltsRad = [-WEDGE.soleMm / 2, WEDGE.soleMm / 2].map((edgeMm) =>
+    Math.atan2(WEDGE.liftMm + edgeMm * slope, riseMm + PRONG.tipDiameterMm / 2 + edgeMm),
+  );
+  return Math.max(...tiltsRad) / RAD_PER_DEG;
 }
 
 export const PHONE_RANGE = {
@@ -106,6 +115,8 @@ export const CRADLE = {
   /** The stops and the jaw lean over the phone's edges, so clamping also holds it on its pads. */
   leanDeg: 20,
   padHeightMm: 6,
+  /** The bottom stop is narrow, and sits under the charging port of every phone in the range. */
+  bottomStopXMm: 1,
   padsMm: [
     [-25, 22],
     [17, 22],
@@ -122,14 +133,15 @@ export const BODY_FACE_Z_MM = PRONG.standOffMm + BODY.thicknessMm;
 export const PHONE_BACK_Z_MM = BODY_FACE_Z_MM + CRADLE.padHeightMm;
 
 const RIGHT_HALF_OUTLINE_MM: PointMm[] = [
-  [22, 88],
-  [27, 50],
+  [20, 88],
+  [33, 66],
+  [38, 50],
   [68, 50],
   [120, 23],
   [148, 3],
   [148, -4],
   [142, -9],
-  [72, -27],
+  [74, -28],
   [48, -35],
   [12, -53],
 ];

@@ -1,0 +1,69 @@
+import {
+  LIP_CROWN_INSET_MM,
+  LIP_DIAMETER_MM,
+  type PointMm,
+  PRONG,
+  riseForRimMm,
+  type RimInches,
+} from '@/lib/bracket/dimensions';
+
+import { type Solid, turned } from '../kernel';
+
+const SEGMENTS = 240;
+
+/**
+ * An awkward wheel, as [distance outward from the lip's edge, height above its crown]: a rim protector 5 mm proud
+ * that starts 2 mm from the lip, a sidewall 24 mm proud, and spokes that swell to 24 mm proud.
+ */
+const TIRE_PROFILE_MM: PointMm[] = [
+  [0.2, -60],
+  [0.2, -4],
+  [2, -1],
+  [2.5, 5],
+  [10, 6],
+  [16, 13],
+  [26, 20],
+  [40, 24],
+  [56, 22],
+  [70, 12],
+  [80, -6],
+  [84, -30],
+  [84, -60],
+];
+const SPOKES_PROFILE_MM: PointMm[] = [
+  [-8.2, -30],
+  [-8.2, -4],
+  [-12, 0],
+  [-30, 12],
+  [-55, 21],
+  [-90, 24],
+];
+
+export const crownRadiusMm = (rim: RimInches): number => LIP_DIAMETER_MM[rim] / 2 - LIP_CROWN_INSET_MM;
+
+/** The hub's Y when a hand has shared out a mark's misfit evenly between the centre tip and the outer two. */
+export function hubYMm(rim: RimInches, riseMm: number): number {
+  const radius = crownRadiusMm(rim);
+  const depth = Math.sqrt(radius ** 2 - (PRONG.spanMm / 2) ** 2);
+  return -depth + (riseMm - riseForRimMm(rim)) / (1 + depth / radius);
+}
+
+/** In the bracket's frame. The spokes are a full disc, since a spoke may be anywhere. */
+export function wheel(rim: RimInches, hubY: number): Record<'lip' | 'tire' | 'spokes', Solid> {
+  const edge = LIP_DIAMETER_MM[rim] / 2;
+  const ring = (profile: PointMm[]): Solid =>
+    turned(
+      profile.map(([outward, z]) => [edge + outward, z]),
+      SEGMENTS,
+    ).translate(0, hubY, 0);
+  const bead = LIP_CROWN_INSET_MM;
+  const crown = Array.from({ length: 13 }, (_, step): PointMm => {
+    const angle = (Math.PI * step) / 12;
+    return [bead * (Math.cos(angle) - 1), bead * (Math.sin(angle) - 1)];
+  });
+  return {
+    lip: ring([...crown, [-2 * bead, -60], [0, -60]]),
+    tire: ring(TIRE_PROFILE_MM),
+    spokes: ring([...SPOKES_PROFILE_MM, [-edge, 24], [-edge, -30]]),
+  };
+}
