@@ -1,0 +1,1 @@
+export { BracketScreen as default } from '@/screens/bracket/bracket-screen';

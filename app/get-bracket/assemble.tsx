@@ -1,0 +1,1 @@
+export { AssembleScreen as default } from '@/screens/bracket/assemble-screen';

@@ -1,0 +1,1 @@
+export { MakeScreen as default } from '@/screens/bracket/make-screen';

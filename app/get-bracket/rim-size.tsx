@@ -1,0 +1,1 @@
+export { RimSizeScreen as default } from '@/screens/bracket/rim-size-screen';

@@ -1,0 +1,53 @@
+import { spawnSync } from 'node:child_process';
+
+import { describe, expect, test } from 'vitest';
+
+import { PAPERS } from '@/lib/paper';
+
+import { label } from '../drawing/marks';
+import { drawingPdf } from '../drawing/pdf';
+import { orderSheetPdf } from '../order-sheet';
+import { templatePdf } from '../template';
+import { measureSheet } from './measure-template';
+
+const read = (pdf: Uint8Array) =>
+  spawnSync('pdftotext', ['-layout', '-', '-'], { input: pdf, encoding: 'utf8' });
+
+describe.each(['a4', 'letter'] as const)('on %s', (paper) => {
+  test.each([
+    [13, 70],
+    [17, 47],
+    [22, 35.5],
+  ] as const)('the template for %i in measures true, inside any printer’s margins', (rim, riseMm) => {
+    const pdf = templatePdf(rim, paper);
+    [-140, 140].forEach((outerMm, index) => {
+      const sheet = measureSheet(pdf, index + 1);
+      expect(Math.abs(sheet.outerFromCentreMm - outerMm)).toBeLessThan(0.15);
+      expect(Math.abs(sheet.riseMm - riseMm)).toBeLessThan(0.15);
+      // A bar is its outline, 0.2 mm, longer than its end ticks are apart.
+      expect(sheet.barsMm).toHaveLength(2);
+      expect(Math.abs(sheet.barsMm[0] - 100.2)).toBeLessThan(0.15);
+      expect(Math.abs(sheet.barsMm[1] - 101.8)).toBeLessThan(0.15);
+
+      const { left, top, right, bottom } = sheet.ink;
+      const { widthMm, heightMm } = PAPERS[paper];
+      expect(Math.min(left, top, widthMm - right, heightMm - bottom)).toBeGreaterThan(12);
+    });
+  });
+
+  test('the order sheet is one page, down to its last row', () => {
+    const { stdout, stderr } = read(orderSheetPdf(paper));
+    expect(stderr).toBe('');
+    expect(stdout.split('\f')).toHaveLength(2);
+    expect(stdout).toMatch(/Material\s+PETG/);
+    expect(stdout).toMatch(/Prong height\s+30 ± 0.2 mm/);
+    expect(stdout).toMatch(/Small rubber band\s+1/);
+  });
+});
+
+test('brackets, backslashes and signs in a label stay text', () => {
+  const text = ') Tj \\ ( 3 × 10° ± 1';
+  const { stdout, stderr } = read(drawingPdf([[label([20, 100], text, 4)]], 'a4'));
+  expect(stderr).toBe('');
+  expect(stdout).toContain(text);
+});

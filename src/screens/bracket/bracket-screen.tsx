@@ -1,0 +1,89 @@
+import { type Href, router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { AppText } from '@/components/app-text';
+import { ChoiceCard } from '@/components/choice-card';
+import type { IconName } from '@/components/icon';
+import { LinkRow } from '@/components/link-row';
+import { Page } from '@/components/page';
+import { ProngMarkRow } from '@/components/prong-mark-row';
+import { Section } from '@/components/section';
+import sliced from '@/lib/bracket/sliced.json';
+import { BRACKET_SHOP_URL } from '@/services/bracket-shop';
+
+import { Facts } from './facts';
+import { Picture } from './picture';
+
+interface Route {
+  href: Href;
+  title: string;
+  icon: IconName;
+  tag: string;
+  detail: string;
+  facts: Record<'Time' | 'Cost' | 'Tools', string>;
+}
+
+const ROUTES: Route[] = [
+  {
+    href: '/get-bracket/print',
+    title: 'Print',
+    icon: 'printer',
+    tag: 'Free files',
+    detail: 'One bracket for every rim from 13 to 22 in.',
+    facts: { Time: `${Math.round(sliced.plate.minutes / 60)} hours`, Cost: 'About $10', Tools: '3D printer' },
+  },
+  {
+    href: '/get-bracket/make',
+    title: 'Make your own',
+    icon: 'tool',
+    tag: 'No printer',
+    detail: 'Plywood and dowel, for one rim size.',
+    facts: { Time: 'Overnight', Cost: 'About $20', Tools: 'Saw, drill' },
+  },
+  {
+    href: '/get-bracket/buy',
+    title: 'Buy',
+    icon: 'shopping-bag',
+    tag: 'Least work',
+    detail: BRACKET_SHOP_URL
+      ? 'Order a printed one from the bracket shop.'
+      : 'Send the files to any 3D print shop.',
+    facts: { Time: 'Some days', Cost: 'Their price', Tools: 'None' },
+  },
+];
+
+export function BracketScreen(): ReactElement {
+  return (
+    <Page
+      eyebrow="Your phone’s other half"
+      title="Get a Bracket"
+      intro="It holds the phone rigid, with three prongs on the rim’s lip."
+    >
+      <Picture name="onWheel" alt="The bracket on top of a wheel, with a phone clamped upright in it" />
+      {ROUTES.map(({ href, facts, ...card }) => (
+        <ChoiceCard key={card.title} {...card} onPress={() => router.push(href)}>
+          <Facts facts={facts} />
+        </ChoiceCard>
+      ))}
+      <AppText variant="small" tone="muted">
+        Costs are rough estimates for materials, in US dollars.
+      </AppText>
+
+      <Section title="Have one?">
+        <ProngMarkRow />
+        <LinkRow
+          icon="layers"
+          title="Assemble the printed parts"
+          detail="Six steps, in pictures."
+          onPress={() => router.push('/get-bracket/assemble')}
+        />
+        <LinkRow
+          icon="check-square"
+          title="Check the bracket"
+          detail="When it is new, or has been dropped."
+          onPress={() => router.push('/get-bracket/check')}
+        />
+      </Section>
+    </Page>
+  );
+}
