@@ -7,7 +7,7 @@ import type { DataState } from './store';
 /** Later than this the car has probably been driven or adjusted, and two laps no longer describe one state. */
 const RIM_CHECK_WITHIN_HOURS = 2;
 
-export interface LapRequest {
+interface LapRequest {
   vehicleId: string;
   device: Device;
   /** The alignment that this lap is to be the rim check of. */

@@ -55,7 +55,7 @@ export const encode = (data: unknown): string => JSON.stringify({ version: FORMA
 
 const envelopeSchema = z.looseObject({ version: z.int().positive() });
 
-export type Decoded = { kind: 'current'; data: unknown } | { kind: 'newer' } | { kind: 'damaged' };
+type Decoded = { kind: 'current'; data: unknown } | { kind: 'newer' } | { kind: 'damaged' };
 
 export function decode(text: string): Decoded {
   try {
