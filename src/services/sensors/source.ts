@@ -1,4 +1,5 @@
-import type { AdjustView, FrontWheel } from '@/lib/adjust/view';
+import type { AdjustView } from '@/lib/adjust/view';
+import type { FrontWheel } from '@/lib/alignment/adjustment';
 import type { CalibrationView } from '@/lib/calibration/view';
 import type { SampleListener } from '@/lib/inertial/sample';
 import type { LapView } from '@/lib/lap/view';

@@ -1,0 +1,1 @@
+export { GaugeScreen as default } from '@/screens/gauge/gauge-screen';

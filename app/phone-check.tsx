@@ -1,0 +1,1 @@
+export { PhoneCheckScreen as default } from '@/screens/phone-check/phone-check-screen';

@@ -1,0 +1,51 @@
+import { expect, test } from 'vitest';
+
+import { see, shown, tap } from './support/actions';
+import { follow, inspect, LAP, openGauge, RUN_MS } from './support/measuring';
+
+test('Acceptance 3: a calibration 31 days old must be renewed before a lap, which then follows', async () => {
+  const page = await openGauge(LAP, { speed: '4' }, { calibration: { ageDays: 31 } });
+  await see(page, 'Calibrate first');
+  await see(page, 'over 30 days old');
+  expect(await shown(page, 'Start the lap').count()).toBe(0);
+  await inspect(page, 'lap blocked');
+
+  await tap(page, 'Calibrate');
+  await see(page, 'The wedge within reach');
+  await inspect(page, 'calibrate ready');
+  await tap(page, 'Start calibration');
+  await follow(page, ['On its prongs', 'Half a turn', 'Face down', /^Upright/, 'Turn a full circle']);
+  await follow(page, ['Top to the left', 'Top to the right', /^Upside down/, 'Add the wedge']);
+  await see(page, /Quality: (good|fair)/, RUN_MS);
+  await inspect(page, 'calibrated');
+  await tap(page, 'Continue');
+  await see(page, 'Start the lap');
+});
+
+test('a missing wedge is nudged, and only that hold is taken again', async () => {
+  const page = await openGauge('/calibrate', { speed: '4', mistake: 'missing-wedge' }, { calibration: null });
+  await tap(page, 'Start calibration');
+  await follow(page, ['Put the wedge on the center prong.']);
+  await see(page, '9 of 9');
+  await see(page, /Quality: (good|fair)/, RUN_MS);
+});
+
+test('stopping a calibration asks first, and leaves the last one in place', async () => {
+  const page = await openGauge('/gauge', { speed: '1' });
+  await see(page, 'Good until');
+  await inspect(page, 'gauge');
+  await tap(page, 'Calibrate');
+  await tap(page, 'Start calibration');
+  await see(page, 'On its prongs');
+  await inspect(page, 'calibrate live');
+  await tap(page, 'Cancel');
+  await tap(page, 'Stop');
+  await see(page, 'Good until');
+});
+
+test('a phone that has left the bracket needs a new calibration', async () => {
+  const page = await openGauge(LAP);
+  await tap(page, 'It has: recalibrate');
+  await tap(page, 'Back');
+  await see(page, 'has been out of the bracket');
+});

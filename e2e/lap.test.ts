@@ -1,0 +1,139 @@
+import { expect, test } from 'vitest';
+
+import { see, shown, tap } from './support/actions';
+import {
+  expectToFit,
+  follow,
+  goToBackground,
+  inspect,
+  LAP,
+  measureLap,
+  openGauge,
+  RUN_MS,
+  screenText,
+  seeResults,
+} from './support/measuring';
+
+const HISTORY = '/vehicle/vehicle-1/history';
+
+/** Notes each tone and spoken prompt in `window.heard`, with what the status line said a moment before. */
+const listen = (page) =>
+  page.addInitScript(() => {
+    window.heard = [];
+    HTMLMediaElement.prototype.play = async function () {
+      const status = document.querySelector('[role=main] [role=status]')?.textContent;
+      window.heard.push({ what: this.src.match(/sounds\/(\w+)/)[1], status });
+    };
+    speechSynthesis.speak = ({ text }) => window.heard.push({ what: text });
+  });
+
+test('Acceptance 4: held level and still, the bracket is read with a beep and no tap', async () => {
+  const page = await openGauge(LAP, { speed: '1' }, {}, { prepare: listen });
+  await see(page, 'Before the lap');
+  await inspect(page, 'lap ready');
+  await tap(page, 'Start the lap');
+  await see(page, '1 of 28');
+  await see(page, 'Lift and replace');
+  await see(page, '2 of 28');
+
+  const [prompt, beep, done] = await page.evaluate(() => window.heard);
+  expect(prompt.what).toMatch(/^Front left wheel\. Three prongs/);
+  expect(beep).toEqual({ what: 'beep', status: expect.stringMatching(/Hold still|Reading/) });
+  expect(done.what).toBe('done');
+  await inspect(page, 'lap live');
+});
+
+test('Acceptance 5: a shift of 0.2° between the two readings flags the wheel and needs a retry', async () => {
+  const page = await openGauge(LAP, { speed: '4', mistake: 'slip' });
+  await tap(page, 'Start the lap');
+  await see(page, /The two readings at the front left differ.*2 tries left/);
+  await see(page, '1 of 28');
+  await expectToFit(page);
+  await inspect(page, 'lap retry');
+  await tap(page, 'Retry');
+  await follow(page, ['Now the floor', 'Rear left wheel', 'Now the sill', 'Rear right wheel']);
+  await seeResults(page);
+});
+
+test('three failed tries at a wheel fail the lap', async () => {
+  const page = await openGauge(LAP, { mistake: 'slips-thrice' });
+  await tap(page, 'Start the lap');
+  await tap(page, 'Retry');
+  await see(page, 'Last try');
+  await tap(page, 'Retry');
+  await see(page, 'disagreed 3 times');
+  expect(await shown(page, 'One more round').count()).toBe(0);
+  await tap(page, 'Re-measure');
+  await see(page, 'Before the lap');
+});
+
+test('Acceptance 6: a lap that misses closure by 0.2° shows its reasons and no numbers', async () => {
+  const page = await openGauge(LAP, { mistake: 'closure' });
+  await tap(page, 'Start the lap');
+  await see(page, 'Lap inconsistent — no results', RUN_MS);
+  await see(page, 'The lap did not close');
+  await see(page, 'Re-measure');
+  expect(await screenText(page)).not.toMatch(/°|\d\.\d/);
+  await inspect(page, 'lap failed');
+});
+
+test('One more round mends a lap in which the steering moved', async () => {
+  const page = await openGauge(LAP, { speed: '10', phone: 'quiet', mistake: 'steering-moved' });
+  await tap(page, 'Start the lap');
+  await follow(page, ['Finish this round']);
+  await see(page, 'Lap inconsistent', RUN_MS);
+  await tap(page, 'One more round');
+  await see(page, 'Round 3');
+  await seeResults(page);
+});
+
+test('Acceptance 7: with RL at +0.20° and RR at 0.00°, thrust is +0.10° and names the rear left', async () => {
+  const page = await openGauge(LAP, { phone: 'ideal', car: 'thrust' });
+  await measureLap(page);
+  expect(await screenText(page)).toMatch(/Thrust angle\s+\+0\.10°/);
+  await see(page, /rear left.* responsible|responsible.*rear left/i);
+  await see(page, 'Simulated');
+});
+
+test('Cancel asks first, and discarding cancels the lap', async () => {
+  const page = await openGauge('/vehicle/vehicle-1', { speed: '1' });
+  await tap(page, 'Measure');
+  await tap(page, 'Start the lap');
+  await tap(page, 'Cancel');
+  await tap(page, 'Keep measuring');
+  await see(page, 'Lift and replace');
+  await tap(page, 'Cancel');
+  await tap(page, 'Discard the lap');
+  await tap(page, /History/);
+  await see(page, 'Cancelled');
+});
+
+test('going to the background cancels the lap', async () => {
+  const page = await openGauge(LAP, { speed: '4' });
+  await tap(page, 'Start the lap');
+  await see(page, 'Lift and replace');
+  await goToBackground(page);
+  await see(page, 'Lap cancelled');
+  await page.goto(HISTORY);
+  await see(page, 'Cancelled');
+});
+
+test('a lap that the app died in is cancelled at the next launch', async () => {
+  const page = await openGauge(LAP, { speed: '4' });
+  await tap(page, 'Start the lap');
+  await see(page, 'Lift and replace');
+  await page.goto(HISTORY);
+  await see(page, 'Cancelled');
+});
+
+test('a rim check joins the first lap, on the Free plan too, and finds the bent rim', async () => {
+  const page = await openGauge(LAP, { phone: 'ideal', car: 'bent-rim' });
+  await measureLap(page);
+  const results = page.url();
+  await tap(page, 'Check the rims');
+  await see(page, 'Roll forward half a wheel turn');
+  await inspect(page, 'rim check ready');
+  await tap(page, 'Start the rim check');
+  await see(page, /^Toe .?0\.12°/, RUN_MS);
+  expect(page.url()).toBe(results);
+});

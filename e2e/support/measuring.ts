@@ -1,0 +1,79 @@
+import type { Page } from 'playwright-core';
+import { expect } from 'vitest';
+
+import { CalibrationSession } from '@/lib/calibration/session';
+import { calibrationStream } from '@/lib/simulation/calibration-stream';
+import { demoWorld } from '@/lib/simulation/presets';
+
+import { expectAccessible } from './access';
+import { screenshot, see, tap } from './actions';
+import { LARGE_PHONE, openApp, SMALL_PHONE } from './browser';
+import { type Seed, seed } from './seed';
+
+export const LAP = '/vehicle/vehicle-1/lap';
+export const RUN_MS = 90_000;
+
+function calibrate(phone) {
+  const session = new CalibrationSession();
+  const stream = calibrationStream(demoWorld(phone, 'in-spec'), () => session.view());
+  while (!stream.finished) stream.advance(10, session.push);
+  return session.view().outcome.calibration;
+}
+
+/** The app on a checked and calibrated simulated phone. `simulator` holds the demo's choices. */
+export function openGauge(path: string, simulator = {}, stored: Seed = {}, options = {}) {
+  const choices = { speed: '30', phone: 'typical', ...simulator };
+  const calibration =
+    stored.calibration === null ? null : { sensor: calibrate(choices.phone), ...stored.calibration };
+  const device = { deviceModel: `Simulator (${choices.phone})`, simulated: true };
+  const storage = {
+    ...seed({ device, ...stored, calibration }),
+    simulator: String(new URLSearchParams(choices)),
+  };
+  return openApp(path, { storage, ...options });
+}
+
+export const seeResults = (page: Page) =>
+  page.getByRole('button', { name: 'Adjust', exact: true }).waitFor({ timeout: RUN_MS });
+
+export async function measureLap(page: Page) {
+  await tap(page, 'Start the lap');
+  await seeResults(page);
+}
+
+export const screenText = (page: Page) => page.getByRole('main').innerText();
+
+export const goToBackground = (page: Page) =>
+  page.evaluate(() => {
+    Object.defineProperty(document, 'visibilityState', { value: 'hidden', configurable: true });
+    document.dispatchEvent(new Event('visibilitychange'));
+  });
+
+/** Checks access, and takes a picture on both phones. */
+export async function inspect(page: Page, name: string) {
+  await page.setViewportSize(LARGE_PHONE);
+  await screenshot(page, `${name} large`);
+  await page.setViewportSize(SMALL_PHONE);
+  await screenshot(page, name);
+  await expectAccessible(page);
+}
+
+/** A live screen must show everything at once, with room left for a phone's status bar. */
+export async function expectToFit(page: Page) {
+  await page.setViewportSize({ ...SMALL_PHONE, height: SMALL_PHONE.height - 24 });
+  const hidden = await page
+    .getByRole('main')
+    .locator('> [tabindex="0"]')
+    .evaluate((scroller) => scroller.scrollHeight - scroller.clientHeight);
+  expect(hidden, 'points of the screen out of view').toBe(0);
+  await page.setViewportSize(SMALL_PHONE);
+}
+
+/** Waits for each prompt of a run in turn. */
+export async function follow(page: Page, prompts: (string | RegExp)[]) {
+  for (const prompt of prompts) {
+    await see(page, prompt, RUN_MS);
+    await screenshot(page, `live ${prompt}`);
+    await expectToFit(page);
+  }
+}

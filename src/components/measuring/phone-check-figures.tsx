@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { expectedTotalToeErrorDeg } from '@/lib/lap/expected-error';
+import { formatInterval } from '@/lib/alignment/format';
+import { criteriaOf } from '@/lib/phone-check/criteria';
+import type { PhoneCheckResult } from '@/lib/phone-check/result';
+
+import { AppText } from '../app-text';
+import { Card } from '../card';
+import { Notice } from '../notice';
+import { Row } from '../row';
+import { Tag } from '../tag';
+
+/** What a Phone Check means for the user, then each figure with its limit and verdict. */
+export function PhoneCheckFigures({ result }: { result: PhoneCheckResult }): ReactElement {
+  const { verdict, reasons, allanDeviationDegPerS } = result;
+  return (
+    <>
+      {verdict === 'pass' && allanDeviationDegPerS !== null ? (
+        <Notice
+          tone="good"
+          title={`Expect total toe within ${formatInterval(expectedTotalToeErrorDeg(allanDeviationDegPerS))}`}
+          message="On 19 laps in 20, by simulation of a phone with this noise. Each result shows its own ±."
+        />
+      ) : (
+        <Notice tone="bad" title="This phone cannot measure" message={reasons.join(' ')} />
+      )}
+      <Card>
+        {criteriaOf(result).map(({ name, figure, limit, passed }) => (
+          <Row key={name} spread wrap>
+            <View style={{ flexGrow: 1, flexShrink: 1 }}>
+              <AppText variant="strong">{name}</AppText>
+              <AppText variant="small" tone="muted">
+                {limit}
+              </AppText>
+            </View>
+            <AppText variant="strong" digits>
+              {figure}
+            </AppText>
+            {passed !== null && (
+              <Tag
+                label={passed ? 'Pass' : 'Fail'}
+                tone={passed ? 'good' : 'bad'}
+                icon={passed ? 'check' : 'x'}
+              />
+            )}
+          </Row>
+        ))}
+      </Card>
+    </>
+  );
+}

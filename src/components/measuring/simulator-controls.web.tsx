@@ -1,0 +1,112 @@
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+
+import { palette, space } from '@/constants/tokens';
+import { readRecording } from '@/lib/recording/read-csv';
+import { DEMO_CARS, DEMO_MISTAKES, DEMO_PHONES } from '@/lib/simulation/presets';
+import { DEMO_SPEEDS, useDemo } from '@/services/sensors/demo-settings';
+import { showToast } from '@/services/toast';
+
+import { AppText } from '../app-text';
+import { Button } from '../button';
+import { Card } from '../card';
+import { Icon } from '../icon';
+import { Row } from '../row';
+import { SegmentedChoice } from '../segmented-choice';
+import { Tag } from '../tag';
+import { Touchable } from '../touchable';
+
+const SPEEDS = DEMO_SPEEDS.map((value) => ({ value, label: `${value}×` }));
+
+const optionsOf = <T extends string>(presets: Record<T, { label: string }>): { value: T; label: string }[] =>
+  (Object.keys(presets) as T[]).map((value) => ({ value, label: presets[value].label }));
+
+/** Says that the sensors are simulated. A tap changes the speed, which works during a run too. */
+export function SimulatorMark(): ReactElement {
+  const speed = useDemo((demo) => demo.speed);
+  const next = DEMO_SPEEDS[(DEMO_SPEEDS.indexOf(speed) + 1) % DEMO_SPEEDS.length];
+  return (
+    <Touchable
+      aria-label={`Simulated ${speed}×. Change the speed`}
+      onPress={() => useDemo.setState({ speed: next })}
+      style={{ justifyContent: 'center', flexShrink: 1 }}
+    >
+      <Tag label={`Simulated ${speed}×`} tone="accent" icon="cpu" />
+    </Touchable>
+  );
+}
+
+function chooseRecording(kind: 'calibration' | 'lap'): void {
+  const input = Object.assign(document.createElement('input'), { type: 'file', accept: '.csv,.gz' });
+  input.onchange = async () => {
+    const file = input.files?.[0];
+    if (!file) return;
+    try {
+      const recording = readRecording(new Uint8Array(await file.arrayBuffer()));
+      useDemo.setState(({ recordings }) => ({ recordings: { ...recordings, [kind]: recording } }));
+    } catch (error) {
+      showToast('error', (error as Error).message);
+    }
+  };
+  input.click();
+}
+
+export function SimulatorControls(): ReactElement {
+  const { speed, phone, car, mistake, recordings } = useDemo();
+  const [open, setOpen] = useState(false);
+  return (
+    <Card style={{ backgroundColor: palette.bar, paddingVertical: open ? space.gap : space.tight }}>
+      <Touchable aria-label="Simulator" aria-expanded={open} onPress={() => setOpen(!open)}>
+        <Row>
+          <Icon name="cpu" size={20} color={palette.accent} />
+          <View style={{ flex: 1 }}>
+            <AppText variant="strong">Simulator</AppText>
+            <AppText variant="small" tone="muted">
+              {[DEMO_PHONES[phone], DEMO_CARS[car], DEMO_MISTAKES[mistake]]
+                .map(({ label }) => label)
+                .join(' · ')}
+            </AppText>
+          </View>
+          <Icon name={open ? 'chevron-up' : 'chevron-down'} size={20} color={palette.muted} />
+        </Row>
+      </Touchable>
+      {open && (
+        <>
+          <SegmentedChoice
+            label="Speed"
+            options={SPEEDS}
+            value={speed}
+            onChange={(value) => useDemo.setState({ speed: value })}
+          />
+          <SegmentedChoice
+            label="Car"
+            options={optionsOf(DEMO_CARS)}
+            value={car}
+            onChange={(value) => useDemo.setState({ car: value })}
+          />
+          <SegmentedChoice
+            label="Mistake in the next run"
+            options={optionsOf(DEMO_MISTAKES)}
+            value={mistake}
+            onChange={(value) => useDemo.setState({ mistake: value })}
+          />
+          <SegmentedChoice
+            label="Phone (each needs its own check and calibration)"
+            options={optionsOf(DEMO_PHONES)}
+            value={phone}
+            onChange={(value) => useDemo.setState({ phone: value })}
+          />
+          {(['calibration', 'lap'] as const).map((kind) => (
+            <Button
+              key={kind}
+              kind="outline"
+              icon={recordings[kind] ? 'check' : 'upload'}
+              label={recordings[kind] ? `The next ${kind} plays your file` : `Load a recorded ${kind}`}
+              onPress={() => chooseRecording(kind)}
+            />
+          ))}
+        </>
+      )}
+    </Card>
+  );
+}

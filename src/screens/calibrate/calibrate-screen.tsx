@@ -1,0 +1,57 @@
+import { type ReactElement, useState } from 'react';
+
+import { Button } from '@/components/button';
+import { BlockedPage } from '@/components/measuring/blocked-page';
+import { type ListPoint, PointList } from '@/components/measuring/point-list';
+import { SimulatorControls, SimulatorMark } from '@/components/measuring/simulator-controls';
+import { Page } from '@/components/page';
+import { ProngMarkRow } from '@/components/prong-mark-row';
+import { useDevice } from '@/services/device';
+import { phoneBlocker } from '@/state/lap-blocker';
+import { useData } from '@/state/store';
+
+import { CalibrationRun } from './calibration-run';
+
+const NEEDS: ListPoint[] = [
+  {
+    icon: 'smartphone',
+    title: 'The phone tight in the bracket',
+    detail: 'Against its stops. It stays there until you have measured.',
+  },
+  {
+    icon: 'layout',
+    title: 'A hard floor and a flat wall',
+    detail: 'No carpet. They need not be level or plumb.',
+  },
+  { icon: 'triangle', title: 'The wedge within reach', detail: 'It is for the last hold only.' },
+  {
+    icon: 'volume-2',
+    title: 'Sound on',
+    detail: 'Keep still through the beep, and move on at the second tone. No taps needed.',
+  },
+];
+
+export function CalibrateScreen(): ReactElement {
+  const device = useDevice();
+  const blocker = phoneBlocker(
+    useData((data) => data.phoneCheck),
+    device,
+  );
+  const [running, setRunning] = useState(false);
+
+  if (running) return <CalibrationRun onAgain={() => setRunning(false)} />;
+  if (blocker) return <BlockedPage eyebrow="Calibrate" blocker={blocker} />;
+  return (
+    <Page
+      corner={<SimulatorMark />}
+      eyebrow="Once a month"
+      title="Calibrate"
+      intro="Nine holds in about two minutes: three on the floor, five on the wall and one with the wedge."
+      footer={<Button label="Start calibration" icon="play" onPress={() => setRunning(true)} />}
+    >
+      <ProngMarkRow />
+      <PointList points={NEEDS} />
+      <SimulatorControls />
+    </Page>
+  );
+}

@@ -1,0 +1,86 @@
+import { type ReactElement, useEffect } from 'react';
+
+import { AppText } from '@/components/app-text';
+import { HoldGauges } from '@/components/measuring/hold-gauges';
+import { HoldPrompt } from '@/components/measuring/hold-prompt';
+import { HoldStatus } from '@/components/measuring/hold-status';
+import { LivePage } from '@/components/measuring/live-page';
+import { PosePicture } from '@/components/measuring/pose-picture';
+import { INTERRUPTIONS, StoppedPage } from '@/components/measuring/stopped-page';
+import { useLeaveGuard } from '@/hooks/use-leave-guard';
+import { useRun } from '@/hooks/use-run';
+import { useSpoken } from '@/hooks/use-spoken';
+import { CalibrationSession } from '@/lib/calibration/session';
+import { CALIBRATION_HOLDS, type CalibrationView } from '@/lib/calibration/view';
+import { CALIBRATION_POSES } from '@/lib/poses/calibration-poses';
+import { useDevice } from '@/services/device';
+import { keepRecording } from '@/services/recordings';
+import { saveCalibration } from '@/state/gauge';
+import { useData } from '@/state/store';
+
+import { CalibrationVerdict } from './calibration-verdict';
+import { CALIBRATION_PROMPTS } from './prompts';
+
+const STOP_QUESTION = {
+  title: 'Stop calibrating?',
+  message: 'The holds taken so far are discarded. An earlier calibration stays as it is.',
+  confirmLabel: 'Stop',
+  cancelLabel: 'Keep going',
+  destructive: true,
+};
+
+function CalibrationGuide({ view }: { view: CalibrationView }): ReactElement {
+  const { hold, holdsDone, repeatReason } = view;
+  const { stage, title, detail } = CALIBRATION_PROMPTS[hold];
+  useSpoken(`${repeatReason ?? ''} ${title}. ${detail}`);
+  return (
+    <LivePage>
+      <HoldPrompt
+        stage={repeatReason ? 'Repeat this hold' : stage}
+        title={title}
+        detail={repeatReason ?? detail}
+        troubled={repeatReason !== null}
+        count={[holdsDone, CALIBRATION_HOLDS.length]}
+      />
+      {repeatReason && <AppText>{detail}</AppText>}
+      <PosePicture draw={CALIBRATION_POSES[hold]} label={detail} />
+      <HoldGauges view={view} />
+      <HoldStatus {...view} />
+    </LivePage>
+  );
+}
+
+export function CalibrationRun({ onAgain }: { onAgain: () => void }): ReactElement {
+  const device = useDevice();
+  const { view, interruption, recording } = useRun<CalibrationSession, CalibrationView>(
+    (onCue) => new CalibrationSession(onCue),
+    {
+      activity: (session) => ({ kind: 'calibration', view: () => session.view() }),
+      isOver: ({ outcome }) => outcome !== null,
+    },
+  );
+  const { outcome } = view;
+  useLeaveGuard(!outcome && !interruption, STOP_QUESTION);
+
+  const result = outcome?.state === 'complete' ? outcome.calibration : null;
+  useEffect(() => {
+    if (!result) return;
+    saveCalibration(result, device);
+    const saved = useData.getState().calibration;
+    if (saved) keepRecording('calibration', saved.id, recording);
+  }, [result, device, recording]);
+
+  if (result) return <CalibrationVerdict calibration={result} onAgain={onAgain} />;
+  if (!outcome && !interruption) return <CalibrationGuide view={view} />;
+  const refusal = outcome?.state === 'failed' ? outcome.reasons : [];
+  return (
+    <StoppedPage
+      eyebrow="Calibrate"
+      title="Not calibrated"
+      reasons={interruption ? [INTERRUPTIONS[interruption]] : refusal}
+      onAgain={onAgain}
+    >
+      <AppText tone="muted">Nothing was saved. An earlier calibration stays as it is.</AppText>
+    </StoppedPage>
+  );
+}

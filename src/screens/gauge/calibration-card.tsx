@@ -1,0 +1,58 @@
+import { addDays, format } from 'date-fns';
+import { router, useIsFocused } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { AppText } from '@/components/app-text';
+import { Button } from '@/components/button';
+import { Card } from '@/components/card';
+import { askToConfirm } from '@/components/confirm-dialog';
+import { Row } from '@/components/row';
+import { Tag } from '@/components/tag';
+import { ValueRow } from '@/components/value-row';
+import { LIMITS } from '@/lib/limits';
+import { useDevice } from '@/services/device';
+import { CALIBRATION_MESSAGES, calibrationState, voidCalibration } from '@/state/gauge';
+import { useData } from '@/state/store';
+
+async function reportPhoneRemoved(): Promise<void> {
+  const confirmed = await askToConfirm({
+    title: 'End this calibration?',
+    message: 'A phone never goes back in exactly as it was, so the next lap will need a new one.',
+    confirmLabel: 'End it',
+  });
+  if (confirmed) voidCalibration();
+}
+
+export function CalibrationCard(): ReactElement {
+  // A tab stays mounted for days, so the age is worked out again whenever it comes into view.
+  useIsFocused();
+  const calibration = useData((data) => data.calibration);
+  const state = calibrationState(calibration, useDevice());
+  const valid = state === 'valid';
+  return (
+    <Card>
+      <Row spread wrap>
+        <AppText variant="heading" role="heading" aria-level={2}>
+          Calibration
+        </AppText>
+        {valid ? (
+          <Tag label="Ready" tone="good" icon="check" />
+        ) : (
+          <Tag label="Needed" tone="caution" icon="alert-triangle" />
+        )}
+      </Row>
+      {!valid && <AppText tone="muted">{CALIBRATION_MESSAGES[state]}</AppText>}
+      {valid && calibration && (
+        <>
+          <ValueRow label="Quality" value={calibration.quality === 'good' ? 'Good' : 'Fair'} />
+          <ValueRow
+            label="Good until"
+            value={format(addDays(calibration.takenAt, LIMITS.calibrationDays), 'PP')}
+          />
+        </>
+      )}
+      <Button label="Calibrate" icon="crosshair" onPress={() => router.push('/calibrate')} />
+      {valid && <Button label="The phone left the bracket" kind="outline" onPress={reportPhoneRemoved} />}
+    </Card>
+  );
+}

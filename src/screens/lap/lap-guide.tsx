@@ -1,0 +1,44 @@
+import { type ReactElement, useMemo } from 'react';
+
+import { Button } from '@/components/button';
+import { HoldGauges } from '@/components/measuring/hold-gauges';
+import { HoldPrompt } from '@/components/measuring/hold-prompt';
+import { HoldStatus } from '@/components/measuring/hold-status';
+import { LivePage } from '@/components/measuring/live-page';
+import { SpotPictures } from '@/components/measuring/spot-pictures';
+import { Notice } from '@/components/notice';
+import { useSpoken } from '@/hooks/use-spoken';
+import { WHEELS } from '@/lib/alignment/wheels';
+import type { LapView } from '@/lib/lap/view';
+
+import { promptFor, repeatWords } from './prompts';
+
+export function LapGuide({ view, onRetry }: { view: LapView; onRetry: () => void }): ReactElement {
+  const { step, failedRepeat, warning } = view;
+  const { spot, ...usual } = promptFor(step);
+  const prompt = failedRepeat
+    ? { ...usual, title: 'Repeat this wheel', detail: repeatWords(failedRepeat) }
+    : usual;
+  const done = useMemo(() => WHEELS.slice(0, WHEELS.indexOf(step.wheel)), [step.wheel]);
+  // The second round needs only the titles.
+  const detailed = step.round === 1 || step.kind === 'A';
+  useSpoken(`${prompt.title}. ${detailed ? prompt.detail : ''}`);
+  // A new warning is said once, over the prompt that came with it.
+  useSpoken(warning);
+
+  // Taking the first reading again is a retry too, so the button gives way once the bracket is back on.
+  const offersRetry = failedRepeat && (view.phase === 'lift' || (view.phase === 'place' && !view.nudge));
+  return (
+    <LivePage>
+      <HoldPrompt {...prompt} troubled={failedRepeat !== null} count={[view.holdsDone, view.holdsTotal]} />
+      {warning && !failedRepeat && <Notice tone="caution" message={warning} />}
+      <SpotPictures wheel={step.wheel} spot={spot} done={done} />
+      <HoldGauges view={view} />
+      {offersRetry ? (
+        <Button label="Retry" icon="refresh-cw" onPress={onRetry} style={{ minHeight: 66 }} />
+      ) : (
+        <HoldStatus {...view} />
+      )}
+    </LivePage>
+  );
+}

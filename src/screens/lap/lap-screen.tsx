@@ -1,0 +1,39 @@
+import { useLocalSearchParams } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+import { useShallow } from 'zustand/react/shallow';
+
+import { BlockedPage } from '@/components/measuring/blocked-page';
+import { MissingPage } from '@/components/missing-page';
+import { useDevice } from '@/services/device';
+import { showToast } from '@/services/toast';
+import { lapBlocker } from '@/state/lap-blocker';
+import { beginLap } from '@/state/laps';
+import { useData } from '@/state/store';
+import { useVehicle, vehicleTitle } from '@/state/vehicles';
+
+import { LapPreparation } from './lap-preparation';
+import { LapRun, type StartedLap } from './lap-run';
+
+export function LapScreen(): ReactElement {
+  const { vehicleId, rimCheckOf } = useLocalSearchParams<{ vehicleId: string; rimCheckOf?: string }>();
+  const device = useDevice();
+  const vehicle = useVehicle(vehicleId);
+  const request = { vehicleId, device, rimCheckOf };
+  const blocker = useData(useShallow((data) => lapBlocker(data, request)));
+  const [lap, setLap] = useState<StartedLap | null>(null);
+  const rimCheck = rimCheckOf !== undefined;
+
+  function start(): void {
+    const data = useData.getState();
+    // Time may have run out on the calibration or the rim check while the list was open.
+    const lateBlocker = lapBlocker(data, request);
+    if (lateBlocker) return showToast('error', lateBlocker.message);
+    const alignmentId = rimCheckOf ?? beginLap(vehicleId, device);
+    if (alignmentId && data.calibration) setLap({ alignmentId, rimCheck, calibration: data.calibration });
+  }
+
+  if (lap) return <LapRun lap={lap} onAgain={() => setLap(null)} />;
+  if (!vehicle) return <MissingPage what="vehicle" />;
+  if (blocker) return <BlockedPage eyebrow={vehicleTitle(vehicle)} blocker={blocker} />;
+  return <LapPreparation vehicleName={vehicleTitle(vehicle)} rimCheck={rimCheck} onStart={start} />;
+}

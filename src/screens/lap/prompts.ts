@@ -1,0 +1,54 @@
+import type { Spot } from '@/lib/alignment/car-drawing';
+import { WHEEL_NAMES } from '@/lib/alignment/wheels';
+import type { LapStep, LapView } from '@/lib/lap/view';
+
+const capitalised = (words: string): string => words[0].toUpperCase() + words.slice(1);
+
+/** What to do on arriving at a wheel. The walk always turns the same way, with the car on the user's left. */
+function arrival({ round, wheel }: LapStep): string {
+  if (wheel === 'RR') return 'Walk on around the back. Prongs on the lip, at the top.';
+  if (wheel === 'FL' && round > 1) return 'Walk on around the front. Prongs on the lip, at the top.';
+  return 'Three prongs on the metal lip, at the top of the wheel.';
+}
+
+interface LapPrompt {
+  stage: string;
+  title: string;
+  detail: string;
+  spot: Spot;
+}
+
+export function promptFor(step: LapStep): LapPrompt {
+  const name = capitalised(WHEEL_NAMES[step.wheel]);
+  const stage = `Round ${step.round} · ${name}`;
+  switch (step.kind) {
+    case 'A':
+      return { stage, spot: 'wheel', title: `${name} wheel`, detail: arrival(step) };
+    case 'B':
+      return {
+        stage,
+        spot: 'wheel',
+        title: 'Lift and replace',
+        detail: 'Take it clear of the rim, then put it back on the same spot.',
+      };
+    case 'sill':
+      return {
+        stage,
+        spot: 'sill',
+        title: 'Now the sill',
+        detail: 'Ahead of this wheel, both outer prongs on a vertical face.',
+      };
+    case 'floor':
+      return {
+        stage,
+        spot: 'floor',
+        title: 'Now the floor',
+        detail: 'Flat on its prongs, its long side pointing away from the tire.',
+      };
+  }
+}
+
+export function repeatWords({ wheel, triesLeft }: NonNullable<LapView['failedRepeat']>): string {
+  const tries = triesLeft === 1 ? 'Last try' : `${triesLeft} tries left`;
+  return `The two readings at the ${WHEEL_NAMES[wheel]} differ. Reseat the prongs and take both again. ${tries}.`;
+}

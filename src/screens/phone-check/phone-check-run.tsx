@@ -1,0 +1,97 @@
+import { type ReactElement, useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Circle } from 'react-native-svg';
+
+import { AppText } from '@/components/app-text';
+import { SimulatorMark } from '@/components/measuring/simulator-controls';
+import { INTERRUPTIONS, StoppedPage } from '@/components/measuring/stopped-page';
+import { Page } from '@/components/page';
+import { palette } from '@/constants/tokens';
+import { useRun } from '@/hooks/use-run';
+import type { PhoneCheckResult } from '@/lib/phone-check/result';
+import { PhoneCheckSession, type PhoneCheckView } from '@/lib/phone-check/session';
+
+const RING = { size: 250, radius: 118, width: 10 };
+const RING_LENGTH = 2 * Math.PI * RING.radius;
+
+function Countdown({ progress, secondsLeft }: PhoneCheckView): ReactElement {
+  const circle = { r: RING.radius, strokeWidth: RING.width, fill: 'none' };
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label="Phone Check"
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={Math.round(100 * progress)}
+      style={styles.centred}
+    >
+      <Svg
+        width={RING.size}
+        height={RING.size}
+        viewBox={`${-RING.size / 2} ${-RING.size / 2} ${RING.size} ${RING.size}`}
+      >
+        <Circle {...circle} stroke={palette.card} />
+        <Circle
+          {...circle}
+          stroke={palette.accent}
+          strokeDasharray={[progress * RING_LENGTH, RING_LENGTH]}
+          transform="rotate(-90)"
+        />
+      </Svg>
+      <View style={[StyleSheet.absoluteFill, styles.centred]}>
+        <AppText variant="reading">
+          {Math.floor(secondsLeft / 60)}:{String(secondsLeft % 60).padStart(2, '0')}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+interface PhoneCheckRunProps {
+  onResult: (result: PhoneCheckResult) => void;
+  onAgain: () => void;
+}
+
+export function PhoneCheckRun({ onResult, onAgain }: PhoneCheckRunProps): ReactElement {
+  const { view, interruption } = useRun<PhoneCheckSession, PhoneCheckView>(
+    (onCue) => new PhoneCheckSession(onCue),
+    {
+      activity: () => ({ kind: 'phone-check' }),
+      isOver: ({ outcome }) => outcome !== null,
+    },
+  );
+  useEffect(() => {
+    if (view.outcome && !interruption) onResult(view.outcome);
+  }, [view.outcome, interruption, onResult]);
+
+  if (interruption) {
+    return (
+      <StoppedPage
+        eyebrow="Phone Check"
+        title="No verdict yet"
+        reasons={[INTERRUPTIONS[interruption]]}
+        onAgain={onAgain}
+      />
+    );
+  }
+  return (
+    <Page
+      back="Cancel"
+      corner={<SimulatorMark />}
+      eyebrow="Phone Check"
+      title={view.waiting ? 'Lay it down' : 'Leave it still'}
+      intro={
+        view.waiting
+          ? 'The check starts once the phone is at rest.'
+          : 'Measuring the gyroscope’s noise, drift and rate.'
+      }
+    >
+      <Countdown {...view} />
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  centred: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,0 +1,81 @@
+import { type ReactElement, useCallback, useState } from 'react';
+
+import { Button } from '@/components/button';
+import { PhoneCheckFigures } from '@/components/measuring/phone-check-figures';
+import { type ListPoint, PointList } from '@/components/measuring/point-list';
+import { SimulatorControls, SimulatorMark } from '@/components/measuring/simulator-controls';
+import { StoppedPage } from '@/components/measuring/stopped-page';
+import { Page } from '@/components/page';
+import { useTask } from '@/hooks/use-task';
+import { NO_GYROSCOPE } from '@/lib/phone-check/criteria';
+import type { PhoneCheckResult } from '@/lib/phone-check/result';
+import { useDevice } from '@/services/device';
+import { goBack } from '@/services/go-back';
+import { sensors } from '@/services/sensors';
+import { savePhoneCheck } from '@/state/gauge';
+
+import { PhoneCheckRun } from './phone-check-run';
+
+const STEPS: ListPoint[] = [
+  {
+    icon: 'smartphone',
+    title: 'Lay the phone on a hard floor',
+    detail: 'Unplugged, screen up. It needs no bracket.',
+  },
+  { icon: 'bell-off', title: 'Turn on Do Not Disturb', detail: 'A buzz or a bump means starting again.' },
+  {
+    icon: 'clock',
+    title: 'Leave it for two minutes',
+    detail: 'It starts by itself once it is still, and chimes at the end.',
+  },
+];
+
+export function PhoneCheckScreen(): ReactElement {
+  const device = useDevice();
+  const [stage, setStage] = useState<'ready' | 'running' | PhoneCheckResult>('ready');
+  const again = (): void => setStage('ready');
+
+  const finish = useCallback(
+    (result: PhoneCheckResult) => {
+      if (result.verdict !== 'retry') savePhoneCheck(result, device);
+      setStage(result);
+    },
+    [device],
+  );
+  const [start] = useTask(
+    async () => ((await sensors.hasGyroscope()) ? setStage('running') : finish(NO_GYROSCOPE)),
+    'The sensors could not be started',
+  );
+
+  if (stage === 'running') return <PhoneCheckRun onResult={finish} onAgain={again} />;
+  if (stage === 'ready') {
+    return (
+      <Page
+        corner={<SimulatorMark />}
+        eyebrow="Free, two minutes"
+        title="Phone Check"
+        intro="See whether this phone’s gyroscope is good enough, and what accuracy to expect of it."
+        footer={<Button label="Start Phone Check" icon="play" onPress={start} />}
+      >
+        <PointList points={STEPS} />
+        <SimulatorControls />
+      </Page>
+    );
+  }
+  if (stage.verdict === 'retry') {
+    return (
+      <StoppedPage eyebrow="Phone Check" title="No verdict yet" reasons={stage.reasons} onAgain={again} />
+    );
+  }
+  return (
+    <Page
+      corner={<SimulatorMark />}
+      eyebrow="Phone Check"
+      title={stage.verdict === 'pass' ? 'This phone passed' : 'This phone failed'}
+      footer={<Button label="Continue" icon="arrow-right" onPress={goBack} />}
+    >
+      <PhoneCheckFigures result={stage} />
+      <Button label="Check again" kind="outline" icon="refresh-cw" onPress={again} />
+    </Page>
+  );
+}

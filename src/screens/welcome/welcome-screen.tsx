@@ -1,0 +1,50 @@
+import { router } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+
+import { Button } from '@/components/button';
+import { type ListPoint, PointList } from '@/components/measuring/point-list';
+import { SimulatorMark } from '@/components/measuring/simulator-controls';
+import { Page } from '@/components/page';
+import { SHOP_CHECK_ADVICE } from '@/lib/alignment/findings';
+import { updateSettings } from '@/state/settings';
+import { useData } from '@/state/store';
+
+const SAFETY: ListPoint[] = [
+  {
+    icon: 'minus',
+    title: 'Level, firm ground',
+    detail: 'Work away from traffic, with the engine off and the parking brake on.',
+  },
+  {
+    icon: 'triangle',
+    title: 'Chock the wheels',
+    detail: 'Put chocks on both sides of a tire. Never reach under a car that only a jack holds up.',
+  },
+  {
+    icon: 'tool',
+    title: 'Have a shop check it',
+    detail: SHOP_CHECK_ADVICE,
+  },
+];
+
+function accept(): void {
+  updateSettings({ safetyAccepted: true });
+  router.replace('/phone-check');
+}
+
+/** The safety notice: the first screen of a first run, and a page to read again later. */
+export function WelcomeScreen(): ReactElement {
+  const [firstRun] = useState(() => !useData.getState().settings.safetyAccepted);
+  return (
+    <Page
+      back={firstRun ? false : 'Back'}
+      corner={<SimulatorMark />}
+      eyebrow={firstRun ? 'Welcome' : 'Safety'}
+      title="Safety first"
+      intro="With your phone in its bracket, one walk around the car measures toe, camber and thrust angle."
+      footer={firstRun && <Button label="I understand" icon="arrow-right" onPress={accept} />}
+    >
+      <PointList points={SAFETY} />
+    </Page>
+  );
+}

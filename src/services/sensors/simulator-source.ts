@@ -1,0 +1,64 @@
+import { adjustStream } from '@/lib/simulation/adjust-stream';
+import { calibrationStream } from '@/lib/simulation/calibration-stream';
+import { lapStream } from '@/lib/simulation/lap-stream';
+import { DEMO_MISTAKES, demoWorld } from '@/lib/simulation/presets';
+import { stillStream } from '@/lib/simulation/still-stream';
+import type { World } from '@/lib/simulation/world';
+
+import { useDemo } from './demo-settings';
+import { pace, type Stream } from './pace';
+import type { Activity, SensorSource } from './source';
+
+/** At the front wheel, the simulated user reads the line for this long before turning the tie rod. */
+const READS_THE_LINE_S = 4;
+
+let kept: { id: string; world: World; laps: number } | undefined;
+
+/** One world for as long as the phone and car stay chosen, so that a new lap sees what Adjust changed. */
+function current(): NonNullable<typeof kept> {
+  const { phone, car } = useDemo.getState();
+  const id = `${phone} ${car}`;
+  if (kept?.id !== id) kept = { id, world: demoWorld(phone, car), laps: 0 };
+  return kept;
+}
+
+function takeMistake<Kind extends 'lap' | 'calibration'>(kind: Kind): (typeof DEMO_MISTAKES)['none'][Kind] {
+  const fault = DEMO_MISTAKES[useDemo.getState().mistake][kind];
+  if (fault) useDemo.setState({ mistake: 'none' });
+  return fault;
+}
+
+function streamFor(activity: Activity): Stream {
+  const { world } = current();
+  switch (activity.kind) {
+    case 'phone-check':
+      return stillStream(world);
+    case 'calibration':
+      return calibrationStream(world, activity.view, { fault: takeMistake('calibration') });
+    case 'lap':
+      return lapStream(world, activity.view, {
+        fault: takeMistake('lap'),
+        rolled: activity.rimCheck,
+        waitsForRetry: true,
+        run: current().laps++,
+      });
+    case 'adjust': {
+      let arrivedS: number | undefined;
+      const mayTurn = (): boolean => stream.elapsedS - (arrivedS ??= stream.elapsedS) > READS_THE_LINE_S;
+      const stream = adjustStream(world, activity.wheel, activity.view, { mayTurn });
+      return stream;
+    }
+  }
+}
+
+export const simulatorSource: SensorSource = {
+  hasGyroscope: async () => current().world.phone.hasGyroscope,
+  isRealTime: () => useDemo.getState().speed === 1,
+  start(subscriber) {
+    const { activity } = subscriber;
+    // The live line of Adjust is there to be watched, so it is never sped up.
+    const speed = (): number =>
+      activity.kind === 'adjust' && activity.view().live ? 1 : useDemo.getState().speed;
+    return pace(streamFor(activity), speed, subscriber);
+  },
+};
