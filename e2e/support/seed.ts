@@ -18,7 +18,7 @@ import {
 
 const DEMO_DEVICE: Device = { deviceModel: 'Simulator (typical)', simulated: true };
 
-interface Seed {
+export interface Seed {
   plan?: PlanId;
   entitlement?: Partial<Entitlement>;
   /** Given the ids `vehicle-1`, `vehicle-2` and so on. */

@@ -10,7 +10,7 @@ import { useData } from './store';
 /** A clock that has just synced may step back a little. */
 const CLOCK_STEP_MINUTES = 5;
 
-export type CalibrationState =
+type CalibrationState =
   'valid' | 'none' | NonNullable<Calibration['voidedBy']> | 'other-device' | 'future' | 'overdue';
 
 export const isSameDevice = (a: Device, b: Device): boolean =>
