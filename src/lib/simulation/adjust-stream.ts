@@ -1,13 +1,14 @@
 import type { AdjustView } from '../adjust/view';
 import type { FrontWheel } from '../alignment/adjustment';
 import { WHEELS, type Wheel } from '../alignment/wheels';
+import { scale } from '../inertial/vector';
 import { toeAsHeadingDeg, withToeChanged } from './car';
 import { headingAtDeg, onWheel } from './car-poses';
 import type { Fault } from './faults';
 import { GLANCE_S, Hands, MOST_PLACINGS, MOVE_S } from './hands';
 import { slide, type Script } from './motion';
 import { startPhoneFault, strikePhoneFault } from './phone-faults';
-import { turned } from './pose';
+import { turned, type Stance } from './pose';
 import type { Span } from './random';
 import { Rig } from './rig';
 import { SampleStream } from './stream';
@@ -20,6 +21,10 @@ const STROKE_S: Span = [1, 6];
 const REGRIP_S: Span = [1.5, 4];
 /** The wrench shakes the wheel by this much, eight times a second. */
 const SHAKE = { deg: 0.004, everyS: 0.125 } as const;
+/** Caster and kingpin inclination lean and spin the bracket as the wheel steers. */
+const STEERING_AXIS: Stance = [1, 0.1, 0.2];
+/** The user tips the bracket back to read the screen on this share of the walks. */
+const PICK_UP_CHANCE = 0.3;
 /** A lock nut that drags the rod round with it. */
 const CREEP = { deg: [0.02, 0.2], degPerS: [0.003, 0.05], afterS: [5, 40] } as const;
 /** With more than this left to turn, the user carries on before going back to the reference. */
@@ -69,6 +74,7 @@ class Adjuster {
     const moveS = hands.timeFor(MOVE_S.alongCar);
     const pose = onWheel(rig, rig.world.car, WHEELS.indexOf(this.strays[wheel] ?? wheel));
     delete this.strays[wheel];
+    if (rig.random.chance(PICK_UP_CHANCE * rig.world.user.imprecision)) yield* hands.pickUp();
     if (this.fault && stage === 'adjust') {
       yield* strikePhoneFault(rig, hands, this.fault, moveS);
       this.fault = undefined;
@@ -115,7 +121,10 @@ class Adjuster {
     const start = hands.pose;
     for (let step = 1; step <= steps; step++) {
       const shakeDeg = step < steps ? rig.random.normal(SHAKE.deg * rig.world.user.imprecision) : 0;
-      const next = turned(start, [toeAsHeadingDeg(wheel, (toeDeg * step) / steps) + shakeDeg, 0, 0]);
+      const next = turned(
+        start,
+        scale(STEERING_AXIS, toeAsHeadingDeg(wheel, (toeDeg * step) / steps) + shakeDeg),
+      );
       yield slide(hands.pose, next, durationS / steps);
       hands.pose = next;
       rig.world.car = withToeChanged(rig.world.car, wheel, toeDeg / steps);

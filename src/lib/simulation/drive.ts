@@ -18,7 +18,8 @@ export interface Watcher<View> {
   onView?: (view: View, elapsedS: number) => void;
 }
 
-function drive<View>(
+/** Plays until `isOver`, or until the stream finishes, which ends the session. */
+export function drive<View>(
   stream: SampleStream,
   session: Session<View>,
   watcher: Watcher<View>,
