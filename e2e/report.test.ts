@@ -185,7 +185,7 @@ describe('With every field full, every doubt raised and a rim check', () => {
         expect([logo.page, others]).toEqual([1, []]);
         expect(logo.widthMm / logo.heightMm / (logoPx[0] / logoPx[1])).toBeCloseTo(1, 0);
 
-        // WebKit prints a CSS pixel as 0.8 pt where Chromium takes 0.75.
+        // A printer may take a CSS pixel as 0.8 pt where Chromium takes 0.75.
         const sheet = await page.context().newPage();
         await sheet.setContent(await page.locator('#print-frame').getAttribute('srcdoc'));
         await sheet.evaluate(() => {

@@ -11,8 +11,8 @@ import { SegmentedChoice } from './segmented-choice';
 import { TextBox } from './text-box';
 
 const UNITS: { value: ToeUnit; label: string }[] = [
-  { value: 'degrees', label: 'Degrees' },
-  { value: 'minutes', label: 'Minutes' },
+  { value: 'degrees', label: 'Deg' },
+  { value: 'minutes', label: 'Deg-min' },
   { value: 'mm', label: 'mm' },
   { value: 'inches', label: 'Inches' },
 ];

@@ -70,11 +70,6 @@ export const REAR_FIRST_ADVICE =
 export const lapInstruction = (
   results: AlignmentResults,
   wheel: FrontWheel,
-  onThrustLine: boolean,
   display: ToeDisplay,
 ): Instruction =>
-  instructionFor(
-    results.wheels[wheel].toe.deg,
-    adjustPlan(results, wheel, onThrustLine).targetToeDeg,
-    display,
-  );
+  instructionFor(results.wheels[wheel].toe.deg, adjustPlan(results, wheel, false).targetToeDeg, display);

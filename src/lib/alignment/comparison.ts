@@ -4,11 +4,12 @@ import { midpointDeg } from './spec';
 import { allValues, type NamedValue } from './values';
 
 /** `unclear`: the change is no larger than the two laps' ± can explain. */
-export type Trend = 'closer' | 'farther' | 'unclear';
+export type Trend = 'closer' | 'farther' | 'in-range' | 'unclear';
 
 export const TREND_WORDS: Record<Trend, string> = {
   closer: 'Closer to target',
   farther: 'Farther from target',
+  'in-range': 'Still in range',
   unclear: 'No clear change',
 };
 
@@ -22,6 +23,7 @@ export interface Change {
 
 function trendOf(before: NamedValue, after: NamedValue): Trend {
   if (Math.abs(after.deg - before.deg) <= Math.hypot(before.intervalDeg, after.intervalDeg)) return 'unclear';
+  if (before.state === 'in' && after.state === 'in') return 'in-range';
   const miss = (value: NamedValue): number => Math.abs(value.deg - midpointDeg(after.range));
   return miss(after) <= miss(before) ? 'closer' : 'farther';
 }

@@ -102,7 +102,7 @@ export function diagramPage(input: ReportInput): Markup {
     : html`<div>${car} ${caption}</div>
         <div>${rimCheckBlock(input)}</div>`;
   return html`${pageTitle('Diagram and notes', input)} ${picture} ${before && beforeAndAfter(before, input)}
-    <div>
+    <div class="notes">
       <h2>Notes</h2>
       ${notes.trim() ? userText(notes, { widthMm: 172, heightMm: 46, sizePt: 9.5 }) : html`<p class="muted">None.</p>`}
     </div>`;

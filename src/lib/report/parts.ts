@@ -23,7 +23,7 @@ const ZONE_FILLS: Record<SpecState, string> = { out: '#FEE2E2', near: '#FCD34D',
 
 export function rangeBar(angle: RatedAngle): Markup {
   const { at, from, to } = barMarks(angle);
-  return html`<svg viewBox="0 0 100 16" style="width:30mm;height:4.8mm">
+  return html`<svg viewBox="0 0 100 16" style="width:25mm;height:4mm">
     ${BAR_ZONES.map((zone) => html`<rect x="${zone.from}" y="7" width="${zone.width}" height="8" fill="${ZONE_FILLS[zone.state]}" />`)}
     <path d="M${from} 11H${to}M${at} 4V16" stroke="#000" stroke-width="1.2" />
     <path d="M${at} 7l-2.5 -7h5z" />

@@ -59,11 +59,18 @@ table { width: 100%; border-collapse: collapse }
 th, td { padding: 0.9mm 2mm 0.9mm 0; text-align: left; font-weight: 400; border-bottom: 0.2mm solid #D4D4D8 }
 th:last-child, td:last-child { padding-right: 0 }
 thead th { font-size: 7.5pt; font-weight: 700; border-bottom: 0.3mm solid ${ink.outline} }
-.findings th, .findings td { padding-top: 1.6mm; padding-bottom: 1.6mm }
+.findings, .verdict p, .steps { font-size: 10.5pt }
+.findings th, .findings td { padding: 2mm 4mm 2mm 0 }
+.findings td:last-child { padding-right: 0 }
+.steps p + p { margin-top: 1mm }
+.wheel { display: inline-block; width: 30mm }
+.notes .typed { text-align: start }
 .findings th, .findings td:last-child, .figures td, .figures th { white-space: nowrap }
 .figures { font-size: 8.5pt }
+.figures th, .figures td { padding-top: 1.3mm; padding-bottom: 1.3mm }
 .figures .group th { padding: 0.8mm 1.5mm; background: ${ink.body}; font-size: 7.5pt; white-space: normal }
 .figures.close th, .figures.close td { padding-top: 0.45mm; padding-bottom: 0.45mm }
+table + small { margin-top: 1mm }
 svg { display: block }
 .corners { display: flex; flex-direction: column; justify-content: space-around; align-self: stretch; flex: 1; white-space: nowrap }
 .corners:first-child { text-align: right }

@@ -28,12 +28,12 @@ const party = (caption: string, name: string, details: string): Markup =>
   </div>`;
 
 function nextSteps({ results, toeDisplay }: ReportInput): Markup {
-  return html`<div>
+  return html`<div class="steps">
     <h2>Setting the front wheels</h2>
     <p class="muted">
       ${rearNeedsWork(results) ? REAR_FIRST_ADVICE : 'This brings each front wheel to the middle of its target.'}
     </p>
-    ${FRONT_WHEELS.map((wheel) => html`<p><b>${wheelTitle(wheel)}:</b> ${lapInstruction(results, wheel, false, toeDisplay).text}.</p>`)}
+    ${FRONT_WHEELS.map((wheel) => html`<p><b class="wheel">${wheelTitle(wheel)}</b> ${lapInstruction(results, wheel, toeDisplay).text}.</p>`)}
   </div>`;
 }
 

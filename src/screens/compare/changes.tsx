@@ -4,12 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { ReadingsPending } from '@/components/alignment-gate';
 import { AppText } from '@/components/app-text';
 import { DividedCard } from '@/components/divided-card';
-import { Icon, TONE_ICONS } from '@/components/icon';
+import { Icon } from '@/components/icon';
 import { Notice } from '@/components/notice';
 import { Row } from '@/components/row';
 import { Section } from '@/components/section';
-import { STATE_TONES } from '@/components/spec-state-mark';
-import { tones } from '@/constants/tokens';
+import { SpecStateIcon } from '@/components/spec-state-mark';
 import { useAlignmentResults } from '@/hooks/use-alignment-results';
 import { type Change, compareResults, TREND_WORDS } from '@/lib/alignment/comparison';
 import { GENERIC_TARGETS_NOTE } from '@/lib/alignment/findings';
@@ -28,11 +27,7 @@ function ChangeRow({ change, toeDisplay }: { change: Change; toeDisplay: ToeDisp
     `${formatSigned(value.deg, display)}, ${SPEC_STATE_WORDS[value.state]}`;
   const figure = (value: NamedValue): ReactElement => (
     <>
-      <Icon
-        name={TONE_ICONS[STATE_TONES[value.state]]}
-        size={13}
-        color={tones[STATE_TONES[value.state]].text}
-      />
+      <SpecStateIcon state={value.state} />
       <AppText variant="small" digits>
         {formatSigned(value.deg, display)}
       </AppText>
@@ -86,7 +81,7 @@ export function Changes({ beforeId, afterId }: { beforeId: string; afterId: stri
       {groups.map(({ title, kinds, note }) => {
         const shown = changes.filter((change) => kinds.includes(change.after.kind));
         return (
-          <Section key={title} title={title} detail={`After less before. ${note ?? ''}`}>
+          <Section key={title} title={title} detail={`Each change is after minus before. ${note ?? ''}`}>
             <DividedCard>
               <DeltaChart changes={shown} />
               {shown.map((change) => (

@@ -6,11 +6,12 @@ import { font, palette } from '@/constants/tokens';
 import type { Change, Trend } from '@/lib/alignment/comparison';
 import { formatSigned } from '@/lib/alignment/format';
 
-export const TREND_TONES = { closer: 'good', farther: 'bad', unclear: 'muted' } as const;
+export const TREND_TONES = { closer: 'good', farther: 'bad', 'in-range': 'muted', unclear: 'muted' } as const;
 
 const TREND_COLORS: Record<Trend, string> = {
   closer: palette.good,
   farther: palette.bad,
+  'in-range': palette.muted,
   unclear: palette.muted,
 };
 
@@ -45,7 +46,7 @@ export function DeltaChart({ changes }: { changes: Change[] }): ReactElement {
           width={plotWidth}
           barWidth={slot / 2}
           spacing={slot / 2}
-          initialSpacing={slot / 4}
+          initialSpacing={slot / 8}
           endSpacing={0}
           maxValue={SECTIONS * stepDeg}
           mostNegativeValue={-SECTIONS * stepDeg}

@@ -1,10 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { ConfidenceChip } from '@/components/confidence-chip';
+import { AlignmentTags } from '@/components/alignment-tags';
 import { LinkRow } from '@/components/link-row';
-import { Row } from '@/components/row';
-import { SimulatedTag } from '@/components/simulated-tag';
-import { Tag } from '@/components/tag';
 import { formatMoment } from '@/lib/dates';
 import type { Alignment } from '@/state/records';
 
@@ -18,12 +15,12 @@ interface LapRowProps {
 export function LapRow({ lap, side, onPress }: LapRowProps): ReactElement {
   const moment = formatMoment(lap.startedAt);
   return (
-    <LinkRow title={side ? `${side}: ${moment}` : moment} onPress={onPress}>
-      <Row wrap>
-        {lap.label && lap.label !== side?.toLowerCase() && <Tag label={`Labeled ${lap.label}`} />}
-        {lap.confidence && <ConfidenceChip level={lap.confidence} />}
-        {lap.simulated && <SimulatedTag />}
-      </Row>
+    <LinkRow
+      title={side ? `${side}: ${moment}` : moment}
+      detail={lap.label ? `Labeled ${lap.label}` : undefined}
+      onPress={onPress}
+    >
+      <AlignmentTags alignment={lap} />
     </LinkRow>
   );
 }

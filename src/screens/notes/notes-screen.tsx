@@ -1,19 +1,18 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactElement } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { Controller } from 'react-hook-form';
 
 import { AlignmentGate } from '@/components/alignment-gate';
 import { AppText } from '@/components/app-text';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { FormField } from '@/components/form-field';
+import { LapsedPlanNotice } from '@/components/lapsed-plan-notice';
 import { MechanicOnlyPage } from '@/components/mechanic-only-page';
-import { Notice } from '@/components/notice';
 import { Page } from '@/components/page';
 import { SegmentedChoice } from '@/components/segmented-choice';
 import { ValueRow } from '@/components/value-row';
 import type { MeasuredAlignment } from '@/hooks/use-alignment-results';
-import { useLeaveGuard } from '@/hooks/use-leave-guard';
+import { useEditForm } from '@/hooks/use-edit-form';
 import { formatMoment } from '@/lib/dates';
 import { goBack } from '@/services/go-back';
 import { showToast } from '@/services/toast';
@@ -33,16 +32,11 @@ const LABELS = [
 ] as const;
 
 function NotesForm({ alignment, detail }: MeasuredAlignment): ReactElement {
-  const { control, handleSubmit, formState } = useForm({
-    resolver: zodResolver(notesSchema),
-    mode: 'onChange',
-    defaultValues: { notes: detail.notes, label: alignment.label },
-  });
-  const release = useLeaveGuard(formState.isDirty);
-  const save = handleSubmit(async (fields) => {
-    if (!(await saveNotes(alignment.id, fields))) return showToast('error', 'The notes could not be saved.');
-    release();
-    goBack();
+  const { form, onValid, close } = useEditForm(notesSchema, { notes: detail.notes, label: alignment.label });
+  const { control, formState } = form;
+  const save = onValid(async (fields) => {
+    if (await saveNotes(alignment.id, fields)) close(goBack);
+    else showToast('error', 'The notes could not be saved.');
   });
 
   return (
@@ -85,7 +79,7 @@ function NotesPage(measured: MeasuredAlignment): ReactElement {
   }
   return (
     <Page eyebrow={formatMoment(alignment.startedAt)} title="Notes">
-      <Notice message="Your yearly plan has ended, so notes can be read but not changed." />
+      <LapsedPlanNotice />
       <Card>
         <ValueRow label="Label" value={LABELS.find(({ value }) => value === alignment.label)?.label} />
         <AppText selectable>{detail.notes || 'No notes.'}</AppText>

@@ -7,27 +7,18 @@ import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { LinkRow } from '@/components/link-row';
 import { Page } from '@/components/page';
-import { SegmentedChoice } from '@/components/segmented-choice';
+import { PaperPicker } from '@/components/paper-picker';
 import { SimulatedTag } from '@/components/simulated-tag';
 import { ValueRow } from '@/components/value-row';
 import type { MeasuredAlignment } from '@/hooks/use-alignment-results';
 import { useTask } from '@/hooks/use-task';
 import { formatMoment } from '@/lib/dates';
-import { type Paper, PAPERS } from '@/lib/paper';
-import { updateSettings } from '@/state/settings';
-import { useData } from '@/state/store';
 import { vehicleTitle } from '@/state/vehicles';
 
 import { useReport } from './use-report';
 
-const PAPER_OPTIONS = (Object.keys(PAPERS) as Paper[]).map((value) => ({
-  value,
-  label: PAPERS[value].label,
-}));
-
 function ReportPage(measured: MeasuredAlignment): ReactElement {
   const { alignment, vehicle } = measured;
-  const paper = useData(({ settings }) => settings.paper);
   const { shop, customer, beforeId, before, share } = useReport(measured);
   const [run, busy] = useTask(share, 'The report could not be made. Try again.');
   const hasBefore = typeof before === 'object';
@@ -58,12 +49,7 @@ function ReportPage(measured: MeasuredAlignment): ReactElement {
         )}
       </Card>
       {beforeId && before === 'unreadable' && <ReadingsPending id={beforeId} state={before} />}
-      <SegmentedChoice
-        label="Paper"
-        options={PAPER_OPTIONS}
-        value={paper}
-        onChange={(chosen) => updateSettings({ paper: chosen })}
-      />
+      <PaperPicker />
       <LinkRow
         icon="briefcase"
         title={shop?.name || 'Add your shop’s name and logo'}

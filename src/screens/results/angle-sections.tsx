@@ -64,7 +64,7 @@ export function ThrustSection({ results, toeDisplay }: ShownResults): ReactEleme
           <SteeringWheelPicture deg={results.steeringWheelDeg} />
           <AppText>
             {steeringText(results)}{' '}
-            <AppText tone="muted">This takes a steering ratio of {results.steeringRatio} to 1.</AppText>
+            <AppText tone="muted">(Steering ratio {results.steeringRatio}:1.)</AppText>
           </AppText>
         </Row>
       </DividedCard>

@@ -10,10 +10,10 @@ export function ConfidenceReasons({ confidence }: { confidence: Confidence }): R
     <>
       {reasonsByRemedy(confidence).map(({ reasons, remedy }) => (
         <View key={remedy}>
-          <AppText variant="small">{reasons.join(' ')}</AppText>
-          <AppText variant="label" tone="accent">
-            {remedy}
+          <AppText variant="small" tone="muted">
+            {reasons.join(' ')}
           </AppText>
+          <AppText variant="label">{remedy}</AppText>
         </View>
       ))}
     </>

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
@@ -7,7 +7,6 @@ import { Icon } from '@/components/icon';
 import { Notice } from '@/components/notice';
 import { Row } from '@/components/row';
 import { Section } from '@/components/section';
-import { SwitchRow } from '@/components/switch-row';
 import { palette } from '@/constants/tokens';
 import {
   FRONT_WHEELS,
@@ -22,9 +21,6 @@ import { isLeft } from '@/lib/alignment/wheels';
 import type { ShownResults } from './shown-results';
 
 export function InstructionsSection({ results, toeDisplay }: ShownResults): ReactElement {
-  const [thrustLineChosen, setThrustLineChosen] = useState(false);
-  const offered = offersThrustLine(results);
-
   return (
     <Section
       title="What to turn"
@@ -36,7 +32,7 @@ export function InstructionsSection({ results, toeDisplay }: ShownResults): Reac
           const { amountDeg, onTarget, text } = lapInstruction(
             results,
             wheel,
-            offered && thrustLineChosen,
+
             toeDisplay,
           );
           const arrow = amountDeg > 0 === isLeft(wheel) ? 'corner-up-left' : 'corner-up-right';
@@ -57,13 +53,10 @@ export function InstructionsSection({ results, toeDisplay }: ShownResults): Reac
           );
         })}
       </DividedCard>
-      {offered && (
-        <SwitchRow
-          label="Aim along the thrust line"
-          detail="Points both front wheels the way the rear axle does, so that the steering wheel ends up centered."
-          value={thrustLineChosen}
-          onChange={setThrustLineChosen}
-        />
+      {offersThrustLine(results) && (
+        <AppText variant="small" tone="muted">
+          Adjust can also aim along the thrust line, so that the steering wheel ends up centered.
+        </AppText>
       )}
     </Section>
   );

@@ -11,11 +11,18 @@ import type { RatedAngle } from '@/lib/alignment/results';
 const POINTER = 6;
 const TRACK = 12;
 
+interface RangeBarProps {
+  angle: RatedAngle;
+  display: ToeDisplay;
+  /** The range in words. */
+  label: string;
+}
+
 /** The range in the middle of a track, a pointer at the value, and a line through it as long as its ±. */
-export function RangeBar({ angle, display }: { angle: RatedAngle; display: ToeDisplay }): ReactElement {
+export function RangeBar({ angle, display, label }: RangeBarProps): ReactElement {
   const { at, from, to } = barMarks(angle);
   return (
-    <View aria-hidden>
+    <View role="img" aria-label={label}>
       <View style={styles.bar}>
         {BAR_ZONES.map((zone) => (
           <View

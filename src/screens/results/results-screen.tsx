@@ -26,6 +26,7 @@ function ResultsPage(measured: MeasuredAlignment): ReactElement {
   const toeDisplay = useData(({ settings }) => settings.toeDisplay);
   const shown = { results, toeDisplay };
   const { title, detail } = headline(results);
+  const { level } = results.confidence;
   const open = (screen: 'adjust' | 'report') => (): void =>
     router.push(`/alignment/${alignment.id}/${screen}`);
 
@@ -33,7 +34,7 @@ function ResultsPage(measured: MeasuredAlignment): ReactElement {
     <Page
       eyebrow={`${vehicleTitle(vehicle)} · ${formatMoment(alignment.startedAt)}`}
       title={title}
-      intro={detail}
+      intro={level === 'High' ? detail : `${detail} Confidence is ${level}.`}
       corner={alignment.simulated && <SimulatedTag />}
       footer={
         <Row wrap>

@@ -4,11 +4,10 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '@/components/app-text';
 import { CarPicture } from '@/components/car-diagram';
 import { Card } from '@/components/card';
-import { Icon, TONE_ICONS } from '@/components/icon';
-import { STATE_TONES } from '@/components/spec-state-mark';
+import { SpecStateIcon, STATE_TONES } from '@/components/spec-state-mark';
 import { corner, palette, space, tones } from '@/constants/tokens';
 import { toeDrawing } from '@/lib/alignment/car-drawing';
-import { DIAGRAM_NOTE } from '@/lib/alignment/findings';
+import { DIAGRAM_NOTE, steeringWheelPosition } from '@/lib/alignment/findings';
 import {
   diameterNote,
   directionOf,
@@ -17,7 +16,7 @@ import {
   type ToeDisplay,
 } from '@/lib/alignment/format';
 import type { RatedAngle } from '@/lib/alignment/results';
-import { SPEC_STATE_WORDS } from '@/lib/alignment/spec';
+import { SPEC_STATE_WORDS, type SpecState } from '@/lib/alignment/spec';
 import { capitalized, wheelTitle } from '@/lib/alignment/values';
 import type { Axle, Wheel } from '@/lib/alignment/wheels';
 
@@ -46,7 +45,7 @@ function Readout({ label, angle, toeDisplay, across }: ReadoutProps): ReactEleme
 
   const name = (
     <View style={styles.name}>
-      <Icon name={TONE_ICONS[tone]} size={across ? 18 : 13} color={tones[tone].text} />
+      <SpecStateIcon state={angle.state} size={across ? 18 : undefined} />
       <AppText variant={across ? 'strong' : 'label'} tone={across ? 'neutral' : 'muted'} {...text}>
         {label}
       </AppText>
@@ -75,8 +74,30 @@ function Readout({ label, angle, toeDisplay, across }: ReadoutProps): ReactEleme
   );
 }
 
+function Fact({ label, state, text }: { label: string; state: SpecState; text: string }): ReactElement {
+  return (
+    <View
+      accessible
+      role="group"
+      aria-label={`${label}: ${text}. ${SPEC_STATE_WORDS[state]}.`}
+      style={styles.fact}
+    >
+      <View style={styles.name}>
+        <SpecStateIcon state={state} />
+        <AppText variant="label" tone="muted">
+          {label}
+        </AppText>
+      </View>
+      <AppText variant="strong" tone={STATE_TONES[state]} centered>
+        {text}
+      </AppText>
+    </View>
+  );
+}
+
 /** The car from above, with each wheel's toe beside it and each axle's total at its end. */
 export function ToeOverview({ results, toeDisplay }: ShownResults): ReactElement {
+  const { thrust, offendingWheel, steerAhead } = results;
   const { width } = useWindowDimensions();
   const total = (axle: Axle): ReactElement => (
     <Readout
@@ -112,6 +133,18 @@ export function ToeOverview({ results, toeDisplay }: ShownResults): ReactElement
         {side(['FR', 'RR'])}
       </View>
       {total('rear')}
+      <View style={styles.car}>
+        <Fact
+          label="Thrust"
+          state={thrust.state}
+          text={
+            offendingWheel
+              ? `${formatSize(thrust.deg)} ${thrust.deg > 0 ? 'right' : 'left'} · ${offendingWheel}`
+              : 'straight'
+          }
+        />
+        <Fact label="Steering wheel" state={steerAhead.state} text={steeringWheelPosition(results)} />
+      </View>
       <AppText variant="small" tone="muted" centered>
         {DIAGRAM_NOTE} {diameterNote(toeDisplay)}
       </AppText>
@@ -123,6 +156,7 @@ const styles = StyleSheet.create({
   card: { backgroundColor: palette.bar, padding: 8, gap: space.tight },
   car: { flexDirection: 'row', alignItems: 'center' },
   side: { flex: 1, alignSelf: 'stretch', justifyContent: 'space-around' },
+  fact: { flex: 1, alignItems: 'center', paddingVertical: 2 },
   wheel: { alignItems: 'center' },
   name: { flexDirection: 'row', alignItems: 'center', gap: 4, flexShrink: 1 },
   total: {

@@ -16,7 +16,6 @@ import {
   formatSigned,
   type ToeDisplay,
 } from '@/lib/alignment/format';
-import { SPEC_STATE_WORDS } from '@/lib/alignment/spec';
 import { capitalized, displayFor, type NamedValue, targetName } from '@/lib/alignment/values';
 
 import { ConfidenceReasons } from './confidence-reasons';
@@ -40,15 +39,13 @@ export function ValueGauge({ value, toeDisplay, aside }: ValueGaugeProps): React
 
   return (
     <View style={styles.stack}>
-      <Touchable
-        aria-expanded={open}
-        aria-label={`${value.label}: ${figure} ${interval}. ${words}. ${target}. ${SPEC_STATE_WORDS[value.state]}. ${value.confidence.level} confidence.`}
-        onPress={() => setOpen(!open)}
-        style={styles.stack}
-      >
+      <Touchable aria-expanded={open} onPress={() => setOpen(!open)} style={styles.stack}>
         <View>
           <Row spread wrap style={styles.line}>
-            <AppText variant="strong">{value.label}</AppText>
+            <Row style={styles.name}>
+              <AppText variant="strong">{value.label}</AppText>
+              <Icon name={open ? 'chevron-up' : 'chevron-down'} size={16} color={palette.muted} />
+            </Row>
             <AppText variant="lead" digits>
               {figure}
             </AppText>
@@ -62,13 +59,10 @@ export function ValueGauge({ value, toeDisplay, aside }: ValueGaugeProps): React
             </AppText>
           </Row>
         </View>
-        <RangeBar angle={value} display={display} />
-        <Row>
-          <Row wrap style={styles.marks}>
-            <SpecStateMark state={value.state} />
-            <ConfidenceChip level={value.confidence.level} />
-          </Row>
-          <Icon name={open ? 'chevron-up' : 'chevron-down'} color={palette.muted} />
+        <RangeBar angle={value} display={display} label={target} />
+        <Row wrap style={styles.marks}>
+          <SpecStateMark state={value.state} />
+          <ConfidenceChip level={value.confidence.level} />
         </Row>
       </Touchable>
       {open && (
@@ -86,5 +80,6 @@ export function ValueGauge({ value, toeDisplay, aside }: ValueGaugeProps): React
 const styles = StyleSheet.create({
   stack: { gap: space.tight },
   line: { rowGap: 0 },
-  marks: { flex: 1, columnGap: space.tight },
+  name: { flexShrink: 1, columnGap: 4 },
+  marks: { columnGap: space.tight },
 });

@@ -199,6 +199,7 @@ describe('comparison', () => {
       'Front left toe': [-0.2, 'closer'],
       'Front right toe': [0.02, 'unclear'],
       'Rear left toe': [0.13, 'farther'],
+      'Rear total toe': [0.13, 'in-range'],
     });
   });
 });
