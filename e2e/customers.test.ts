@@ -47,6 +47,8 @@ test('the vehicle form finds a customer or adds one', async () => {
   await tap(page, 'Customer B');
   await tap(page, 'Unlink Customer B');
   await field(page, 'Find or add a customer').fill('Customer Z');
+  await tap(page, 'Save');
+  await see(page, /Choose or add the customer/);
   await tap(page, 'Add as a new customer');
   await tap(page, 'Save');
   await tap(page, 'Customer Z Customer');

@@ -108,6 +108,10 @@ test('leaving a form with unsaved text asks first, by the button or the browser'
   expect(await field(page, 'Make').inputValue()).toBe('Saab');
 
   await page.goBack();
+  await tap(page, 'Keep editing');
+  expect(await field(page, 'Make').inputValue()).toBe('Saab');
+
+  await tap(page, 'Back');
   await tap(page, 'Discard');
   await see(page, 'Add your first vehicle');
 });

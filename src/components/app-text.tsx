@@ -59,7 +59,7 @@ const variants = StyleSheet.create({
 });
 
 const styles = StyleSheet.create({
-  base: { color: palette.text, flexShrink: 1 },
+  base: { color: palette.text, flexShrink: 1, minWidth: 0 },
   digits: { fontVariant: ['tabular-nums'] },
   centered: { textAlign: 'center' },
 });

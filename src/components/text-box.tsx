@@ -13,12 +13,21 @@ export interface TextBoxProps extends Omit<
 > {
   label: string;
   hint?: string;
+  /** A hint that confirms what was typed is green. */
+  hintTone?: 'muted' | 'good';
   error?: string;
   /** Shown as a count. The form's schema enforces it, so pasted text is never cut in silence. */
   limit?: number;
 }
 
-export function TextBox({ label, hint, error, limit, ...input }: TextBoxProps): ReactElement {
+export function TextBox({
+  label,
+  hint,
+  hintTone = 'muted',
+  error,
+  limit,
+  ...input
+}: TextBoxProps): ReactElement {
   const length = input.value?.length ?? 0;
   const note = error ?? hint;
   return (
@@ -45,7 +54,7 @@ export function TextBox({ label, hint, error, limit, ...input }: TextBoxProps): 
         {...input}
       />
       {note ? (
-        <AppText variant="small" tone={error ? 'bad' : 'muted'} role={error ? 'alert' : undefined}>
+        <AppText variant="small" tone={error ? 'bad' : hintTone} role={error ? 'alert' : undefined}>
           {note}
         </AppText>
       ) : null}

@@ -5,7 +5,8 @@ import { LinkRow } from '@/components/link-row';
 import { palette } from '@/constants/tokens';
 import { LIMITS } from '@/lib/limits';
 import { useDevice } from '@/services/device';
-import { CALIBRATION_MESSAGES, calibrationAgeDays, calibrationState, isSameDevice } from '@/state/gauge';
+import { CALIBRATION_MESSAGES, calibrationAgeDays, calibrationState } from '@/state/gauge';
+import { phoneBlocker } from '@/state/lap-blocker';
 import { useData } from '@/state/store';
 
 const daysAgo = (days: number): string =>
@@ -19,13 +20,13 @@ export function GaugeStatus(): ReactElement {
   const phoneCheck = useData((data) => data.phoneCheck);
   const calibration = useData((data) => data.calibration);
 
-  const check = phoneCheck && isSameDevice(phoneCheck, device) ? phoneCheck : null;
-  if (check?.verdict !== 'pass') {
+  const blocker = phoneBlocker(phoneCheck, device);
+  if (blocker) {
     return (
       <LinkRow
         {...WARNING}
-        title={check ? 'This phone cannot measure' : 'Run Phone Check'}
-        detail={check ? check.reasons.join(' ') : 'Two minutes show whether this phone can measure.'}
+        title="Phone Check"
+        detail={blocker.message}
         onPress={() => router.push('/phone-check')}
       />
     );

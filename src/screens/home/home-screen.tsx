@@ -4,6 +4,7 @@ import { type ReactElement, useMemo } from 'react';
 import { Button } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
 import { ListPage } from '@/components/list-page';
+import { Row } from '@/components/row';
 import { StorageNotice } from '@/components/storage-notice';
 import { Tag } from '@/components/tag';
 import { VehicleRow } from '@/components/vehicle-row';
@@ -44,15 +45,22 @@ export function HomeScreen(): ReactElement {
         <VehicleRow vehicle={vehicle} latest={latest.get(vehicle.id)} customerName={customerOf(vehicle)} />
       )}
       after={
-        <>
+        <Row wrap>
           <Button
+            style={{ flexGrow: 1 }}
             label="Get a Bracket"
             kind="outline"
             icon="tool"
             onPress={() => router.navigate('/bracket')}
           />
-          <Button label="Plans" kind="outline" icon="award" onPress={() => router.push('/plans')} />
-        </>
+          <Button
+            style={{ flexGrow: 1 }}
+            label="Plans"
+            kind="outline"
+            icon="award"
+            onPress={() => router.push('/plans')}
+          />
+        </Row>
       }
       footer={
         <Button

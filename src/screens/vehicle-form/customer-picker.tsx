@@ -1,4 +1,5 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
+import { useController } from 'react-hook-form';
 
 import { AppText } from '@/components/app-text';
 import { Button } from '@/components/button';
@@ -13,21 +14,22 @@ import { FIELD_LIMITS } from '@/state/field-limits';
 import { customerFieldsSchema } from '@/state/records';
 import { useData } from '@/state/store';
 
+import type { VehicleFormControl } from './schema';
+
 const MOST_SHOWN = 4;
 
-interface CustomerPickerProps {
-  customerId: string | null;
-  onChange: (customerId: string | null) => void;
-}
-
-export function CustomerPicker({ customerId, onChange }: CustomerPickerProps): ReactElement {
+export function CustomerPicker({ control }: { control: VehicleFormControl }): ReactElement {
+  const { field: customerId } = useController({ control, name: 'customerId' });
+  const {
+    field: { ref, value: name, onChange: setName },
+    fieldState: { error },
+  } = useController({ control, name: 'customerSearch' });
   const customers = useData((data) => data.customers);
-  const chosen = useCustomer(customerId);
-  const [name, setName] = useState('');
+  const chosen = useCustomer(customerId.value);
 
   function choose(id: string | null): void {
     setName('');
-    onChange(id);
+    customerId.onChange(id);
   }
 
   if (chosen) {
@@ -50,7 +52,8 @@ export function CustomerPicker({ customerId, onChange }: CustomerPickerProps): R
       <TextBox
         label="Find or add a customer"
         limit={FIELD_LIMITS.customerName}
-        error={name.trim() ? newCustomer.error?.issues[0].message : undefined}
+        ref={ref}
+        error={error?.message}
         value={name}
         onChangeText={setName}
         autoCapitalize="words"

@@ -1,3 +1,4 @@
+import type { Control } from 'react-hook-form';
 import { z } from 'zod';
 
 import { DEFAULT_STEERING_RATIO, GENERIC_SPEC } from '@/lib/alignment/spec';
@@ -43,6 +44,7 @@ export const vehicleFormSchema = z
       .refine((text) => text === '' || isModelYear(text), 'Type a year in four digits, or leave it empty.'),
     name: limitedText('nickname'),
     customerId: z.string().nullable(),
+    customerSearch: z.string().trim().max(0, 'Choose or add the customer below, or clear this box.'),
     specMode: z.enum(['generic', 'custom']),
     sheet: z.custom<SpecSheet>(),
     steeringRatio: z
@@ -63,7 +65,7 @@ export const vehicleFormSchema = z
       if (message) context.addIssue({ code: 'custom', path: ['sheet', field], message });
     }
   })
-  .transform(({ year, specMode, sheet, steeringRatio, ...rest }): VehicleFields => ({
+  .transform(({ year, customerSearch, specMode, sheet, steeringRatio, ...rest }): VehicleFields => ({
     ...rest,
     year: year ? Number(year) : null,
     spec: specMode === 'generic' ? GENERIC_SPEC : readSheet(sheet).spec!,
@@ -72,7 +74,8 @@ export const vehicleFormSchema = z
     steeringRatio: readRatio(steeringRatio),
   }));
 
-export type VehicleForm = z.input<typeof vehicleFormSchema>;
+type VehicleForm = z.input<typeof vehicleFormSchema>;
+export type VehicleFormControl = Control<VehicleForm, unknown, VehicleFields>;
 
 export const formValuesOf = (vehicle: Partial<Vehicle>): VehicleForm => ({
   make: vehicle.make ?? '',
@@ -80,6 +83,7 @@ export const formValuesOf = (vehicle: Partial<Vehicle>): VehicleForm => ({
   year: String(vehicle.year ?? ''),
   name: vehicle.name ?? '',
   customerId: vehicle.customerId ?? null,
+  customerSearch: '',
   specMode: vehicle.spec?.mode ?? 'generic',
   sheet: specSheetSchema.parse(vehicle.specText ?? {}),
   steeringRatio: String(vehicle.steeringRatio ?? DEFAULT_STEERING_RATIO),

@@ -1,14 +1,13 @@
 import type { ReactElement } from 'react';
-import { Controller, type Control, useWatch } from 'react-hook-form';
+import { Controller, useWatch } from 'react-hook-form';
 
 import { Notice } from '@/components/notice';
 import { SegmentedChoice } from '@/components/segmented-choice';
 import { SwitchRow } from '@/components/switch-row';
 import { TextBox } from '@/components/text-box';
 import { isToeLine, readSheet, SPEC_LINE_NAMES, SPEC_LINES, type SpecLine } from '@/lib/specs/sheet';
-import type { VehicleFields } from '@/state/records';
 
-import { type SheetField, sheetProblem, type VehicleForm } from './schema';
+import { type SheetField, sheetProblem, type VehicleFormControl } from './schema';
 
 const TOE_UNITS = [
   { value: 'degrees', label: 'Degrees' },
@@ -25,11 +24,7 @@ const EXAMPLES: Record<SheetField, string> = {
   diameter: 'e.g. 17 in or 650 mm',
 };
 
-export function SpecSheetFields({
-  control,
-}: {
-  control: Control<VehicleForm, unknown, VehicleFields>;
-}): ReactElement {
+export function SpecSheetFields({ control }: { control: VehicleFormControl }): ReactElement {
   const sheet = useWatch({ control, name: 'sheet' });
   const reading = readSheet(sheet);
 
@@ -44,6 +39,7 @@ export function SpecSheetFields({
           ref={field.ref}
           label={label}
           hint={hint}
+          hintTone={name === 'diameter' ? 'muted' : 'good'}
           error={
             fieldState.isTouched || formState.isSubmitted ? sheetProblem(sheet, name, reading) : undefined
           }

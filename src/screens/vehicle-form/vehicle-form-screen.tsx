@@ -1,6 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { Controller, useController } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 
 import { Button } from '@/components/button';
 import { FormField } from '@/components/form-field';
@@ -78,11 +78,7 @@ export function VehicleFormScreen(): ReactElement {
       />
       {mechanicTools === 'full' && (
         <Section title="Customer" detail="Optional. The report is addressed to them.">
-          <Controller
-            control={control}
-            name="customerId"
-            render={({ field }) => <CustomerPicker customerId={field.value} onChange={field.onChange} />}
-          />
+          <CustomerPicker control={control} />
         </Section>
       )}
       <Section title="Specs">
