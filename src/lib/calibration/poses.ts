@@ -68,7 +68,7 @@ export function judgePose(hold: CalibrationHold, pose: Pose, taken: TakenPoses):
       if (!near(180)) return 'Keep it upside down.';
       const tiltDeg = leanDeg(pose) - leanDeg(taken['wall-upside-down']!);
       if (tiltDeg < -WEDGE_DEG.least) {
-        return 'It leans the wrong way. The wedge goes on the center prong; if it is there, start again with the screen up.';
+        return 'Wedge on the center prong? If so, start again, screen up.';
       }
       if (tiltDeg < WEDGE_DEG.least) return 'Put the wedge on the center prong.';
       return offWall || tiltDeg > WEDGE_DEG.most ? NOT_ON_WALL : null;

@@ -49,8 +49,8 @@ export function solveCalibration(capture: HoldCapture, taken: Record<Calibration
     }
     if (surfaces.missed.length) {
       const reason = surfaces.missed.includes('floor')
-        ? 'The two floor holds disagree with the wall. The floor may be uneven or rock there: use a hard, smooth spot.'
-        : 'This hold disagrees with the others. All three prongs must touch the same flat part of the wall.';
+        ? 'The floor holds disagree with the wall. Use a hard, smooth spot that does not rock.'
+        : 'This hold disagrees with the others. All three prongs must touch the wall.';
       return { state: 'repeat', holds: surfaces.missed, reason };
     }
     if (angleBetweenRad(column(mount, X), column(rough, X)) * DEG_PER_RAD > UPRIGHT_DEG) {

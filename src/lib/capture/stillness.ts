@@ -1,5 +1,6 @@
+import { gravityIn } from '../inertial/gravity';
 import type { SensorModel } from '../inertial/sensor-model';
-import type { TickLog } from '../inertial/ticks';
+import type { Span, TickLog } from '../inertial/ticks';
 import { TUNING } from '../inertial/tuning';
 import { add, norm, RAD_PER_DEG, scale, subtract, ZERO, type Vec3 } from '../inertial/vector';
 import { LIMITS } from '../limits';
@@ -65,7 +66,7 @@ export class Stillness {
       steady.count++;
     }
     const learnt = this.steady.count > 0 && ticks.spanS({ from: this.steady.from, to }) >= STEADY_S;
-    if (learnt && norm(rate) < LARGEST_BIAS_RAD_PER_S) this.bias = scale(steady.sum, 1 / steady.count);
+    if (learnt) this.learn(scale(steady.sum, 1 / steady.count), { from: steady.from, to });
 
     this.speed = norm(subtract(rate, this.bias ?? ZERO));
     if (this.bias && !jolted && this.speed < STILL_RAD_PER_S) {
@@ -74,5 +75,16 @@ export class Stillness {
       this.since = null;
       this.earliest = to;
     }
+  }
+
+  /** A steady rate is a new bias, unless gravity shows that the bracket is turning at it. */
+  private learn(rate: Vec3, steady: Span): void {
+    const changed = !this.bias || norm(subtract(rate, this.bias)) > STEADY_RAD_PER_S / 2;
+    if (norm(rate) > LARGEST_BIAS_RAD_PER_S) return;
+    if (changed) {
+      const from = Math.max(steady.from, this.ticks.offset(steady.to, -2 * STEADY_S));
+      if (gravityIn(this.ticks, { from, to: steady.to }).tilting) return;
+    }
+    this.bias = rate;
   }
 }

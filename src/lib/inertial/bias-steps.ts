@@ -79,8 +79,9 @@ export function trackBias(
     return best.at ? [...split(run.slice(0, best.at)), ...split(run.slice(best.at))] : [run];
   };
 
-  const runs = split(plateaus);
-  const turning = new Set<Plateau>();
+  const steady = plateaus.filter(({ tilting }) => !tilting);
+  const turning = new Set(plateaus.filter(({ tilting }) => tilting));
+  const runs = split(steady);
   const stepAt = new Map<Plateau, Vec3>();
   let current = runs[0];
   for (let i = 1; i < runs.length; i++) {

@@ -1,7 +1,7 @@
 import { trackBias } from './bias-steps';
 import { pooledNoise, scatterOf, type Scatter } from './gyro-noise';
 import { summariseMove, type Move } from './move';
-import { findPlateaus, interiorOf, summarisePlateau, type Plateau } from './plateaus';
+import { findPlateaus, interiorOf, type Plateau } from './plateaus';
 import type { SensorModel } from './sensor-model';
 import type { Span, TickLog } from './ticks';
 import { TUNING } from './tuning';
@@ -26,6 +26,12 @@ export interface Segments {
   model: SensorModel;
   /** Gyroscope Allan deviation at 1 s, rad/s. */
   noise: number;
+}
+
+/** The middle of a plateau that was no rest, so that the moves beside it take in all of its turning. */
+function instantOf(plateau: Plateau): Plateau {
+  const middle = (plateau.from + plateau.to) >> 1;
+  return { ...plateau, from: middle, to: middle, weightS: 0 };
 }
 
 /** A run's rests and moves, each summarised once. */
@@ -70,31 +76,23 @@ export class Evidence {
     });
 
     const segments: Segment[] = [];
-    let bias: Vec3 | null = null;
+    const first = plateaus.find((plateau) => !turning.has(plateau)) ?? plateaus[0];
+    let bias = model.withoutG(first.rate, first.accel);
     plateaus.forEach((whole, i) => {
       const hold = chosen.indexOf(whole);
       const atRest = !turning.has(whole);
       // A scrap cut from a rest's end is the start of the move, unless the bias stepped there.
       const scrap = whole.weightS < TUNING.scrapS && !steps[i] && !steps[i + 1];
       if ((!atRest || scrap) && hold < 0) return;
-      const plateau = atRest ? whole : this.middleOf(whole, noise);
+      const plateau = atRest ? whole : instantOf(whole);
       const previous = segments.at(-1)?.plateau;
-      const level = atRest || !bias ? model.withoutG(plateau.rate, plateau.accel) : bias;
+      const level = atRest ? model.withoutG(plateau.rate, plateau.accel) : bias;
       const moved = previous && previous.to < plateau.from;
-      const move = moved ? this.move(previous, plateau, model, scale(add(bias ?? level, level), 0.5)) : null;
+      const move = moved ? this.move(previous, plateau, model, scale(add(bias, level), 0.5)) : null;
       segments.push({ move, plateau, step: steps[i], atRest, hold });
       bias = level;
     });
     return { segments, model, noise };
-  }
-
-  private middleOf({ from, to }: Span, noise: number): Plateau {
-    const middle = (from + to) >> 1;
-    const span = {
-      from: Math.max(from, this.ticks.offset(middle, -TUNING.fadeS)),
-      to: Math.min(to, this.ticks.offset(middle, TUNING.fadeS)),
-    };
-    return summarisePlateau(this.ticks, span, noise);
   }
 
   private move(start: Span, end: Span, model: SensorModel, bias: Vec3): Move {

@@ -17,8 +17,10 @@ export interface Prior {
 
 /** The noise that only the fit's own residuals can show. */
 export interface Roughness {
-  /** rad/s per √s. */
+  /** The bias's wander in 1 s, as a share of the gyroscope's Allan deviation at 1 s. */
   biasWalk: number;
+  /** 1σ of the bias's ramp as the phone warms, rad/s². */
+  ramp: number;
   /** m/s² in a hold's mean. */
   accel: number;
   /** Error per angle turned, as from a gyroscope that is not linear. */
@@ -56,12 +58,17 @@ const SPARE_STATES = 4;
 export function fitSegments(run: Segments, prior: Prior, roughness: Roughness, keepHolds = true): Fit {
   const { segments, model, noise } = run;
   const kept = keepHolds ? segments.filter(({ hold }) => hold >= 0).length : 0;
-  const belief = startBelief(prior, segments[0].plateau.rate, STATE_SIZE + 3 * kept + SPARE_STATES);
+  const belief = startBelief(
+    prior,
+    segments[0].plateau.rate,
+    roughness,
+    STATE_SIZE + 3 * kept + SPARE_STATES,
+  );
   const fit: Fit = { belief, holds: [], worstTilt: 0 };
   let worldFromPhone = IDENTITY;
   let nowS = segments[0].plateau.middleS;
   const wait = (untilS: number): void => {
-    passTime(belief, untilS - nowS, roughness);
+    passTime(belief, untilS - nowS, noise, roughness);
     nowS = untilS;
   };
 
@@ -96,24 +103,24 @@ export function fitSegments(run: Segments, prior: Prior, roughness: Roughness, k
   return fit;
 }
 
-function startBelief(prior: Prior, rate: Vec3, capacity: number): Gaussian {
+function startBelief(prior: Prior, rate: Vec3, roughness: Roughness, capacity: number): Gaussian {
   const belief = new Gaussian(capacity);
   belief.size = MODEL_SIZE;
   belief.mean.set(prior.mean);
   belief.covariance.set(prior.covariance);
   for (const k of AXES) belief.append(rate[k], UNKNOWN_BIAS);
-  AXES.forEach(() => belief.append(0, TUNING.rampRadPerS2 ** 2));
+  AXES.forEach(() => belief.append(0, roughness.ramp ** 2));
   AXES.forEach(() => belief.append(0, TUNING.earthRadPerS ** 2));
   // The first heading defines the world's axes.
   for (const k of AXES) belief.append(0, k === 2 ? 0 : UNKNOWN_TILT);
   return belief;
 }
 
-function passTime(belief: Gaussian, seconds: number, roughness: Roughness): void {
+function passTime(belief: Gaussian, seconds: number, noise: number, roughness: Roughness): void {
   for (const k of AXES) {
     belief.shift(STATE.bias + k, { value: 0, index: [STATE.ramp + k], weight: [seconds] });
-    belief.widen(STATE.bias + k, STATE.bias + k, roughness.biasWalk ** 2 * seconds);
-    belief.widen(STATE.ramp + k, STATE.ramp + k, TUNING.rampWalkRadPerS2 ** 2 * seconds);
+    belief.widen(STATE.bias + k, STATE.bias + k, (roughness.biasWalk * noise) ** 2 * seconds);
+    belief.widen(STATE.ramp + k, STATE.ramp + k, (roughness.ramp ** 2 * seconds) / TUNING.warmingS);
   }
 }
 
@@ -128,7 +135,7 @@ function applyMove(
   const { sums, durationS } = move;
   const variance =
     noise ** 2 * durationS +
-    (roughness.biasWalk ** 2 * durationS ** 3) / 12 +
+    ((roughness.biasWalk * noise) ** 2 * durationS ** 3) / 12 +
     (roughness.turn * move.travelRad) ** 2 +
     move.doubt;
   const missed: number[] = [];

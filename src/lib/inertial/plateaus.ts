@@ -1,18 +1,15 @@
-import { median } from '../statistics';
+import { gravityIn, type Gravity } from './gravity';
 import { scatterOf, unsteadinessOf } from './gyro-noise';
 import type { Span, TickLog } from './ticks';
 import { TUNING } from './tuning';
 import { add, dot, scale, subtract, ZERO, type Vec3 } from './vector';
 
 /** A stretch in which the gyroscope reads one steady rate: its bias, if the phone is at rest. */
-export interface Plateau extends Span {
+export interface Plateau extends Span, Gravity {
   middleS: number;
   /** The plain mean over this long would be as noisy as `rate`. */
   weightS: number;
   rate: Vec3;
-  accel: Vec3;
-  /** Of `accel`, on each axis. */
-  accelVariance: number;
   /** What an unsteady hand adds to the variance of `rate`, on each axis. */
   handVariance: number;
   /** Of the turn that an unsteady hand hid between the plateau's two ends, on each axis. */
@@ -26,10 +23,6 @@ const SHORTEST_S = 0.3;
 const EDGE_CHI_SQUARED = 7;
 /** The slow first or last part of a move hides in the noise for about this long. */
 const EDGE_GUARD_S = 0.05;
-/** A tick's squared distance from the median, over the usual one, from which it is not gravity alone. */
-const STRAY = 5;
-/** With three degrees of freedom. */
-const MEDIAN_CHI_SQUARED = 2.37;
 
 const squared = (v: Vec3): number => dot(v, v);
 
@@ -54,7 +47,7 @@ export function fade(ticks: TickLog, { from, to }: Span, i: number): number {
   );
 }
 
-export function summarisePlateau(ticks: TickLog, span: Span, noise: number): Plateau {
+function summarisePlateau(ticks: TickLog, span: Span, noise: number): Plateau {
   const { from, to } = span;
   const shares = Array.from({ length: to - from }, (_, k) => fade(ticks, span, from + k));
   const share = (i: number): number => shares[i - from];
@@ -75,19 +68,6 @@ export function summarisePlateau(ticks: TickLog, span: Span, noise: number): Pla
     ...gravityIn(ticks, span),
     handVariance: turnVariance / (sum * sum),
     turnVariance,
-  };
-}
-
-/** The bracket can slide on and off without turning, so ticks that stray from the median are left out. */
-function gravityIn(ticks: TickLog, span: Span): Pick<Plateau, 'accel' | 'accelVariance'> {
-  const accels = Array.from({ length: span.to - span.from }, (_, k) => ticks.accel(span.from + k));
-  const [x, y, z] = [0, 1, 2].map((axis) => median(accels.map((accel) => accel[axis])));
-  const strays = accels.map((accel) => squared(subtract(accel, [x, y, z])));
-  const usual = median(strays);
-  const kept = strays.map((stray) => (stray <= STRAY * usual ? 1 : 0));
-  return {
-    accel: ticks.meanAccel(span, (i) => kept[i - span.from]),
-    accelVariance: usual / MEDIAN_CHI_SQUARED / kept.filter(Boolean).length,
   };
 }
 

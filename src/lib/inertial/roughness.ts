@@ -37,7 +37,8 @@ export function likeliestLevels<Levels extends { [Name in keyof Levels]: number 
 }
 
 const LADDERS: Ladders<Roughness> = {
-  biasWalk: [0.0002, 0.0005, 0.0012, 0.003, 0.008, 0.02].map((degPerS) => degPerS * RAD_PER_DEG),
+  biasWalk: [0.07, 0.15, 0.35, 0.8, 2, 5],
+  ramp: [0.00006, 0.00025, 0.001].map((degPerS2) => degPerS2 * RAD_PER_DEG),
   accel: [0.001, 0.003, 0.008, 0.02],
   turn: [1e-5, 8e-5, 2.5e-4, 8e-4, 2.5e-3],
 };

@@ -24,6 +24,8 @@ export const TUNING = {
   shortestRestS: 1.2,
   /** In a plateau shorter than this, rest cannot be told from the slow start of a move. */
   scrapS: 0.7,
+  /** A slower change of gravity is put down to the accelerometer, not to a turn. */
+  slowestTiltRadPerS: 0.04 * DEG,
   /** Longer rests are cut into pieces, so that the bias can wander through them. */
   longestPlateauS: 5,
   /** χ² (3 degrees of freedom) from which a change in rate is taken for a step in the bias. */
@@ -33,9 +35,8 @@ export const TUNING = {
   /** No gyroscope is quieter than this (Allan deviation at 1 s), whatever its driver makes of a rest. */
   leastNoiseRadPerS: 0.001 * DEG,
 
-  /** 1σ of the bias's ramp as the phone warms, per s, and of that ramp's own wander, per √s. */
-  rampRadPerS2: 0.0002 * DEG,
-  rampWalkRadPerS2: 0.000006 * DEG,
+  /** As the phone warms, the bias's ramp changes by its own size in about this long. */
+  warmingS: 1200,
   /** 1σ of each part of the Earth's rotation, whose direction is not known. */
   earthRadPerS: 0.0025 * DEG,
 } as const;

@@ -14,7 +14,7 @@ interface Scatter extends Record<HoldEquation['subject'], number> {
 const LADDERS: Ladders<Scatter> = {
   toe: RIM_SEAT_MM,
   camber: RIM_SEAT_MM,
-  sill: [0.03, 0.1, 0.3, 0.9],
+  sill: [0.05, 0.12, 0.3, 0.9],
   floor: FLOOR_SEAT_MM,
   unevenDeg: [0.01, 0.08, 0.25, 0.8],
   reseatDeg: [0.01, 0.3, 1.5],

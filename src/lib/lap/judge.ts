@@ -6,9 +6,9 @@ import { SENSORS_DISAGREE } from '../capture/faults';
 import type { HoldCapture } from '../capture/hold-capture';
 import type { Segments } from '../inertial/evidence';
 import { fitSegments, SENSORS_DISAGREE_CHI_SQUARED, type Fit, type Prior } from '../inertial/fit';
-import type { Mat3 } from '../inertial/rotation';
+import { fromRotationVector, multiply, type Mat3 } from '../inertial/rotation';
 import { measureRoughness, USUAL_ROUGHNESS } from '../inertial/roughness';
-import { SensorModel } from '../inertial/sensor-model';
+import { SensorModel, STATE, vectorAt } from '../inertial/sensor-model';
 import { DEG_PER_RAD } from '../inertial/vector';
 import { LIMITS } from '../limits';
 import { anglesOf } from './angles';
@@ -24,6 +24,15 @@ export interface Verdict {
   outcome: LapOutcome;
   /** Another round could mend it. */
   canGoOn: boolean;
+}
+
+interface Progress {
+  /** A reason to end the lap now. */
+  fatal: string | null;
+  /** The lap will need another round. */
+  warning: string | null;
+  /** The wedge fixes the bubble's zero to a few tenths of a degree; the lap's moves improve on it. */
+  phoneFromBracket: Mat3;
 }
 
 /** The plateaus before A that its bias is taken from; more would add time and no accuracy. */
@@ -63,8 +72,8 @@ export class LapJudge {
     return Math.abs(fit.belief.meanOf(headingOf(second, pointerOf(first)))) * DEG_PER_RAD;
   }
 
-  /** At the end of a visit: a reason to end the lap now, or a warning that it will need another round. */
-  soFar(capture: HoldCapture, taken: readonly LapHold[]): { fatal: string | null; warning: string | null } {
+  /** At the end of a visit. */
+  soFar(capture: HoldCapture, taken: readonly LapHold[]): Progress {
     const fit = fitSegments(this.segments(capture, taken), this.prior, USUAL_ROUGHNESS);
     const holds = fittedHolds(taken, fit, this.phoneFromBracket);
     const { trouble } = checkCradle(
@@ -77,8 +86,13 @@ export class LapJudge {
     const strayed =
       round > holds[0].round &&
       measureDrift(takeReadings(fit, holds).readings).spreadDeg > 1.5 * LIMITS.spreadDeg;
-    const warning = `The rounds disagree by the ${WHEEL_NAMES[wheel]} wheel: the steering or the car may have moved. Finish this round, then go once more.`;
-    return { fatal: trouble, warning: strayed ? warning : null };
+    const warning = `The rounds disagree at the ${WHEEL_NAMES[wheel]}. Did the steering move? Finish, then go one more round.`;
+    const mountTurn = fromRotationVector(vectorAt(fit.belief.mean, STATE.mount));
+    return {
+      fatal: trouble,
+      warning: strayed ? warning : null,
+      phoneFromBracket: multiply(this.phoneFromBracket, mountTurn),
+    };
   }
 
   /** `taken` is two whole rounds. Only a lap that passes every gate gets the fully tied fit. */

@@ -12,7 +12,8 @@ const ASKEW_RAD = 20 * RAD_PER_DEG;
 
 /** Tells whether the bracket is where the lap wants it. */
 export class LapPoses {
-  constructor(private readonly phoneFromBracket: Mat3) {}
+  /** The mount is replaced as the lap's own moves refine it. */
+  constructor(public phoneFromBracket: Mat3) {}
 
   /** In the bracket's axes. */
   up(pose: Pose): Vec3 {

@@ -132,14 +132,15 @@ export class LapSession implements Session<LapView> {
         `The lap went clockwise round the car, so left and right are most likely swapped. ${advice}`,
       ]);
     }
-    this.warn(`You turned clockwise to get here. ${advice}`);
+    this.warn('You turned clockwise to get here. Keep the car on your left, and always turn left.');
   }
 
   private endVisit(): void {
     this.failedTries = 0;
     const lap = this.holds.slice((this.rounds - 2) * HOLDS_PER_ROUND);
     if (lap.length < 2 * HOLDS_PER_ROUND) {
-      const { fatal, warning } = this.judge.soFar(this.capture, lap);
+      const { fatal, warning, phoneFromBracket } = this.judge.soFar(this.capture, lap);
+      this.poses.phoneFromBracket = phoneFromBracket;
       if (fatal) this.fail([fatal]);
       else if (warning && !this.warning) this.warn(warning);
       else if (!warning) this.warning = null;

@@ -1,0 +1,38 @@
+import { resolve } from 'node:path';
+import { parseArgs } from 'node:util';
+import { lapJson, phoneCheckJson, printLap, printPhoneCheck } from './replay/output';
+import { replayLap, replayPhoneCheck } from './replay/run';
+
+const USAGE = `Usage: npm run -s replay -- [--json] FOLDER...
+       npm run -s replay -- [--json] --phone-check FILE...
+
+A FOLDER, or the zip that the app shares, holds calibration.csv.gz and lap.csv.gz (or .csv).`;
+
+function main(): void {
+  const { values, positionals } = parseArgs({
+    allowPositionals: true,
+    options: { json: { type: 'boolean' }, 'phone-check': { type: 'boolean' }, help: { type: 'boolean' } },
+  });
+  if (values.help) return console.log(USAGE);
+  if (positionals.length === 0) throw new Error('Name at least one recording.');
+  for (const name of positionals) {
+    // npm runs scripts from the project's root, wherever it was called from.
+    const path = resolve(process.env.INIT_CWD ?? '', name);
+    if (values['phone-check']) {
+      const result = replayPhoneCheck(path);
+      if (values.json) console.log(JSON.stringify(phoneCheckJson(result)));
+      else printPhoneCheck(name, result);
+    } else {
+      const outcome = replayLap(path);
+      if (values.json) console.log(JSON.stringify(lapJson(outcome)));
+      else printLap(name, outcome);
+    }
+  }
+}
+
+try {
+  main();
+} catch (error) {
+  console.error(`${(error as Error).message}\n\n${USAGE}`);
+  process.exitCode = 2;
+}
