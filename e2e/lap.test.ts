@@ -37,7 +37,7 @@ test('Acceptance 4: held level and still, the bracket is read with a beep and no
   await see(page, '2 of 28');
 
   const [prompt, beep, done] = await page.evaluate(() => window.heard);
-  expect(prompt.what).toMatch(/^Front left wheel\. Three prongs/);
+  expect(prompt.what).toMatch(/^Front left wheel\. Left as the driver sits/);
   expect(beep).toEqual({ what: 'beep', status: expect.stringMatching(/Hold still|Reading/) });
   expect(done.what).toBe('done');
   await inspect(page, 'lap live');

@@ -53,7 +53,7 @@ test('a shared recording gives the same result in the replay command and in the 
 
   const other = await openGauge(LAP, { car: 'in-spec' }, { calibration: null });
   await tap(other, 'Calibrate');
-  await tap(other, 'Simulator');
+  await tap(other, /^Simulator/);
   for (const kind of ['calibration', 'lap']) {
     const [chooser] = await Promise.all([
       other.waitForEvent('filechooser'),

@@ -7,7 +7,7 @@ import { StillnessMeter } from './stillness-meter';
 
 /** The stillness meter, with the bubbles where the hold has a level. */
 export function HoldGauges({ view }: { view: CaptureView & { level?: LevelView } }): ReactElement {
-  const atRest = view.phase === 'settling' || view.phase === 'reading';
+  const atRest = view.phase === 'settling' || view.phase === 'reading' || view.stillness > 0.9;
   const meter = <StillnessMeter stillness={view.stillness} atRest={atRest} />;
   return view.level ? <LevelBubbles level={view.level}>{meter}</LevelBubbles> : meter;
 }

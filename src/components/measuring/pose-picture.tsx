@@ -75,7 +75,7 @@ export const PosePicture = memo(function PosePicture({ draw, label }: PosePictur
 const styles = StyleSheet.create({
   frame: {
     flex: 1,
-    minHeight: 140,
+    minHeight: 90,
     overflow: 'hidden',
     backgroundColor: palette.bar,
     borderColor: palette.border,

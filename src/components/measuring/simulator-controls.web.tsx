@@ -56,7 +56,7 @@ export function SimulatorControls(): ReactElement {
   const [open, setOpen] = useState(false);
   return (
     <Card style={{ backgroundColor: palette.bar, paddingVertical: open ? space.gap : space.tight }}>
-      <Touchable aria-label="Simulator" aria-expanded={open} onPress={() => setOpen(!open)}>
+      <Touchable aria-expanded={open} onPress={() => setOpen(!open)} style={{ justifyContent: 'center' }}>
         <Row>
           <Icon name="cpu" size={20} color={palette.accent} />
           <View style={{ flex: 1 }}>

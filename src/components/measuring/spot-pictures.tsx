@@ -9,11 +9,15 @@ import { LAP_POSES } from '@/lib/poses/lap-poses';
 import { CarDiagram } from '../car-diagram';
 import { PosePicture } from './pose-picture';
 
-export const SPOT_DESCRIPTIONS: Record<Spot, string> = {
+const SPOT_DESCRIPTIONS: Record<Spot, string> = {
   wheel: 'The bracket upright at the top of the wheel, its three prongs on the metal lip',
   sill: 'The bracket upright with both outer prongs on the sill’s vertical face or seam, not on a slant',
   floor: 'The bracket flat on its prongs beside the tire, its long side pointing away from the tire',
 };
+
+/** The car's share of the room: its width beside the pose, or its height above it on a tall phone. */
+const CAR_SHARE = { beside: 0.36, above: 0.48 };
+const TALL_RATIO = 1.15;
 
 interface SpotPicturesProps {
   wheel: Wheel;
@@ -23,26 +27,26 @@ interface SpotPicturesProps {
 
 /** Where on the car, and how the bracket sits there. It takes the height that the screen has left. */
 export function SpotPictures({ wheel, spot, done }: SpotPicturesProps): ReactElement {
-  const [carHeight, setCarHeight] = useState(0);
+  const [{ width, height }, setRoom] = useState({ width: 0, height: 0 });
+  const tall = height > TALL_RATIO * width;
+  const carHeight = tall
+    ? CAR_SHARE.above * height
+    : Math.min(height, (CAR_SHARE.beside * width * CAR_VIEW.height) / CAR_VIEW.width);
   return (
-    <View style={styles.pictures}>
-      <View
-        style={styles.side}
-        onLayout={({ nativeEvent: { layout } }) =>
-          setCarHeight(Math.min(layout.height, (layout.width * CAR_VIEW.height) / CAR_VIEW.width))
-        }
-      >
+    <View style={styles.room} onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}>
+      <View style={[styles.pictures, { flexDirection: tall ? 'column' : 'row' }]}>
         <View style={styles.car}>
           <CarDiagram lit={wheel} spot={spot} done={done} height={carHeight} />
         </View>
+        <PosePicture draw={LAP_POSES[spot]} label={SPOT_DESCRIPTIONS[spot]} />
       </View>
-      <PosePicture draw={LAP_POSES[spot]} label={SPOT_DESCRIPTIONS[spot]} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  pictures: { flex: 1, minHeight: 140, flexDirection: 'row', gap: space.tight },
-  side: { width: '36%' },
-  car: { ...StyleSheet.absoluteFillObject, alignItems: 'center', justifyContent: 'center' },
+  room: { flex: 1, minHeight: 90 },
+  // Out of the flow, so that the pictures follow the room and never hold it open.
+  pictures: { ...StyleSheet.absoluteFillObject, gap: space.tight },
+  car: { alignItems: 'center', justifyContent: 'center' },
 });

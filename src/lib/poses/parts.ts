@@ -18,6 +18,8 @@ export const OUTLINE_MM = [...FRONT_OUTLINE_MM].reverse();
 /** A part's x and y lie in the floor, its y pointing away from the user. */
 export const ON_FLOOR: Placement = { sceneFromPart: turn(UNIT_X, -90), origin: [0, 0, 0] };
 
+/** The screen is not drawn when it faces the viewer less than this. */
+const EDGE_ON = 0.1;
 const FAR_MM = 1500;
 const TILE_MM = 150;
 
@@ -30,7 +32,7 @@ function roundedBox(x: readonly number[], y: readonly number[], inset: number): 
 
 export function drawBracket(sketch: Sketch, at: Placement): void {
   const { body, phone, guardTopZ } = SKETCH_MM;
-  const frontInView = sketch.nearness(column(at.sceneFromPart, 2)) > 0;
+  const facing = sketch.nearness(column(at.sceneFromPart, 2));
   const mirrored = ([x, y]: Point): Point[] => [
     [-x, y],
     [x, y],
@@ -52,7 +54,7 @@ export function drawBracket(sketch: Sketch, at: Placement): void {
       sketch.patch(lay(arc(dish, 10), body.z[1], at), 'bracket', { light: 0.7 });
     drawPost(farPost);
     sketch.prism(roundedBox(phone.x, phone.y, 0), phone.z[0], phone.z[1], at, 'phone');
-    if (frontInView) {
+    if (facing > EDGE_ON) {
       const onScreen = (outline: Point[]): Vec3[] => lay(outline, phone.z[1], at);
       sketch.patch(onScreen(roundedBox(phone.x, phone.y, 3)), 'screen');
       sketch.patch(onScreen(box(-10, phone.y[1] - 13, 10, phone.y[1] - 8)), 'phone');
@@ -77,7 +79,7 @@ export function drawBracket(sketch: Sketch, at: Placement): void {
     }
     drawPost(nearPost);
   };
-  for (const draw of frontInView ? [prongs, plate, front] : [front, plate, prongs]) draw();
+  for (const draw of facing > 0 ? [prongs, plate, front] : [front, plate, prongs]) draw();
 }
 
 /** The bracket's shadow and a ring round each tip, on the surface that the prongs touch. */

@@ -50,7 +50,7 @@ const RIM_CHECK: ListPoint[] = [
   {
     icon: 'rotate-cw',
     title: 'Roll forward half a wheel turn',
-    detail: 'Chocks out, straight ahead, until the mark is at the bottom.',
+    detail: 'Chocks out, straight ahead, until the mark is at the bottom. Once only, even for a second try.',
   },
   { icon: 'disc', title: 'Clean the lips again', detail: 'The prongs now touch the other half of each rim.' },
   STEERING,

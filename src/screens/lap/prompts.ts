@@ -6,9 +6,13 @@ const capitalised = (words: string): string => words[0].toUpperCase() + words.sl
 
 /** What to do on arriving at a wheel. The walk always turns the same way, with the car on the user's left. */
 function arrival({ round, wheel }: LapStep): string {
-  if (wheel === 'RR') return 'Walk on around the back. Prongs on the lip, at the top.';
-  if (wheel === 'FL' && round > 1) return 'Walk on around the front. Prongs on the lip, at the top.';
-  return 'Three prongs on the metal lip, at the top of the wheel.';
+  const way = {
+    FL: round === 1 ? 'Left as the driver sits.' : 'Walk on around the front.',
+    RL: 'Keep the car on your left.',
+    RR: 'Walk on around the back.',
+    FR: 'Keep the car on your left.',
+  }[wheel];
+  return `${way} Prongs on the lip, at the top.`;
 }
 
 interface LapPrompt {

@@ -22,7 +22,7 @@ const SAFETY: ListPoint[] = [
   },
   {
     icon: 'tool',
-    title: 'Have a shop check it',
+    title: 'Get a second opinion',
     detail: SHOP_CHECK_ADVICE,
   },
 ];
