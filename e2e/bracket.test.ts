@@ -174,7 +174,8 @@ test('a failed check gives its remedy and holds back Calibrate', async () => {
   for (const { question } of rest) await answer(page, question, 'Yes');
   await answer(page, first.question, 'No');
   await see(page, first.remedy);
-  expect(await page.getByRole('button', { name: '5 of 6 checks passed' }).isDisabled()).toBe(true);
+  await see(page, '5 of 6 checks passed');
+  expect(await page.getByRole('button', { name: 'Calibrate' }).isDisabled()).toBe(true);
   await look(page, 'check');
 
   await answer(page, first.question, 'Yes');

@@ -1,5 +1,4 @@
-import { BODY_FACE_Z_MM, CRADLE, PHONE_BACK_Z_MM, PHONE_RANGE } from '@/lib/bracket/dimensions';
-import { RAD_PER_DEG } from '@/lib/inertial/vector';
+import { BODY_FACE_Z_MM, CRADLE, LEAN, PHONE_BACK_Z_MM, PHONE_RANGE } from '@/lib/bracket/dimensions';
 
 import {
   alongX,
@@ -15,7 +14,6 @@ import {
 } from '../kernel';
 import { FIT_MM, HEX_SLOT_MM, hexagon, HOLE_MM, NUT_SLOT_MM, nutSlot, teardrop } from './fasteners';
 
-const LEAN = Math.tan(CRADLE.leanDeg * RAD_PER_DEG);
 const STOP_TOP_Z_MM = PHONE_BACK_Z_MM + PHONE_RANGE.thicknessMm[1] + 1.4;
 
 export const JAW_THICKNESS_MM = 8;

@@ -66,6 +66,17 @@ function onWheel(rim: RimInches, mark: ProngMark, view: Pick<Scene, 'eye' | 'fil
   };
 }
 
+/** A close view of the left prong on the lip. */
+function grip(): Scene {
+  const {
+    pieces,
+    backdrop = [],
+    ...view
+  } = onWheel(17, USUAL_MARK, { eye: [-0.75, -0.62, 0.7], fill: 0.36 });
+  const [outerProng] = usual.prongs;
+  return { ...view, pieces: [[outerProng, PLASTIC]], backdrop: [...pieces, ...backdrop] };
+}
+
 const onBench = (pieces: Painted[], eye: Scene['eye'], backdrop: Painted[] = []): Scene => ({
   pieces,
   backdrop,
@@ -75,7 +86,7 @@ const onBench = (pieces: Painted[], eye: Scene['eye'], backdrop: Painted[] = [])
 
 /** The pictures that the app ships, by file name. */
 export const WIDE_SCENES: Record<string, Scene> = {
-  'on-wheel': onWheel(17, USUAL_MARK, { eye: [-0.75, 0.12, 1], fill: 0.86 }),
+  'on-wheel': onWheel(17, USUAL_MARK, { eye: [-0.62, -0.2, 1], fill: 0.86 }),
   plate: onBench(
     [...paint(PLASTIC, ...plateSolids()), [box([0, PRINTER_MM.bed], [0, PRINTER_MM.bed], [-3, 0]), BED]],
     [0.25, -1, 1.15],
@@ -108,6 +119,7 @@ export const WIDE_SCENES: Record<string, Scene> = {
     paint(FITTED, usual.body, ...usual.prongs),
   ),
   'step-phone': onBench([...whole(usual, FITTED), ...paintedPhone()], [0.1, -0.8, 1]),
+  'step-grip': grip(),
   'rim-scale': {
     pieces: [
       [usual.prongs[1], PLASTIC],
@@ -140,6 +152,6 @@ export const PART_SCENES: Record<string, Scene> = Object.fromEntries(
 
 /** For the manual: the two ends of the range. */
 export const RANGE_SCENES: Record<string, Scene> = {
-  'rim-13': onWheel(13, '13', { eye: [-1, 0.3, 0.5], fill: 0.8 }),
-  'rim-22': onWheel(22, '21-22', { eye: [-1, 0.3, 0.5], fill: 0.8 }),
+  'rim-13': onWheel(13, '13', { eye: [-0.6, -0.85, 0.6], fill: 0.86 }),
+  'rim-22': onWheel(22, '21-22', { eye: [-0.6, -0.85, 0.6], fill: 0.86 }),
 };

@@ -129,6 +129,9 @@ export const CRADLE = {
   guardHeightMm: 23,
 } as const;
 
+/** How far a stop overhangs for each millimetre that it rises. */
+export const LEAN = Math.tan(CRADLE.leanDeg * RAD_PER_DEG);
+
 export const BODY_FACE_Z_MM = PRONG.standOffMm + BODY.thicknessMm;
 export const PHONE_BACK_Z_MM = BODY_FACE_Z_MM + CRADLE.padHeightMm;
 

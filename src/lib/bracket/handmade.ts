@@ -3,6 +3,7 @@ import { DEG_PER_RAD, RAD_PER_DEG } from '@/lib/inertial/vector';
 import {
   BODY,
   CRADLE,
+  LEAN,
   type PointMm,
   PRONG,
   prongTipsMm,
@@ -17,14 +18,14 @@ import { formatBothUnits, formatInches, formatMm, type Step } from './words';
 export const BOARD_MM = { width: 310, height: 150, thickness: 12, bottomY: -60 } as const;
 
 export const DOWEL_MM = PRONG.tipDiameterMm;
-const STRIP_MM = 20;
+export const STRIP_MM = 20;
 export const WEDGE_BLOCK_MM = { width: STRIP_MM, socket: 6 } as const;
 
 /** The strip that the phone's left edge bears on, seen at its foot. */
 export const FENCE_MM = {
-  rightX: CRADLE.leftXMm - CRADLE.padHeightMm * Math.tan(CRADLE.leanDeg * RAD_PER_DEG),
+  rightX: CRADLE.leftXMm - CRADLE.padHeightMm * LEAN,
   bottomY: CRADLE.sideStopYsMm[0] - 5,
-  width: STRIP_MM,
+  width: STRIP_MM * (1 - LEAN),
   length: CRADLE.sideStopYsMm[1] - CRADLE.sideStopYsMm[0] + 10,
 } as const;
 
@@ -123,7 +124,7 @@ export const TOOLS = `A saw, a screwdriver, and a drill with 3, 4.5 and ${DOWEL_
 export const CUT_LIST: readonly { piece: string; size: string }[] = [
   {
     piece: 'Board',
-    size: `${BOARD_MM.width} × ${formatMm(BOARD_MM.height)} (${formatInches(BOARD_MM.width).replace(' in', '')} × ${formatInches(BOARD_MM.height)})`,
+    size: `${BOARD_MM.width} × ${formatMm(BOARD_MM.height)} (${parseFloat(formatInches(BOARD_MM.width))} × ${formatInches(BOARD_MM.height)})`,
   },
   ...Object.entries(DOWELS).map(([letter, { name, proudMm }]) => ({
     piece: `${name} (${letter}), 3 dowels`,
@@ -149,7 +150,7 @@ export const MAKING_STEPS: readonly Step[] = [
   },
   {
     title: 'Fit the fence',
-    text: `Bevel one face of the fence and of the clamp by ${CRADLE.leanDeg}°. Glue and screw the fence where the template shows, leaning over the phone.`,
+    text: `Bevel the strip by ${CRADLE.leanDeg}° along half its length, and cut the fence and the clamp from that half. Glue and screw the fence where the template shows, leaning over the phone.`,
   },
   {
     title: 'Fit the clamp',

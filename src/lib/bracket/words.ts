@@ -7,11 +7,12 @@ export interface Step {
   text: string;
 }
 
-export const formatMm = (mm: number): string => `${Number(mm.toFixed(2))} mm`;
+// A no-break space keeps each unit on its number's line.
+export const formatMm = (mm: number): string => `${Number(mm.toFixed(2))}\u00a0mm`;
 
 export function formatInches(mm: number): string {
   const inches = mm / inchesToMm(1);
-  return `${inches.toFixed(inches < 0.02 ? 3 : 2)} in`;
+  return `${inches.toFixed(inches < 0.02 ? 3 : 2)}\u00a0in`;
 }
 
 export const formatBothUnits = (mm: number): string => `${formatMm(mm)} (${formatInches(mm)})`;

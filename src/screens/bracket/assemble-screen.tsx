@@ -38,6 +38,14 @@ const STEPS: PicturedStep[] = [
     text: 'Push it fully onto the center prong, thick end toward the 13 mark. It is for the last calibration hold only, so take it off again.',
     picture: { name: 'stepWedge', alt: 'The wedge clipped over the tip of the center prong' },
   },
+  {
+    title: 'Learn the grip',
+    text: 'Thumbs in the two dishes, fingers behind. Run a forefinger down each outer prong until you feel its tip level with the edge of the lip. Then press lightly with your thumbs, and the center prong seats itself.',
+    picture: {
+      name: 'stepGrip',
+      alt: 'An outer prong’s tip on the rim’s lip, with the thumb dish in front of it',
+    },
+  },
 ];
 
 export function AssembleScreen(): ReactElement {

@@ -10,6 +10,7 @@ import { ProngMarkRow } from '@/components/prong-mark-row';
 import { Section } from '@/components/section';
 import sliced from '@/lib/bracket/sliced.json';
 import { BRACKET_SHOP_URL } from '@/services/bracket-shop';
+import { useData } from '@/state/store';
 
 import { Facts } from './facts';
 import { Picture } from './picture';
@@ -48,17 +49,20 @@ const ROUTES: Route[] = [
     detail: BRACKET_SHOP_URL
       ? 'Order a printed one from the bracket shop.'
       : 'Send the files to any 3D print shop.',
-    facts: { Time: 'Some days', Cost: 'Their price', Tools: 'None' },
+    facts: { Time: 'A few days', Cost: 'By quote', Tools: 'None' },
   },
 ];
 
 export function BracketScreen(): ReactElement {
+  // Someone who has calibrated has a bracket, and comes here to change its size.
+  const hasBracket = useData((data) => data.calibration !== null);
   return (
     <Page
-      eyebrow="Your phone’s other half"
+      eyebrow="Print, make or buy"
       title="Get a Bracket"
       intro="It holds the phone rigid, with three prongs on the rim’s lip."
     >
+      {hasBracket && <ProngMarkRow />}
       <Picture name="onWheel" alt="The bracket on top of a wheel, with a phone clamped upright in it" />
       {ROUTES.map(({ href, facts, ...card }) => (
         <ChoiceCard key={card.title} {...card} onPress={() => router.push(href)}>
@@ -66,15 +70,15 @@ export function BracketScreen(): ReactElement {
         </ChoiceCard>
       ))}
       <AppText variant="small" tone="muted">
-        Costs are rough estimates for materials, in US dollars.
+        Costs are rough estimates for materials, in US dollars. The designs are checked on a computer; none
+        has been built yet.
       </AppText>
 
       <Section title="Have one?">
-        <ProngMarkRow />
         <LinkRow
           icon="layers"
           title="Assemble the printed parts"
-          detail="Six steps, in pictures."
+          detail="Seven steps, in pictures."
           onPress={() => router.push('/get-bracket/assemble')}
         />
         <LinkRow

@@ -1,5 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import { Button } from '@/components/button';
@@ -43,18 +44,23 @@ export function CheckScreen(): ReactElement {
       title="Check it"
       intro="A bracket that moves gives wrong numbers. Six checks, then calibrate."
       footer={
-        <Button
-          label={ready ? 'Calibrate' : `${passed} of ${answers.length} checks passed`}
-          icon={ready ? 'crosshair' : undefined}
-          disabled={!ready}
-          onPress={calibrate}
-        />
+        <>
+          <AppText variant="label" tone={ready ? 'good' : 'muted'} centered aria-live="polite">
+            {passed} of {answers.length} checks passed
+          </AppText>
+          <Button label="Calibrate" icon="crosshair" disabled={!ready} onPress={calibrate} />
+        </>
       }
     >
       <MarkChoice value={mark} onChange={setMark} />
-      {BRACKET_CHECKS.map(({ question, how, remedy }, index) => (
+      {BRACKET_CHECKS.map(({ title, question, how, remedy }, index) => (
         <Card key={question}>
-          <AppText>{how}</AppText>
+          <View>
+            <AppText variant="heading" role="heading" aria-level={2}>
+              {title}
+            </AppText>
+            <AppText>{how}</AppText>
+          </View>
           <SegmentedChoice
             label={question}
             options={ANSWERS}

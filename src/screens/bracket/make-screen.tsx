@@ -10,7 +10,7 @@ import { Section } from '@/components/section';
 import { SegmentedChoice } from '@/components/segmented-choice';
 import { useTask } from '@/hooks/use-task';
 import { markForRim, PRONG, RIM_SIZES, WEDGE } from '@/lib/bracket/dimensions';
-import { handmadeDrawing, handmadeWedgeDrawing } from '@/lib/bracket/drawing/views';
+import { handmadeClampDrawing, handmadeDrawing, handmadeWedgeDrawing } from '@/lib/bracket/drawing/views';
 import {
   CUT_LIST,
   handmadeRiseMm,
@@ -48,7 +48,10 @@ export function MakeScreen(): ReactElement {
         onChange={(size) => updateSettings({ rimSizeIn: size })}
       />
 
-      <Section title="Drawing" detail="In mm, from the front and from below. A: prongs. B: pads. C: posts.">
+      <Section
+        title="Drawing"
+        detail="In mm, from the front and from below. The dowels are prongs (A), pads (B) and posts (C)."
+      >
         <DrawingView
           drawing={handmadeDrawing(rim)}
           alt={`The board, with its outer prongs ${PRONG.spanMm} mm apart and its center prong ${handmadeRiseMm(rim)} mm above them`}
@@ -86,9 +89,13 @@ export function MakeScreen(): ReactElement {
 
       <Section title="Steps">
         <StepList steps={MAKING_STEPS} />
+        <DrawingView
+          drawing={handmadeClampDrawing()}
+          alt="The phone on its pads, with the beveled fence and clamp leaning over its two edges"
+        />
       </Section>
 
-      <Section title="The wedge" detail="For the last calibration hold. Cut through its middle, in mm.">
+      <Section title="The wedge" detail="For the last calibration hold. Seen in section, in mm.">
         <DrawingView
           drawing={handmadeWedgeDrawing()}
           alt={`A block with a socket for the prong, and ${WEDGE.liftMm} mm of wood over a sole that slopes ${WEDGE.angleDeg} degrees`}

@@ -8,6 +8,7 @@ export const PICTURES = {
   prong: require('../../../assets/bracket/pictures/prong.webp'),
   rimScale: require('../../../assets/bracket/pictures/rim-scale.webp'),
   stepClamp: require('../../../assets/bracket/pictures/step-clamp.webp'),
+  stepGrip: require('../../../assets/bracket/pictures/step-grip.webp'),
   stepNuts: require('../../../assets/bracket/pictures/step-nuts.webp'),
   stepPhone: require('../../../assets/bracket/pictures/step-phone.webp'),
   stepProngs: require('../../../assets/bracket/pictures/step-prongs.webp'),

@@ -35,6 +35,6 @@ test('a larger rim has less rise, and its requirement says what that costs', () 
 });
 
 test('sizes are given in inches too, and a small one does not round to nothing', () => {
-  expect(formatBothUnits(280)).toBe('280 mm (11.02 in)');
-  expect(formatBothUnits(0.05)).toBe('0.05 mm (0.002 in)');
+  expect(formatBothUnits(280)).toBe('280\u00a0mm (11.02\u00a0in)');
+  expect(formatBothUnits(0.05)).toBe('0.05\u00a0mm (0.002\u00a0in)');
 });

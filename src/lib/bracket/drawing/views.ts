@@ -3,6 +3,7 @@ import { RAD_PER_DEG } from '@/lib/inertial/vector';
 import {
   CRADLE,
   FRONT_OUTLINE_MM,
+  LEAN,
   type PointMm,
   PRONG,
   prongTipsMm,
@@ -18,6 +19,7 @@ import {
   DOWELS,
   FENCE_MM,
   handmadeRiseMm,
+  STRIP_MM,
   WEDGE_BLOCK_MM,
 } from '../handmade';
 import { circle, dimension, type Drawing, label, line, type Mark, placed, rectangle, shape } from './marks';
@@ -75,6 +77,7 @@ export function handmadeDrawing(rim: RimInches): Drawing {
     marks: [
       rectangle([-HALF_BOARD_MM, BOARD_MM.bottomY], BOARD_MM.width, BOARD_MM.height, 'board'),
       fence(),
+      label([FENCE_MM.rightX - 26, FENCE_MM.bottomY - 14], 'Fence', 12, 'solid', true),
       ...prongDimensions(handmadeRiseMm(rim), BOARD_MM.bottomY - 22, 92, textMm),
       ...dimension([-HALF_BOARD_MM, BOARD_TOP_MM + 9], [HALF_BOARD_MM, BOARD_TOP_MM + 9], textMm),
       ...dimension([HALF_BOARD_MM + 7, BOARD_MM.bottomY], [HALF_BOARD_MM + 7, BOARD_TOP_MM], textMm),
@@ -89,9 +92,48 @@ export function handmadeDrawing(rim: RimInches): Drawing {
   };
 }
 
+/** The fence and the clamp gripping a phone, seen from its lower end. */
+export function handmadeClampDrawing(): Drawing {
+  const textMm = 5.4;
+  const [widthMm, thicknessMm] = [72, 9];
+  const glassMm = CRADLE.padHeightMm + thicknessMm;
+  const foot = widthMm / 2 + glassMm * LEAN;
+  const back = foot + FENCE_MM.width;
+  const blocks = [-1, 1].flatMap((side) => {
+    const corners: PointMm[] = [
+      [foot, 0],
+      [back, 0],
+      [back, STRIP_MM],
+      [back - STRIP_MM, STRIP_MM],
+    ];
+    const screwX = (side * (foot + back)) / 2;
+    return [
+      shape(
+        corners.map(([x, y]) => [side * x, y]),
+        'prong',
+      ),
+      line([screwX, STRIP_MM + 2], [screwX, -10], 'outline'),
+      label([side * 44, STRIP_MM + 5], side < 0 ? 'Fence' : 'Clamp', textMm, 'solid', true),
+    ];
+  });
+  return {
+    marks: [
+      rectangle([-62, -BOARD_MM.thickness], 124, BOARD_MM.thickness, 'board'),
+      ...CRADLE.padsMm.map(([x]) => rectangle([x - DOWEL_MM / 2, 0], DOWEL_MM, CRADLE.padHeightMm, 'board')),
+      rectangle([-widthMm / 2, CRADLE.padHeightMm], widthMm, thicknessMm),
+      label([0, CRADLE.padHeightMm + 2.6], 'Phone', textMm, 'solid', true),
+      ...blocks,
+    ],
+    leftMm: -65,
+    bottomMm: -14,
+    widthMm: 130,
+    heightMm: 46,
+  };
+}
+
 /** Cut through the middle, with the prong in its socket. */
 export function handmadeWedgeDrawing(): Drawing {
-  const textMm = 4;
+  const textMm = 3;
   const half = WEDGE_BLOCK_MM.width / 2;
   const bore = DOWEL_MM / 2;
   const top = WEDGE.liftMm + WEDGE_BLOCK_MM.socket;
@@ -114,9 +156,9 @@ export function handmadeWedgeDrawing(): Drawing {
       ...dimension([half + 5, 0], [half + 5, WEDGE.liftMm], textMm),
       ...dimension([half + 5, WEDGE.liftMm], [half + 5, top], textMm),
     ],
-    leftMm: -50,
+    leftMm: -36,
     bottomMm: -4,
-    widthMm: 100,
+    widthMm: 72,
     heightMm: 28,
   };
 }
