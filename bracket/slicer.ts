@@ -41,7 +41,7 @@ const SUPPORT_PROBE = [
   '--dont-support-bridges',
 ];
 
-export interface Slice {
+interface Slice {
   slicer: string;
   grams: number;
   minutes: number;

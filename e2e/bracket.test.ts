@@ -39,7 +39,7 @@ async function passChecksAndCalibrate(page: Page) {
   await tap(page, 'Next: check the bracket');
   for (const { question } of BRACKET_CHECKS) await answer(page, question, 'Yes');
   await tap(page, 'Calibrate');
-  await expect.poll(() => path(page)).toBe('/calibrate');
+  await see(page, 'Start calibration');
 }
 
 /** The address is built into the app's script, so the test writes one there as a build would. */
@@ -180,7 +180,7 @@ test('a failed check gives its remedy and holds back Calibrate', async () => {
 
   await answer(page, first.question, 'Yes');
   await tap(page, 'Calibrate');
-  await expect.poll(() => path(page)).toBe('/calibrate');
+  await see(page, 'Start calibration');
 });
 
 test('moving the center prong ends the calibration, and only looking does not', async () => {

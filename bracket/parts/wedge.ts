@@ -4,7 +4,7 @@ import { RAD_PER_DEG } from '@/lib/inertial/vector';
 import { alongZ, around, box, disc, rounded, Shape, type Solid, turned } from '../kernel';
 
 /** Four long fingers grip the tip. They are soft enough to take up a printer's error in the bore. */
-export const COLLET_MM = { interference: 0.3, wall: 1.8, grip: 6, root: 3, slit: 1.6 } as const;
+const COLLET_MM = { interference: 0.3, wall: 1.8, grip: 6, root: 3, slit: 1.6 } as const;
 
 const ANVIL_DIAMETER_MM = 5;
 

@@ -1,4 +1,4 @@
-export interface BracketCheck {
+interface BracketCheck {
   title: string;
   question: string;
   how: string;

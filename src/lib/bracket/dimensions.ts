@@ -47,7 +47,7 @@ export type ProngMark = (typeof PRONG_MARKS)[number];
 /** The mark that drawings show and that a new bracket is assembled at. */
 export const USUAL_MARK: ProngMark = '17-18';
 
-export function rimsAtMark(mark: ProngMark): RimInches[] {
+function rimsAtMark(mark: ProngMark): RimInches[] {
   return mark.split('-').map(Number) as RimInches[];
 }
 

@@ -35,7 +35,7 @@ export const DOWELS = {
   C: { name: 'Posts', proudMm: CRADLE.guardHeightMm },
 } as const;
 
-export type DowelLetter = keyof typeof DOWELS;
+type DowelLetter = keyof typeof DOWELS;
 
 /** To the half millimetre, as a rule is read. */
 export const handmadeRiseMm = (rim: RimInches): number => Math.round(2 * riseForRimMm(rim)) / 2;
