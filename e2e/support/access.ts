@@ -4,6 +4,8 @@ import { expect } from 'vitest';
 
 import { size } from '@/constants/tokens';
 
+import { textLayoutProblems } from './text-layout';
+
 const CONTROLS = 'button, a, input, textarea, [role=button], [role=radio], [role=checkbox], [role=tab]';
 
 async function axeFindings(page: Page) {
@@ -36,29 +38,12 @@ function smallTargets(page: Page) {
     );
 }
 
-/** Text that runs off the side of the screen or out of its own box. */
-export function clippedText(page: Page) {
-  return page
-    .getByRole('main')
-    .locator('[dir=auto]')
-    .filter({ visible: true })
-    .evaluateAll((texts) =>
-      texts
-        .filter((text) => {
-          const { left, right } = text.getBoundingClientRect();
-          const overflows = !text.matches('input, textarea') && text.scrollWidth > text.clientWidth + 2;
-          return left < -1 || right > window.innerWidth + 1 || overflows;
-        })
-        .map((text) => `clipped: ${text.textContent}`),
-    );
-}
-
-/** No serious axe finding, no target under 48 points and no clipped text on the screen as it stands. */
+/** No serious axe finding, no target under 48 points and no spoilt text on the screen as it stands. */
 export async function expectAccessible(page: Page) {
   const problems = [
     ...(await axeFindings(page)),
     ...(await smallTargets(page)),
-    ...(await clippedText(page)),
+    ...(await textLayoutProblems(page)),
   ];
   expect(problems, page.url()).toEqual([]);
 }
