@@ -80,7 +80,7 @@ test('Acceptance 6: a lap that misses closure by 0.2° shows its reasons and no 
 test('One more round mends a lap in which the steering moved', async () => {
   const page = await openGauge(LAP, { speed: '10', phone: 'quiet', mistake: 'steering-moved' });
   await tap(page, 'Start the lap');
-  await follow(page, ['Finish this round']);
+  await follow(page, ['The rounds disagree']);
   await see(page, 'Lap inconsistent', RUN_MS);
   await tap(page, 'One more round');
   await see(page, 'Round 3');

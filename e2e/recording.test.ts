@@ -6,6 +6,8 @@ import { join } from 'node:path';
 import { unzipSync } from 'fflate';
 import { expect, test } from 'vitest';
 
+import { decode, detailKey } from '@/state/persistence/format';
+
 import { see, sharedFile, tap } from './support/actions';
 import { inspect, LAP, measureLap, openGauge, RUN_MS } from './support/measuring';
 
@@ -26,13 +28,14 @@ async function shareAndReplay(page) {
   return { folder, replayed };
 }
 
-const storedWheels = (page) =>
-  page.evaluate(() =>
-    JSON.parse(
-      Object.values(localStorage).find((value) => value.includes('toeIntervalDeg')),
-      (_, value) => value?.wheels ?? value?.measurement ?? value,
-    ),
+/** Of the alignment whose results are open. */
+async function storedWheels(page) {
+  const text = await page.waitForFunction(
+    (key) => localStorage.getItem(key),
+    detailKey(page.url().split('/').pop()),
   );
+  return decode(await text.jsonValue()).data.measurement.wheels;
+}
 
 test('a shared recording gives the same result in the replay command and in the demo', async () => {
   const page = await openGauge('/', {}, { calibration: null });

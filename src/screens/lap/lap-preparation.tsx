@@ -92,6 +92,10 @@ export function LapPreparation({ vehicleName, rimCheck, onStart }: LapPreparatio
         <Button label="It has: recalibrate" kind="outline" onPress={recalibrate} />
       </Notice>
       <ProngMarkRow />
+      <Notice
+        icon="fast-forward"
+        message="Walk briskly between holds: time in the hand costs accuracy. To pause, lay the bracket on the floor."
+      />
       <Card>
         <Row>
           <CarDiagram lit="FL" height={150} />

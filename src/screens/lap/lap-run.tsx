@@ -86,7 +86,7 @@ export function LapRun({ lap, onAgain }: { lap: StartedLap; onAgain: () => void 
 
   useSpoken(
     reasons &&
-      `Lap inconsistent. ${canGoOn ? 'Walk on to the front left wheel for one more round.' : reasons[0]}`,
+      `Lap inconsistent. ${reasons[reasons.length - 1]} ${canGoOn ? 'Walk on for one more round.' : ''}`,
   );
 
   if (cancelled) {

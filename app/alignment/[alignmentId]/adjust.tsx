@@ -1,0 +1,1 @@
+export { AdjustScreen as default } from '@/screens/adjust/adjust-screen';

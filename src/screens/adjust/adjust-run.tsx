@@ -1,0 +1,76 @@
+import { type ReactElement, useState } from 'react';
+
+import { Button } from '@/components/button';
+import { HoldGauges } from '@/components/measuring/hold-gauges';
+import { HoldPrompt } from '@/components/measuring/hold-prompt';
+import { HoldStatus } from '@/components/measuring/hold-status';
+import { LivePage } from '@/components/measuring/live-page';
+import { SpotPictures } from '@/components/measuring/spot-pictures';
+import { INTERRUPTIONS, StoppedPage } from '@/components/measuring/stopped-page';
+import { useRun } from '@/hooks/use-run';
+import { useSpoken } from '@/hooks/use-spoken';
+import { AdjustSession } from '@/lib/adjust/session';
+import type { AdjustView } from '@/lib/adjust/view';
+import { WHEEL_NAMES } from '@/lib/alignment/wheels';
+
+import { LiveLine } from './live-line';
+
+interface AdjustRunProps {
+  setup: ConstructorParameters<typeof AdjustSession>[0];
+  /** `wasLive`: the line was shown, so the tie rod may have been turned. */
+  onLeave: (wasLive: boolean) => void;
+}
+
+/** Where the bracket is wanted, while there is no live line. */
+function PlacingGuide({ view }: { view: AdjustView }): ReactElement {
+  const title = `${WHEEL_NAMES[view.wheel]} wheel`;
+  const detail =
+    view.stage === 'reference'
+      ? (view.referenceReason ?? 'First the reference: prongs on the lip, at the top.')
+      : 'Go straight there, and keep the prongs on the lip.';
+  useSpoken(`${title}. ${detail}`);
+  return (
+    <>
+      <HoldPrompt
+        stage={view.stage === 'reference' ? 'Adjust · Reference' : 'Adjust'}
+        title={title}
+        detail={detail}
+      />
+      <SpotPictures wheel={view.wheel} spot="wheel" />
+      <HoldGauges view={view} />
+      <HoldStatus {...view} />
+    </>
+  );
+}
+
+export function AdjustRun({ setup, onLeave }: AdjustRunProps): ReactElement {
+  const { view, interruption } = useRun<AdjustSession, AdjustView>(
+    (onCue) => new AdjustSession(setup, onCue),
+    {
+      activity: (session) => ({ kind: 'adjust', wheel: setup.wheel, view: () => session.view() }),
+      isOver: ({ failure }) => failure !== null,
+    },
+  );
+  const [wasLive, setWasLive] = useState(false);
+  if (view.live && !wasLive) setWasLive(true);
+  const leave = (): void => onLeave(wasLive);
+
+  const stop = interruption ? INTERRUPTIONS[interruption] : view.failure;
+  if (stop) return <StoppedPage eyebrow="Adjust" title="Adjust stopped" reasons={[stop]} onAgain={leave} />;
+  return (
+    <LivePage back="Results">
+      {view.live ? (
+        <LiveLine view={view} live={view.live} wheel={setup.wheel} />
+      ) : (
+        <PlacingGuide view={view} />
+      )}
+      {wasLive && (
+        <Button
+          label="Done with this wheel"
+          kind={view.live?.green ? 'primary' : 'outline'}
+          onPress={leave}
+        />
+      )}
+    </LivePage>
+  );
+}

@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/app-text';
+import { cardStyle } from '@/components/card';
+import { Icon } from '@/components/icon';
+import { HoldGauges } from '@/components/measuring/hold-gauges';
+import { Notice } from '@/components/notice';
+import { palette, tones } from '@/constants/tokens';
+import { useSpoken } from '@/hooks/use-spoken';
+import type { AdjustView, LiveToe } from '@/lib/adjust/view';
+import { type FrontWheel, instructionFor } from '@/lib/alignment/adjustment';
+import { diameterNote, formatInterval, formatSigned, formatSize } from '@/lib/alignment/format';
+import { WHEEL_NAMES } from '@/lib/alignment/wheels';
+import { useData } from '@/state/store';
+
+/** The amount is spoken once it has stood this long, which is when the wrench rests. */
+const SPOKEN_AFTER_MS = 900;
+
+interface LiveLineProps {
+  view: AdjustView;
+  live: LiveToe;
+  wheel: FrontWheel;
+}
+
+export function LiveLine({ view, live, wheel }: LiveLineProps): ReactElement {
+  const display = useData((data) => data.settings.toeDisplay);
+  const { text, onTarget } = instructionFor(live.amountDeg, 0, display);
+  const line = live.green ? 'On target' : onTarget ? 'Close, but not yet sure' : text;
+  const amount = formatSize(live.amountDeg, display);
+  const words = line.replace(amount, '');
+  const again = view.stage === 'reference' ? `Go back to the ${WHEEL_NAMES[view.wheel]} wheel` : null;
+  useSpoken(again ?? view.nudge ?? line, SPOKEN_AFTER_MS);
+
+  const { border, fill } = tones[live.green ? 'good' : 'neutral'];
+  return (
+    <>
+      <AppText variant="eyebrow" role="heading" aria-level={1}>
+        Adjust · {WHEEL_NAMES[wheel]}
+      </AppText>
+      <View
+        style={[cardStyle, styles.line, { backgroundColor: live.green ? border : fill, borderColor: border }]}
+      >
+        {live.green && <Icon name="check-circle" size={72} color={palette.text} />}
+        <View accessible>
+          <AppText variant="title" centered>
+            {words}
+          </AppText>
+          {words !== line && (
+            <AppText variant="reading" tone="accent" centered>
+              {amount}
+            </AppText>
+          )}
+        </View>
+        <AppText centered digits>
+          Toe {formatSigned(live.toeDeg, display)} {formatInterval(live.intervalDeg, display)}
+        </AppText>
+        {diameterNote(display) && <AppText variant="small">{diameterNote(display)}</AppText>}
+      </View>
+      {again && <Notice tone="caution" title={again} message={view.referenceReason ?? undefined} />}
+      {!again && view.nudge && <Notice tone="caution" title={view.nudge} />}
+      <HoldGauges view={view} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ line: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' } });
