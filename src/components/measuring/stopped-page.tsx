@@ -10,6 +10,7 @@ import { SimulatorMark } from './simulator-controls';
 
 export const INTERRUPTIONS: Record<Interruption, string> = {
   background: 'The app left the screen, which stops the sensors. Keep it open and the phone unlocked.',
+  error: 'The app could not work out these readings, so it stopped.',
   silence: 'The sensors stopped reporting. Close other apps and turn off battery saving.',
 };
 

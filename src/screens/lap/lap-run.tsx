@@ -58,7 +58,7 @@ export function LapRun({ lap, onAgain }: { lap: StartedLap; onAgain: () => void 
     },
   );
   const { outcome } = view;
-  const cancelled = interruption === 'background' && !outcome;
+  const cancelled = outcome ? null : interruption;
   const canGoOn = view.canGoOn && !interruption;
   const reasons = outcome?.state === 'failed' ? outcome.reasons : null;
   const release = useLeaveGuard(!outcome && !interruption, CANCEL_QUESTION);
@@ -94,7 +94,7 @@ export function LapRun({ lap, onAgain }: { lap: StartedLap; onAgain: () => void 
       <StoppedPage
         eyebrow="Measure"
         title="Lap cancelled"
-        reasons={[INTERRUPTIONS.background]}
+        reasons={[INTERRUPTIONS[cancelled]]}
         onAgain={onAgain}
       />
     );

@@ -6,7 +6,7 @@ import type { Activity, SensorSource } from './source';
 /** Just under 30 frames a second. */
 const FRAME_MS = 34;
 
-export type Interruption = 'background' | 'silence';
+export type Interruption = 'background' | 'silence' | 'error';
 
 export interface RunPlan<S, View> {
   activity: (session: S) => Activity;
@@ -46,9 +46,19 @@ export class Run<S extends Session<View>, View> {
       drawn = text;
     };
     const frames = setInterval(draw, FRAME_MS);
+    const push = this.recording.recordInto(this.session.push);
     const stopSource = source.start({
       activity: this.plan.activity(this.session),
-      onSample: this.recording.recordInto(this.session.push),
+      onSample: (t, gx, gy, gz, ax, ay, az) => {
+        if (!this.live) return;
+        try {
+          push(t, gx, gy, gz, ax, ay, az);
+        } catch (error) {
+          // Carrying on would leave the last reading on the screen as if it were live.
+          console.error(error);
+          this.interrupt('error');
+        }
+      },
       onSilent: () => this.interrupt('silence'),
     });
     const stop = (): void => {
@@ -58,7 +68,7 @@ export class Run<S extends Session<View>, View> {
     this.live = { stop, draw };
   }
 
-  /** Silence ends the session, as the end of a file does in a replay. The background leaves it unfinished. */
+  /** Silence ends the session, as the end of a file does in a replay. The others leave it unfinished. */
   interrupt(cause: Interruption): void {
     if (!this.live) return;
     const { draw } = this.live;

@@ -6,12 +6,15 @@ import { recordingSource } from '../recording-source';
 import { Run } from '../run';
 
 /** Plays `seconds` of samples at 500 Hz into a session whose view is its sample count. */
-function start({ seconds, overAt = Infinity }) {
+function start({ seconds, overAt = Infinity, throwsAt = Infinity }) {
   const recording = new Recording();
   const record = recording.recordInto();
   for (let i = 0; i < seconds * 500; i += 1) record(i / 500, 0, 0, 0, 0, 0, 9.8);
   let samples = 0;
-  const session = { push: () => (samples += 1), view: () => ({ samples }), end: vi.fn() };
+  const push = () => {
+    if (++samples >= throwsAt) throw new Error('No fit');
+  };
+  const session = { push, view: () => ({ samples }), end: vi.fn() };
   const run = new Run(session, { activity: () => ({}), isOver: (view) => view.samples >= overAt });
   const frames = [];
   run.start(
@@ -48,4 +51,13 @@ it('stops the sensors once the run is over, and nothing interrupts it after that
   expect(vi.getTimerCount()).toBe(0);
   run.interrupt('background');
   expect(run.state().interruption).toBeNull();
+});
+
+it('stops and says so when the session throws, so that no stale reading looks live', () => {
+  const logged = vi.spyOn(console, 'error').mockImplementation(() => {});
+  const { frames } = start({ seconds: 10, throwsAt: 100 });
+  vi.advanceTimersByTime(2000);
+  expect(frames.at(-1)).toEqual({ view: { samples: 100 }, interruption: 'error' });
+  expect(logged).toHaveBeenCalledOnce();
+  logged.mockRestore();
 });
