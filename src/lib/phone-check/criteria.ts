@@ -2,7 +2,7 @@ import { PHONE_LIMITS } from './limits';
 import type { PhoneCheckResult, PhoneFigures } from './result';
 
 /** One line of the check as it is shown. */
-export interface Criterion {
+interface Criterion {
   name: string;
   figure: string;
   limit: string;

@@ -32,7 +32,7 @@ export type Ink =
 
 export type Point = readonly [number, number];
 
-export interface Stroke {
+interface Stroke {
   d: string;
   ink: Ink;
   /** 1 in full light, less in shade. */
@@ -43,7 +43,7 @@ export interface Stroke {
   opacity?: number;
 }
 
-export interface Caption {
+interface Caption {
   at: Point;
   text: string;
   ink: Ink;
@@ -54,7 +54,7 @@ export interface Placement {
   origin: Vec3;
 }
 
-export interface Camera {
+interface Camera {
   /** Positive looks from the user's right. */
   yawDeg: number;
   /** Positive looks down. */
