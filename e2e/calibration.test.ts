@@ -1,7 +1,12 @@
 import { expect, test } from 'vitest';
 
+import { Recording } from '@/lib/recording/recording';
+import { writeRecording } from '@/lib/recording/write-csv';
+import { driveCalibration } from '@/lib/simulation/drive';
+import { demoWorld } from '@/lib/simulation/presets';
+
 import { see, shown, tap } from './support/actions';
-import { follow, inspect, LAP, openGauge, RUN_MS } from './support/measuring';
+import { follow, inspect, LAP, loadRecording, openGauge, RUN_MS } from './support/measuring';
 
 test('Acceptance 3: a calibration 31 days old must be renewed before a lap, which then follows', async () => {
   const page = await openGauge(LAP, { speed: '4' }, { calibration: { ageDays: 31 } });
@@ -22,11 +27,33 @@ test('Acceptance 3: a calibration 31 days old must be renewed before a lap, whic
   await see(page, 'Start the lap');
 });
 
-test('a missing wedge is nudged, and only that hold is taken again', async () => {
+test('a missing wedge is nudged, and the calibration then completes', async () => {
   const page = await openGauge('/calibrate', { speed: '4', mistake: 'missing-wedge' }, { calibration: null });
   await tap(page, 'Start calibration');
   await follow(page, ['Put the wedge on the center prong.']);
   await see(page, '9 of 9');
+  await see(page, /Quality: (good|fair)/, RUN_MS);
+});
+
+test('a hold with a prong off the wall is asked for again, alone', async () => {
+  const recording = new Recording();
+  const fault = { kind: 'off-the-wall', at: 0.6, size: 1 };
+  const { holdsTaken } = driveCalibration(demoWorld('typical', 'in-spec'), {
+    fault,
+    tap: (push) => recording.recordInto(push),
+  });
+  expect(holdsTaken).toBe(10);
+  const buffer = Buffer.from(await writeRecording(recording));
+
+  const page = await openGauge('/calibrate', { speed: '4' }, { calibration: null });
+  await tap(page, /^Simulator/);
+  await loadRecording(page, 'calibration', {
+    name: 'calibration.csv.gz',
+    mimeType: 'application/gzip',
+    buffer,
+  });
+  await tap(page, 'Start calibration');
+  await follow(page, [/^Wedge off.*top of the phone to your right/]);
   await see(page, /Quality: (good|fair)/, RUN_MS);
 });
 

@@ -9,7 +9,7 @@ import { expect, test } from 'vitest';
 import { decode, detailKey } from '@/state/persistence/format';
 
 import { see, sharedFile, tap } from './support/actions';
-import { inspect, LAP, measureLap, openGauge, RUN_MS } from './support/measuring';
+import { inspect, LAP, loadRecording, measureLap, openGauge, RUN_MS } from './support/measuring';
 
 async function calibrateOnTheWay(page) {
   await tap(page, 'Start calibration');
@@ -58,12 +58,7 @@ test('a shared recording gives the same result in the replay command and in the 
   await tap(other, 'Calibrate');
   await tap(other, /^Simulator/);
   for (const kind of ['calibration', 'lap']) {
-    const [chooser] = await Promise.all([
-      other.waitForEvent('filechooser'),
-      tap(other, `Load a recorded ${kind}`),
-    ]);
-    await chooser.setFiles(join(folder, `${kind}.csv.gz`));
-    await see(other, `The next ${kind} plays your file`);
+    await loadRecording(other, kind, join(folder, `${kind}.csv.gz`));
   }
   await inspect(other, 'simulator controls');
   await calibrateOnTheWay(other);

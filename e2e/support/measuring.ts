@@ -1,8 +1,7 @@
 import type { Page } from 'playwright-core';
 import { expect } from 'vitest';
 
-import { CalibrationSession } from '@/lib/calibration/session';
-import { calibrationStream } from '@/lib/simulation/calibration-stream';
+import { driveCalibration } from '@/lib/simulation/drive';
 import { demoWorld } from '@/lib/simulation/presets';
 
 import { expectAccessible } from './access';
@@ -13,12 +12,7 @@ import { type Seed, seed } from './seed';
 export const LAP = '/vehicle/vehicle-1/lap';
 export const RUN_MS = 90_000;
 
-function calibrate(phone) {
-  const session = new CalibrationSession();
-  const stream = calibrationStream(demoWorld(phone, 'in-spec'), () => session.view());
-  while (!stream.finished) stream.advance(10, session.push);
-  return session.view().outcome.calibration;
-}
+const calibrate = (phone) => driveCalibration(demoWorld(phone, 'in-spec')).outcome.calibration;
 
 /** The app on a checked and calibrated simulated phone. `simulator` holds the demo's choices. */
 export function openGauge(path: string, simulator = {}, stored: Seed = {}, options = {}) {
@@ -39,6 +33,16 @@ export const seeResults = (page: Page) =>
 export async function measureLap(page: Page) {
   await tap(page, 'Start the lap');
   await seeResults(page);
+}
+
+/** With the Simulator card open. */
+export async function loadRecording(page: Page, kind: 'calibration' | 'lap', file) {
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    tap(page, `Load a recorded ${kind}`),
+  ]);
+  await chooser.setFiles(file);
+  await see(page, `The next ${kind} plays your file`);
 }
 
 export const screenText = (page: Page) => page.getByRole('main').innerText();

@@ -21,7 +21,7 @@ export function PhoneCheckFigures({ result }: { result: PhoneCheckResult }): Rea
         <Notice
           tone="good"
           title={`Expect total toe within ${formatInterval(expectedTotalToeErrorDeg(allanDeviationDegPerS))}`}
-          message="On 19 laps in 20, by simulation of a phone with this noise. Each result shows its own ±."
+          message="On 19 laps in 20, by simulation of a phone with this noise. Each result has its own margin."
         />
       ) : (
         <Notice tone="bad" title="This phone cannot measure" message={reasons.join(' ')} />

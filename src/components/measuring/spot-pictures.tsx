@@ -45,7 +45,7 @@ export function SpotPictures({ wheel, spot, done }: SpotPicturesProps): ReactEle
 }
 
 const styles = StyleSheet.create({
-  room: { flex: 1, minHeight: 90 },
+  room: { flex: 1, minHeight: 90, overflow: 'hidden' },
   // Out of the flow, so that the pictures follow the room and never hold it open.
   pictures: { ...StyleSheet.absoluteFillObject, gap: space.tight },
   car: { alignItems: 'center', justifyContent: 'center' },

@@ -31,7 +31,9 @@ const STOP_QUESTION = {
 
 function CalibrationGuide({ view }: { view: CalibrationView }): ReactElement {
   const { hold, holdsDone, repeatReason } = view;
-  const { stage, title, detail } = CALIBRATION_PROMPTS[hold];
+  const { stage, title, detail: pose } = CALIBRATION_PROMPTS[hold];
+  // Repeats come after the last hold, with the wedge still on.
+  const detail = repeatReason && hold !== 'wall-upside-down-wedge' ? `Wedge off. ${pose}` : pose;
   useSpoken(`${repeatReason ?? ''} ${title}. ${detail}`);
   return (
     <LivePage>
@@ -42,7 +44,7 @@ function CalibrationGuide({ view }: { view: CalibrationView }): ReactElement {
         troubled={repeatReason !== null}
         count={[holdsDone, CALIBRATION_HOLDS.length]}
       />
-      {repeatReason && <AppText>{detail}</AppText>}
+      {repeatReason && <AppText variant="lead">{detail}</AppText>}
       <PosePicture draw={CALIBRATION_POSES[hold]} label={detail} />
       <HoldGauges view={view} />
       <HoldStatus {...view} />
