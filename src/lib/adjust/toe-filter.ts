@@ -41,7 +41,7 @@ export class ToeFilter {
   static before(block: Block, noise: Noise): ToeFilter {
     const belief = new Gaussian(STATES);
     const biasRad2 = MODES.upset.jumpRadPerS ** 2;
-    for (const variance of [UNKNOWN, biasRad2, TUNING.rampRadPerS2 ** 2, 0, UNKNOWN, 0])
+    for (const variance of [UNKNOWN, biasRad2, ADJUST.rampRadPerS2 ** 2, 0, UNKNOWN, 0])
       belief.append(0, variance);
     return new ToeFilter(noise, [{ mode: 'still', weight: 1, belief }], block);
   }
@@ -111,7 +111,7 @@ export class ToeFilter {
     belief.widen(DRIFT, DRIFT, gyroRadPerS ** 2 * stepS + (walkRad2 * stepS ** 2) / 3 + doubtRad2);
     belief.widen(BIAS, DRIFT, (walkRad2 * stepS) / 2);
     belief.widen(BIAS, BIAS, walkRad2);
-    belief.widen(RAMP, RAMP, TUNING.rampWalkRadPerS2 ** 2 * stepS);
+    belief.widen(RAMP, RAMP, (ADJUST.rampRadPerS2 ** 2 * stepS) / TUNING.warmingS);
   }
 
   private carryRad2(to: Block): number {

@@ -43,7 +43,9 @@ export const ADJUST = {
   /** Heading error for each radian of swing. */
   swingError: 2e-5,
   /** Of the bias after 1 s, as a share of the gyroscope's noise at 1 s. */
-  biasWalkShare: 0.05,
+  biasWalkShare: 0.08,
+  /** Of the bias's ramp as the phone warms. */
+  rampRadPerS2: 0.0002 * DEG,
   /** What tremor leaves in a block's mean heading. */
   blockRad: 0.002 * DEG,
 } as const;
@@ -62,8 +64,8 @@ interface ModeTuning {
 /** What may be going on during a hold. `upset` is a step in the bias, or a heading lost on the way. */
 export const MODES: Record<Mode, ModeTuning> = {
   still: { rateRadPerS: 0, wanderRad: 0, jumpRadPerS: 0 },
-  creeping: { rateRadPerS: 0.008 * DEG, wanderRad: 0.003 * DEG, jumpRadPerS: 0 },
-  turning: { rateRadPerS: 0.03 * DEG, wanderRad: 0.01 * DEG, jumpRadPerS: 0 },
+  creeping: { rateRadPerS: 0.0065 * DEG, wanderRad: 0.003 * DEG, jumpRadPerS: 0 },
+  turning: { rateRadPerS: 0.02 * DEG, wanderRad: 0.01 * DEG, jumpRadPerS: 0 },
   spinning: { rateRadPerS: 0.15 * DEG, wanderRad: 0.04 * DEG, jumpRadPerS: 0 },
   upset: { rateRadPerS: 0, wanderRad: 0, jumpRadPerS: 0.2 * DEG },
 };
@@ -80,8 +82,8 @@ export const HAZARDS = {
     spinning: { still: 0.2 },
   },
   front: {
-    still: { creeping: 0.01, turning: 0.04, spinning: 0.04 },
-    creeping: { still: 0.08, turning: 0.04, spinning: 0.04 },
+    still: { creeping: 0.04, turning: 0.1, spinning: 0.04 },
+    creeping: { still: 0.06, turning: 0.04, spinning: 0.04 },
     turning: { still: 0.3, creeping: 0.02, spinning: 0.05 },
     spinning: { still: 0.6, turning: 0.1 },
   },
