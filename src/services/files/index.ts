@@ -4,12 +4,18 @@ import { shareAsync } from 'expo-sharing';
 
 import type { SharedFile } from './shared-file';
 
+const SHEET_OPENS_WITHIN_MS = 2000;
+
 /** Opens the system's share sheet, which can also save the file. */
 export async function shareFile({ name, mimeType, content }: SharedFile): Promise<void> {
   const file = new File(Paths.cache, name);
   file.create({ overwrite: true });
   file.write(content);
-  await shareAsync(file.uri, { mimeType, dialogTitle: name });
+  // On iOS, shareAsync never settles if the user picks an app and then cancels, so only its opening is awaited.
+  await Promise.race([
+    shareAsync(file.uri, { mimeType, dialogTitle: name }),
+    new Promise((resolve) => setTimeout(resolve, SHEET_OPENS_WITHIN_MS)),
+  ]);
 }
 
 /** Android keeps assets inside the package; this copies one out to where it can be read. */
