@@ -48,7 +48,7 @@ export function ToeUnitPicker(): ReactElement {
   return (
     <>
       <SegmentedChoice
-        label="Show toe in"
+        label="Unit for toe"
         options={UNITS}
         value={toeDisplay.unit}
         onChange={(unit) => updateSettings({ toeDisplay: { ...toeDisplay, unit } })}

@@ -7,7 +7,7 @@ import { midpointDeg, perWheelRange } from './spec';
 export const FRONT_WHEELS = ['FL', 'FR'] as const;
 export type FrontWheel = (typeof FRONT_WHEELS)[number];
 
-export interface Instruction {
+interface Instruction {
   /** Toe less its target: positive when the front of the tire must go out. */
   amountDeg: number;
   onTarget: boolean;
@@ -15,14 +15,11 @@ export interface Instruction {
   text: string;
 }
 
-export interface AdjustPlan {
+interface AdjustPlan {
   /** The toe to aim for. */
   targetToeDeg: number;
-  /** What the bracket reads there: the target, plus the rim's runout where a rim check has found it. */
+  /** What the bracket reads there: after a rim check, the target with the rim's runout as the wheel now stands. */
   rimTargetToeDeg: number;
-  /** The rear wheel on the same side, and the toe that the bracket reads on it as the car now stands. */
-  referenceWheel: 'RL' | 'RR';
-  referenceToeDeg: number;
 }
 
 const withinBand = (deg: number): boolean => shownDeg(deg).abs().lte(LIMITS.adjustBandDeg);
@@ -40,7 +37,7 @@ export function instructionFor(
 
 /** On the thrust line, both front wheels point where the rear axle does, which centers the steering wheel. */
 export function adjustPlan(results: AlignmentResults, wheel: FrontWheel, onThrustLine: boolean): AdjustPlan {
-  const { spec, thrust, rimCheck, wheels } = results;
+  const { spec, thrust, rimCheck } = results;
   const shiftDeg = onThrustLine ? thrust.deg : 0;
   const targetToeDeg = sum(
     midpointDeg(perWheelRange(spec.front.totalToe)),
@@ -48,12 +45,9 @@ export function adjustPlan(results: AlignmentResults, wheel: FrontWheel, onThrus
   );
   // Only the pair's runout is known. Half on each wheel leaves total toe right.
   const runoutDeg = rimCheck.state === 'removed' ? half(rimCheck.runout.toeDeg.frontPair) : 0;
-  const referenceWheel = wheel === 'FL' ? 'RL' : 'RR';
   return {
     targetToeDeg,
     rimTargetToeDeg: difference(targetToeDeg, runoutDeg),
-    referenceWheel,
-    referenceToeDeg: wheels[referenceWheel].rimToeDeg,
   };
 }
 

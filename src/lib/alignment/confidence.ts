@@ -21,9 +21,10 @@ export interface Confidence {
 
 /** What stands in for the reasons of a High rating. */
 export const HIGH_CONFIDENCE_REASON =
-  'The readings repeated closely, the floor was level enough, the calibration was recent and the ± is narrow.';
+  'The readings repeated closely, the floor was level enough, the calibration was recent and the ± on total toe is narrow.';
 
-export const INTERVAL_NOTE = 'The true value is within the ± about 19 times in 20.';
+export const INTERVAL_NOTE =
+  'The true value is within the ± about 19 times in 20, on true rims and a symmetric body.';
 
 /** The lowest rating that the doubts allow, with each reason once. */
 export function confidenceFrom(doubts: Doubt[]): Confidence {

@@ -22,7 +22,7 @@ export const MEANINGS = {
 } as const;
 
 /** One subject's verdict, in words that need no knowledge of alignment. */
-export interface Finding {
+interface Finding {
   title: string;
   state: SpecState;
   confidence: ConfidenceLevel;
@@ -64,10 +64,8 @@ export function toeFinding(results: AlignmentResults, axle: Axle, display: ToeDi
     directionOf('toe', total.deg, display) === 'straight'
       ? 'are parallel'
       : `point ${total.deg > 0 ? 'toward' : 'away from'} each other by ${formatSize(total.deg, display)}`;
-  const uneven = total.state === 'in' && wheels.some((wheel) => wheel.state !== 'in');
-  const verdict = uneven
-    ? 'The total is within the target, but the two wheels do not share it evenly.'
-    : totalToeVerdict(total);
+  const uneven = worstState([total, ...wheels].map((value) => value.state)) !== total.state;
+  const verdict = totalToeVerdict(total) + (uneven ? ' The two wheels do not share it evenly.' : '');
   return finding(`${capitalized(axle)} toe`, [total, ...wheels], `The ${axle} tires ${stance}. ${verdict}`);
 }
 

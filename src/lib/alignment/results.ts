@@ -39,8 +39,6 @@ interface WheelResult {
   toe: RatedAngle;
   camber: RatedAngle;
   floorSlopeDeg: number;
-  /** Toe as the bracket read it in the latest lap, with the rim's runout still in it. */
-  rimToeDeg: number;
   confidence: Confidence;
 }
 
@@ -59,11 +57,11 @@ export interface AlignmentResults {
   rimCheck: RimCheck;
   /** The worst of any value. */
   state: SpecState;
-  /** The lowest of the four wheels. */
+  /** The lowest of the four wheels, or Low when the steering clearly shifted in a rim check. */
   confidence: Confidence;
 }
 
-export interface AlignmentInput {
+interface AlignmentInput {
   measurement: Angles;
   /** The second lap, with the car rolled half a wheel turn. */
   rimCheck?: Angles | null;
@@ -124,7 +122,6 @@ export function deriveResults(input: AlignmentInput): AlignmentResults {
       toe: rated(toeDeg, toeIntervalDeg, perWheelRange(totalToe), toeDoubts),
       camber: rated(camberDeg, camberIntervalDeg, camber, doubts[wheel]),
       floorSlopeDeg,
-      rimToeDeg: (input.rimCheck ?? measurement).wheels[wheel].toeDeg,
       confidence: confidenceFrom(doubts[wheel]),
     };
   });
@@ -163,6 +160,6 @@ export function deriveResults(input: AlignmentInput): AlignmentResults {
     state: worstState(
       [...perWheelValues, totalToe.front, totalToe.rear, thrust, steerAhead].map((value) => value.state),
     ),
-    confidence: confidenceFrom(allDoubts),
+    confidence: confidenceFrom([...allDoubts, ...steering.filter(({ level }) => level === 'Low')]),
   };
 }

@@ -67,12 +67,15 @@ function refusalOf({ toeDeg, camberDeg, steeringDeg }: Runout): RimCheck | null 
 
 const larger = (a: number, b: number): number => (Math.abs(b) > Math.abs(a) ? b : a);
 
-/** Both laps share one calibration and one pair of sills, so their mean claims no narrower an interval. */
+/** The interval of the mean of two laps whose errors are independent, as toe's are. */
+const ofMean = (a: number, b: number): number => Math.hypot(a, b) / 2;
+
 function meanWheel(a: WheelMeasurement, b: WheelMeasurement): WheelMeasurement {
   return {
     toeDeg: mean(a.toeDeg, b.toeDeg),
-    toeIntervalDeg: mean(a.toeIntervalDeg, b.toeIntervalDeg),
+    toeIntervalDeg: ofMean(a.toeIntervalDeg, b.toeIntervalDeg),
     camberDeg: mean(a.camberDeg, b.camberDeg),
+    // Both laps share the calibration's camber zero, so their mean is no surer.
     camberIntervalDeg: mean(a.camberIntervalDeg, b.camberIntervalDeg),
     floorSlopeDeg: larger(a.floorSlopeDeg, b.floorSlopeDeg),
     repeatDiffDeg: larger(a.repeatDiffDeg, b.repeatDiffDeg),
@@ -99,10 +102,10 @@ export function applyRimCheck(first: Angles, second: Angles | null): { angles: A
     angles: {
       wheels,
       totalToeIntervalDeg: perAxle((axle) =>
-        mean(first.totalToeIntervalDeg[axle], second.totalToeIntervalDeg[axle]),
+        ofMean(first.totalToeIntervalDeg[axle], second.totalToeIntervalDeg[axle]),
       ),
-      thrustIntervalDeg: mean(first.thrustIntervalDeg, second.thrustIntervalDeg),
-      steerAheadIntervalDeg: withShift(mean(first.steerAheadIntervalDeg, second.steerAheadIntervalDeg)),
+      thrustIntervalDeg: ofMean(first.thrustIntervalDeg, second.thrustIntervalDeg),
+      steerAheadIntervalDeg: withShift(ofMean(first.steerAheadIntervalDeg, second.steerAheadIntervalDeg)),
     },
     rimCheck: { state: 'removed', runout },
   };

@@ -17,7 +17,7 @@ export function rimCheckText(rimCheck: RimCheck): string {
 export const FRONT_PAIR_NOTE =
   'The front rims’ toe runout is known only for the pair, because a small shift of the steering looks the same.';
 
-export interface RunoutRow {
+interface RunoutRow {
   label: string;
   toe: string;
   camber: string;

@@ -70,7 +70,7 @@ thead th { font-size: 7.5pt; font-weight: 700; border-bottom: 0.3mm solid ${ink.
 .figures th, .figures td { padding-top: 1.3mm; padding-bottom: 1.3mm }
 .figures .group th { padding: 0.8mm 1.5mm; background: ${ink.body}; font-size: 7.5pt; white-space: normal }
 .figures.close th, .figures.close td { padding-top: 0.45mm; padding-bottom: 0.45mm }
-table + small { margin-top: 1mm }
+table + small, .mark + small { margin-top: 0.6mm }
 svg { display: block }
 .corners { display: flex; flex-direction: column; justify-content: space-around; align-self: stretch; flex: 1; white-space: nowrap }
 .corners:first-child { text-align: right }

@@ -1,7 +1,7 @@
 import { html, type Markup } from './markup';
 
 /** The room that a piece of typed text may take on the narrowest page, and its size when it has room. */
-export interface TextBox {
+interface TextBox {
   widthMm: number;
   heightMm: number;
   sizePt: number;

@@ -83,7 +83,7 @@ export function Changes({ beforeId, afterId }: { beforeId: string; afterId: stri
         return (
           <Section key={title} title={title} detail={`Each change is after minus before. ${note ?? ''}`}>
             <DividedCard>
-              <DeltaChart changes={shown} />
+              <DeltaChart changes={shown} display={displayFor(shown[0].after.kind, toeDisplay)} />
               {shown.map((change) => (
                 <ChangeRow key={change.after.label} change={change} toeDisplay={toeDisplay} />
               ))}

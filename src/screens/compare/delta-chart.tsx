@@ -2,9 +2,10 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts';
 
+import { AppText } from '@/components/app-text';
 import { font, palette } from '@/constants/tokens';
 import type { Change, Trend } from '@/lib/alignment/comparison';
-import { formatSigned } from '@/lib/alignment/format';
+import { formatSigned, type ToeDisplay } from '@/lib/alignment/format';
 
 export const TREND_TONES = { closer: 'good', farther: 'bad', 'in-range': 'muted', unclear: 'muted' } as const;
 
@@ -19,10 +20,10 @@ const TREND_COLORS: Record<Trend, string> = {
 const SECTIONS = 2;
 const SECTION_HEIGHT = 32;
 const STEP_UNIT_DEG = 0.05;
-const AXIS_WIDTH = 50;
+const AXIS_WIDTH = 58;
 
-/** The deltas as bars about zero, in degrees. The rows under it give the same in words. */
-export function DeltaChart({ changes }: { changes: Change[] }): ReactElement {
+/** The deltas as bars about zero. The rows under it give the same in words. */
+export function DeltaChart({ changes, display }: { changes: Change[]; display: ToeDisplay }): ReactElement {
   const [width, setWidth] = useState(0);
   const largestDeg = Math.max(STEP_UNIT_DEG, ...changes.map(({ deltaDeg }) => Math.abs(deltaDeg)));
   const stepDeg = Math.ceil(largestDeg / SECTIONS / STEP_UNIT_DEG) * STEP_UNIT_DEG;
@@ -40,7 +41,11 @@ export function DeltaChart({ changes }: { changes: Change[] }): ReactElement {
         <BarChart
           data={changes.map(({ after, deltaDeg, trend }) => ({
             value: deltaDeg,
-            label: after.shortLabel,
+            labelComponent: () => (
+              <AppText centered allowFontScaling={false} style={styles.axis}>
+                {after.shortLabel}
+              </AppText>
+            ),
             frontColor: TREND_COLORS[trend],
           }))}
           width={plotWidth}
@@ -58,11 +63,12 @@ export function DeltaChart({ changes }: { changes: Change[] }): ReactElement {
           noOfSectionsBelowXAxis={SECTIONS}
           showFractionalValues
           roundToDigits={2}
-          formatYLabel={(label) => formatSigned(Number(label))}
+          formatYLabel={(label) => formatSigned(Number(label), display)}
           yAxisLabelWidth={AXIS_WIDTH}
           yAxisThickness={0}
           yAxisTextStyle={styles.axis}
-          xAxisLabelTextStyle={styles.axis}
+          // The chart would cut enlarged labels. The rows under it take any text size.
+          allowFontScaling={false}
           xAxisLabelsAtBottom
           xAxisColor={palette.muted}
           rulesColor={palette.border}
@@ -75,4 +81,6 @@ export function DeltaChart({ changes }: { changes: Change[] }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ axis: { color: palette.muted, fontFamily: font.regular, fontSize: 12 } });
+const styles = StyleSheet.create({
+  axis: { color: palette.muted, fontFamily: font.regular, fontSize: 12, lineHeight: 15 },
+});

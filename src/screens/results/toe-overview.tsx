@@ -84,11 +84,11 @@ function Fact({ label, state, text }: { label: string; state: SpecState; text: s
     >
       <View style={styles.name}>
         <SpecStateIcon state={state} />
-        <AppText variant="label" tone="muted">
+        <AppText variant="label" tone="muted" maxFontSizeMultiplier={LARGEST_SCALE}>
           {label}
         </AppText>
       </View>
-      <AppText variant="strong" tone={STATE_TONES[state]} centered>
+      <AppText variant="strong" tone={STATE_TONES[state]} centered maxFontSizeMultiplier={LARGEST_SCALE}>
         {text}
       </AppText>
     </View>

@@ -63,6 +63,7 @@ it('lowers only the values that depend on the steering', () => {
     );
   expect(levels(twoLaps({}))).toEqual(['Medium', 'Medium', 'High', 'High', 'High']);
   expect(levels(twoLaps({}, 0.4))).toEqual(['Low', 'Low', 'High', 'High', 'High']);
+  expect([twoLaps({}), twoLaps({}, 0.4)].map(({ confidence }) => confidence.level)).toEqual(['High', 'Low']);
 });
 
 it.each([
@@ -82,5 +83,4 @@ it('sets the true total when the rims are adjusted to their targets as the car s
   const results = twoLaps(runout, 0.1);
   const [left, right] = ['FL', 'FR'].map((wheel) => adjustPlan(results, wheel, false));
   expect(left.rimTargetToeDeg + runout.FL + right.rimTargetToeDeg + runout.FR).toBeCloseTo(0.1, 9);
-  expect(left.referenceToeDeg).toBeCloseTo(TRUE_TOE.RL - runout.RL, 9);
 });
