@@ -1,4 +1,5 @@
 import type { Axle } from '../alignment/wheels';
+import type { Span } from '../inertial/ticks';
 import type { Block, HeadingLog } from './heading-log';
 import { ToeFilter, type Noise } from './toe-filter';
 import { ADJUST, HAZARDS } from './tuning';
@@ -31,6 +32,11 @@ export class Follower {
 
   get filter(): ToeFilter {
     return this.recent[this.recent.length - 1];
+  }
+
+  /** The bias has stepped, or the bracket was not at rest. */
+  isUpsetBy(hold: Span): boolean {
+    return this.log.offBiasRadPerS(hold) > ADJUST.stepRadPerS + ADJUST.stepNoises * this.noise.gyroRadPerS;
   }
 
   /** Takes in the ticks that have arrived, and says whether they completed a block. */

@@ -59,6 +59,12 @@ export class HeadingLog {
     this.firstPointer = apply(this.worldFromPhone, this.z);
   }
 
+  /** How far the mean rate in a hold is from the bias that the log integrates with. */
+  offBiasRadPerS(hold: Span): number {
+    const { ticks } = this;
+    return norm(subtract(this.model.withoutG(ticks.meanRate(hold), ticks.meanAccel(hold)), this.bias));
+  }
+
   /** The next block, once its ticks are in. */
   read(): Block | null {
     while (this.next < this.ticks.length) {

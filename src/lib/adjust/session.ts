@@ -29,6 +29,7 @@ import type { AdjustView, LiveToe } from './view';
 
 const DRIFTED =
   'The gyroscope may have drifted too far to trust. Finish this turn, then take the reference again.';
+const RAN_AWAY = 'The reading kept moving, which may be drift. Stop turning and take the reference again.';
 const NO_GREEN = 'The lap was too uncertain for green. Get close, then measure again.';
 const STOPPED = 'The sensors stopped. Start again.';
 
@@ -59,7 +60,6 @@ export class AdjustSession implements Session<AdjustView> {
   private readonly capture: HoldCapture;
   private readonly leans: Leans;
   private readonly greenInReach: boolean;
-  private targetToeDeg: number;
   private follower: Follower | null = null;
   private ticksSeen = 0;
   private last: LapHold | undefined;
@@ -68,6 +68,9 @@ export class AdjustSession implements Session<AdjustView> {
   private live: LiveToe | null = null;
   /** When the interval was last narrow enough, or the bracket landed. */
   private trustedS = 0;
+  /** When the wheel was last seen nearly at rest in this hold. */
+  private restedS = -Infinity;
+  private ranAway = false;
   private failure: string | null = null;
 
   constructor(
@@ -76,7 +79,6 @@ export class AdjustSession implements Session<AdjustView> {
   ) {
     const { calibration, measurement, wheel } = options;
     this.rear = isLeft(wheel) ? 'RL' : 'RR';
-    this.targetToeDeg = options.targetToeDeg;
     this.model = new SensorModel(calibration.model);
     this.phoneFromBracket = mountOf(calibration);
     this.poses = new LapPoses(this.phoneFromBracket);
@@ -106,23 +108,19 @@ export class AdjustSession implements Session<AdjustView> {
     const { capture, stage, live, referencesTaken } = this;
     const up = capture.ticks.length ? this.poses.up(capture.tracker.pose) : UNIT_Y;
     const shown = capture.view();
+    const reason = this.ranAway ? RAN_AWAY : DRIFTED;
     return {
       ...shown,
       ...(live && { phase: 'lift', progress: 0, nudge: this.greenInReach ? null : NO_GREEN }),
       stage,
       wheel: this.step.wheel,
       referencesTaken,
-      referenceReason: stage === 'reference' && referencesTaken > 0 ? DRIFTED : null,
+      referenceReason: stage === 'reference' && referencesTaken > 0 ? reason : null,
       level: levelOf(up, 'wheel'),
       // A lift or a slipping prong is felt here before the next block shows it.
       live: live?.green && shown.stillness < 1 ? { ...live, green: false } : live,
       failure: this.failure,
     };
-  }
-
-  setTarget(targetToeDeg: number): void {
-    this.targetToeDeg = targetToeDeg;
-    if (this.live) this.update();
   }
 
   end(): void {
@@ -152,6 +150,11 @@ export class AdjustSession implements Session<AdjustView> {
     this.last = { ...hold, ...step };
     this.leans[step.wheel] = this.leanDeg(hold.pose);
     this.trustedS = ticks.startS(hold.to);
+    this.restedS = -Infinity;
+    const upset = this.follower?.isUpsetBy(hold) ?? false;
+    // Nothing integrated with the old bias is worth keeping.
+    if (this.stage === 'reference' && (upset || this.ranAway)) this.follower = null;
+    this.ranAway = upset && this.stage === 'adjust';
     this.follower ??= new Follower(
       new HeadingLog(ticks, this.model, this.phoneFromBracket, hold),
       noiseOf(this.options),
@@ -159,6 +162,7 @@ export class AdjustSession implements Session<AdjustView> {
     this.follower.place({ axle: axleOf(step.wheel), fromS: ticks.startS(hold.from), toS: this.trustedS });
     if (this.stage === 'reference') this.referencesTaken++;
     this.stage = 'adjust';
+    if (this.ranAway) this.askForReference();
     this.update();
   }
 
@@ -176,15 +180,20 @@ export class AdjustSession implements Session<AdjustView> {
       ? intervalDeg <= ADJUST.greenIntervalDeg
       : gyroIntervalDeg <= ADJUST.coarseIntervalDeg;
     if (trusted) this.trustedS = block.middleS;
-    if (this.stage === 'adjust' && block.middleS - this.trustedS > ADJUST.askAfterS) {
-      this.stage = 'reference';
-      this.onCue('trouble');
-    }
+    if (Math.abs(estimate.rateRadPerS) < ADJUST.runawayRadPerS) this.restedS = block.middleS;
+    this.ranAway ||= block.middleS - this.restedS > ADJUST.runawayS;
+    if (this.ranAway || block.middleS - this.trustedS > ADJUST.askAfterS) this.askForReference();
+    if (this.ranAway) return;
     const toeDeg = this.toeDeg(estimate.headingRad);
-    const { amountDeg, onTarget } = instructionFor(toeDeg, this.targetToeDeg);
+    const { amountDeg, onTarget } = instructionFor(toeDeg, this.options.targetToeDeg);
     const settled = Math.abs(estimate.rateRadPerS) < ADJUST.settledRadPerS;
     const green = onTarget && settled && trusted && this.greenInReach && this.stage === 'adjust';
     this.live = { toeDeg, intervalDeg, amountDeg, green };
+  }
+
+  private askForReference(): void {
+    if (this.stage === 'adjust') this.onCue('trouble');
+    this.stage = 'reference';
   }
 
   /** Toe is taken in the floor's plane: on a slope along the car, a wheel's lean shows as heading. */

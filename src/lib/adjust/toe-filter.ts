@@ -40,9 +40,9 @@ export class ToeFilter {
 
   static before(block: Block, noise: Noise): ToeFilter {
     const belief = new Gaussian(STATES);
+    const rampRad2 = (ADJUST.rampSharePerS * noise.gyroRadPerS) ** 2;
     const biasRad2 = MODES.upset.jumpRadPerS ** 2;
-    for (const variance of [UNKNOWN, biasRad2, ADJUST.rampRadPerS2 ** 2, 0, UNKNOWN, 0])
-      belief.append(0, variance);
+    for (const variance of [UNKNOWN, biasRad2, rampRad2, 0, UNKNOWN, 0]) belief.append(0, variance);
     return new ToeFilter(noise, [{ mode: 'still', weight: 1, belief }], block);
   }
 
@@ -111,7 +111,7 @@ export class ToeFilter {
     belief.widen(DRIFT, DRIFT, gyroRadPerS ** 2 * stepS + (walkRad2 * stepS ** 2) / 3 + doubtRad2);
     belief.widen(BIAS, DRIFT, (walkRad2 * stepS) / 2);
     belief.widen(BIAS, BIAS, walkRad2);
-    belief.widen(RAMP, RAMP, (ADJUST.rampRadPerS2 ** 2 * stepS) / TUNING.warmingS);
+    belief.widen(RAMP, RAMP, ((ADJUST.rampSharePerS * gyroRadPerS) ** 2 * stepS) / TUNING.warmingS);
   }
 
   private carryRad2(to: Block): number {

@@ -18,6 +18,15 @@ export const ADJUST = {
   askAfterS: 1.5,
   /** Green also needs the wheel to be turning more slowly than this. */
   settledRadPerS: 0.012 * DEG,
+  /**
+   * A step in the bias looks like a turn that never ends. The reading is dropped when a turn at this rate
+   * lasts this long, or is already under way at the second tone.
+   */
+  runawayRadPerS: 0.018 * DEG,
+  runawayS: 10,
+  /** Or when a hold's rate is off the known bias by this, plus so many times the noise at 1 s. */
+  stepRadPerS: 0.015 * DEG,
+  stepNoises: 4,
 
   /** No tie rod turns a wheel this fast, and nothing turns the rear wheel. */
   liftRadPerS: { front: 1.5 * DEG, rear: LIMITS.stillDegPerS * DEG },
@@ -44,8 +53,8 @@ export const ADJUST = {
   swingError: 2e-5,
   /** Of the bias after 1 s, as a share of the gyroscope's noise at 1 s. */
   biasWalkShare: 0.08,
-  /** Of the bias's ramp as the phone warms. */
-  rampRadPerS2: 0.0002 * DEG,
+  /** Of the bias's ramp as the phone warms, as a share of the same. */
+  rampSharePerS: 0.014,
   /** What tremor leaves in a block's mean heading. */
   blockRad: 0.002 * DEG,
 } as const;

@@ -1,8 +1,6 @@
 import type { Wheel } from '../alignment/wheels';
 import type { CaptureView, LevelView } from '../capture/view';
 
-export type FrontWheel = 'FL' | 'FR';
-
 export interface LiveToe {
   toeDeg: number;
   /** 95% half-width, with the lap's uncertainty in the rear wheel. */
@@ -22,7 +20,7 @@ export interface AdjustView extends CaptureView {
   /** Why the reference is wanted again. */
   referenceReason: string | null;
   level: LevelView;
-  /** Set while the bracket is on the front wheel. It stays, never green, when the reference is wanted again. */
+  /** Set while the bracket is on the front wheel. It stays, never green, once it is merely too uncertain. */
   live: LiveToe | null;
   /** The run is over, for this reason. */
   failure: string | null;
