@@ -140,7 +140,7 @@ class Walker {
   }
 }
 
-export class LapStream extends SampleStream {
+class LapStream extends SampleStream {
   constructor(
     rig: Rig,
     script: Script,
