@@ -33,7 +33,7 @@ const NUDGE_S = 0.7;
 const LIFT_NUDGE_S = 2;
 const HOLD_S = LIMITS.settleS + LIMITS.readingS;
 
-export const LIFT_NUDGE = 'Lift the bracket clear first.';
+const LIFT_NUDGE = 'Lift the bracket clear first.';
 
 /** Turns samples into holds: lift, place, keep still, beep, read. */
 export class HoldCapture {

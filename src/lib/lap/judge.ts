@@ -16,9 +16,10 @@ import { fittedHolds, headingOf, pointerOf, type FittedHold } from './bearings';
 import { CarFit, type Slip } from './car-fit';
 import { driftReasons, measureDrift } from './drift';
 import { holdEquations, roughCar, UNKNOWN, type HoldEquation } from './equations';
-import type { LapOutcome, Reading } from './measurement';
+import type { LapOutcome } from './measurement';
 import type { LapHold } from './order';
 import { takeReadings } from './readings';
+import { camberReasons, sillReasons } from './revisits';
 
 export interface Verdict {
   outcome: LapOutcome;
@@ -43,7 +44,6 @@ const SLIP_ODDS = { allowed: -1, failed: 4.5, ended: 9 };
 const RESEAT_DEG = 0.4;
 /** χ² of the lap's full turn from which the gyroscope no longer matches its calibration. */
 const TURN_CHI_SQUARED = 30;
-const SILL_REPEAT_DEG = 0.25;
 const LARGEST_TOE_DEG = 4;
 /** A total toe less certain than this is no use for setting it. */
 const WIDEST_INTERVAL_DEG = 0.2;
@@ -111,7 +111,11 @@ export class LapJudge {
     const biasStepped = run.segments.some(
       ({ step, move, plateau }) => step && move && plateau.from > taken[0].from,
     );
-    const reasons = [...driftReasons({ ...drift, residuals }, biasStepped), ...sillReasons(readings)];
+    const reasons = [
+      ...driftReasons({ ...drift, residuals }, biasStepped),
+      ...camberReasons(readings),
+      ...sillReasons(readings),
+    ];
     if (reasons.length) return refuse(reasons, true);
     if (turnSurprise > TURN_CHI_SQUARED) {
       return refuse([
@@ -164,19 +168,4 @@ function checkCradle(
       'The phone sits differently in the bracket than at its calibration, or the floor is twisted. Calibrate again.';
   }
   return { trouble, slip };
-}
-
-/** Each sill is compared with its own wheel, so that drift plays no part. */
-function sillReasons(readings: readonly Reading[]): string[] {
-  return (['RL', 'RR'] as const).flatMap((wheel) => {
-    const of = (kind: string): number[] =>
-      readings.filter((it) => it.wheel === wheel && it.kind === kind).map(({ headingDeg }) => headingDeg);
-    const [sill, rim] = [of('sill'), of('B')];
-    const change = sill[1] - sill[0];
-    return Math.min(Math.abs(change), Math.abs(change - (rim[1] - rim[0]))) <= SILL_REPEAT_DEG
-      ? []
-      : [
-          `The two sill readings by the ${WHEEL_NAMES[wheel]} wheel disagree. Use the same upright, flat spot each time.`,
-        ];
-  });
 }

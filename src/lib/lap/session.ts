@@ -19,6 +19,9 @@ const MOST_CLOCKWISE = 1;
 /** Whole holds in the wrong place, one after another, from which the user has lost their place in the lap. */
 const MOST_MISPLACED = 4;
 
+const NEVER_LEVEL =
+  'The bracket did not come level. If it looked level, the phone has moved in its cradle: calibrate again.';
+
 /** Guides the holds round the car, and judges them as early as each thing can be known. */
 export class LapSession implements Session<LapView> {
   readonly push: SampleListener;
@@ -31,6 +34,8 @@ export class LapSession implements Session<LapView> {
   private failedTries = 0;
   private clockwise = 0;
   private misplaced = 0;
+  /** The last whole hold was in the right place but not level. */
+  private offLevel = false;
   /** The first sign that the holds were not where the lap asked for them. */
   private suspicion: string | null = null;
   private failedRepeat: LapView['failedRepeat'] = null;
@@ -88,7 +93,8 @@ export class LapSession implements Session<LapView> {
     this.capture.flush();
     const { wheel, round } = this.step;
     const stopped = `The lap stopped at the ${WHEEL_NAMES[wheel]} wheel in round ${round}, before it was finished.`;
-    this.fail([stopped, ...(this.suspicion ? [this.suspicion] : [])]);
+    const cause = this.suspicion ?? (this.offLevel ? NEVER_LEVEL : null);
+    this.fail(cause ? [stopped, cause] : [stopped]);
   }
 
   private get step(): LapStep {
@@ -99,6 +105,7 @@ export class LapSession implements Session<LapView> {
     const hold = { ...taken, ...this.step, repeatDiffDeg: 0 };
     this.outcome = this.failedRepeat = null;
     this.misplaced = 0;
+    this.offLevel = false;
     if (hold.kind === 'A') this.checkWinding(hold);
     if (hold.kind === 'B')
       hold.repeatDiffDeg = this.judge.repeatDiffDeg(this.capture, this.lastOnWheel!, hold);
@@ -159,7 +166,9 @@ export class LapSession implements Session<LapView> {
 
   private refuse(pose: Pose): void {
     const { step, lastOnWheel } = this;
-    if (this.outcome || !lastOnWheel || !this.poses.misplaced(pose, step, lastOnWheel)) return;
+    if (this.outcome) return;
+    this.offLevel = !this.poses.misplaced(pose, step, lastOnWheel);
+    if (this.offLevel || !lastOnWheel) return;
     const cause = {
       A: 'A wheel was skipped, or a hold was on the wrong side of the car',
       B: 'The bracket was not lifted and put back for its second reading',

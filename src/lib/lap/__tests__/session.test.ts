@@ -1,0 +1,77 @@
+import { describe, expect, it } from 'vitest';
+import { WHEELS } from '../../alignment/wheels';
+import { driveCalibration, driveLap } from '../../simulation/drive';
+import { lapStream } from '../../simulation/lap-stream';
+import { createWorld } from '../../simulation/world';
+import { LapSession } from '../session';
+
+const BRISK = { lapS: 140, pauseChance: 0, fumbleChance: 0 };
+
+function walk({ seed = 8, user = {}, fault = undefined, extraRounds = 0 } = {}) {
+  const world = createWorld({ seed, phone: 'typical', user: { ...BRISK, ...user } });
+  const session = new LapSession(driveCalibration(world).outcome.calibration);
+  const stream = lapStream(world, () => session.view(), { fault });
+  const flagged = new Set();
+  const outcomes = driveLap(stream, session, extraRounds, {
+    onView: ({ failedRepeat }) => failedRepeat && flagged.add(failedRepeat.wheel),
+  });
+  return { outcomes, outcome: outcomes.at(-1), truth: stream.truths.at(-1), flagged, view: session.view() };
+}
+
+function expectRight({ outcome, truth }) {
+  expect(outcome.reasons).toBeUndefined();
+  for (const wheel of WHEELS) {
+    const { toeDeg, camberDeg } = outcome.measurement.wheels[wheel];
+    expect(Math.abs(toeDeg - truth.toeDeg[wheel])).toBeLessThan(0.045);
+    expect(Math.abs(camberDeg - truth.camberDeg[wheel])).toBeLessThan(0.13);
+  }
+}
+
+describe('a lap from raw samples', () => {
+  it.each([8, 9, 11, 12])('finds the toe and camber of car %i', (seed) => expectRight(walk({ seed })));
+
+  it('takes no slow slide along the rim for a bias', () => {
+    expectRight(walk({ seed: 6, user: { fumbleChance: 0.3 } }));
+  });
+
+  it('flags a failed repeat at its wheel and takes it again', () => {
+    const lap = walk({ fault: { kind: 'slip', at: 0.3, size: 0.2 } });
+    expect([...lap.flagged]).toEqual(['RR']);
+    expectRight(lap);
+  });
+
+  it('follows a step in the bias during a hold', () => {
+    expectRight(walk({ fault: { kind: 'bias-step', at: 0.4, size: 0.15, during: 'rest' } }));
+  });
+
+  it('mends moved steering with one more round', () => {
+    const lap = walk({ fault: { kind: 'steering-moved', at: 0.5, size: 0.4 }, extraRounds: 1 });
+    expect(lap.outcomes[0].reasons.join(' ')).toMatch(/steering most likely moved/);
+    expectRight(lap);
+  });
+
+  it.each([
+    [{ kind: 'gap', at: 0.25, size: 0.8 }, /samples were lost/, 7],
+    [{ kind: 'clipping', at: 0.25, size: 250 }, /faster than the gyroscope/, 7],
+    [{ kind: 'backward-time', at: 0.25, size: 2 }, /clock/, 7],
+    [{ kind: 'slip-every-try', at: 0, size: 0.3 }, /disagreed 3 times/, 1],
+    [{ kind: 'mirrored', at: 0, size: 1 }, /clockwise/, 15],
+    [{ kind: 'phone-shifted-between-rounds', at: 0, size: 0.4, axis: 'y' }, /moved in its cradle/, 21],
+    [{ kind: 'phone-reseated', at: 0, size: 1.5, axis: 'x' }, /calibrate again/i, 14],
+    [{ kind: 'cut-short', at: 0.7, size: 1 }, /stopped at/, 27],
+    [{ kind: 'wheel-moved', at: 0.3, size: 0.27 }, /rear left wheel stands out/, 28],
+    [{ kind: 'skipped-wheel', at: 0, size: 1 }, /front left wheel/, 28],
+  ])('gives no numbers for %j, and names the cause', (fault, cause, mostHolds) => {
+    const { outcome, view } = walk({ fault });
+    expect(outcome.state).toBe('failed');
+    expect(outcome.reasons.join(' ')).toMatch(cause);
+    expect(outcome.reasons.join(' ')).not.toContain('°');
+    expect(view.holdsDone).toBeLessThanOrEqual(mostHolds);
+  });
+
+  it('refuses to run past 30 minutes', () => {
+    const session = new LapSession(driveCalibration(createWorld({ seed: 8 })).outcome.calibration);
+    for (let t = 0; t < 1802; t += 0.02) session.push(t, Math.sin(t), 0, 0.3, 0, 0, 9.81);
+    expect(session.view().outcome.reasons[0]).toMatch(/30 minutes/);
+  });
+});
