@@ -1,0 +1,37 @@
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { afterAll, expect, it } from 'vitest';
+import { LapSession } from '@/lib/lap/session';
+import { Recording } from '@/lib/recording/recording';
+import { writeRecording } from '@/lib/recording/write-csv';
+import { driveCalibration, driveLap } from '@/lib/simulation/drive';
+import { lapStream } from '@/lib/simulation/lap-stream';
+import { createWorld } from '@/lib/simulation/world';
+import { lapJson } from '../output';
+import { replayLap } from '../run';
+
+const folder = mkdtempSync(join(tmpdir(), 'replay-'));
+afterAll(() => rmSync(folder, { recursive: true }));
+
+it('names a recording that is missing', () => {
+  expect(lapJson(replayLap(folder))).toEqual({
+    state: 'failed',
+    reasons: [expect.stringContaining('no calibration.csv.gz')],
+  });
+});
+
+it('gives the result that the recorded lap gave live', async () => {
+  const world = createWorld({ seed: 8, user: { lapS: 140 } });
+  const [calibration, lap] = [new Recording(), new Recording()];
+  const { outcome } = driveCalibration(world, { tap: (push) => calibration.recordInto(push) });
+  const session = new LapSession(outcome.calibration);
+  const stream = lapStream(world, () => session.view());
+  const [live] = driveLap(stream, session, 0, { tap: (push) => lap.recordInto(push) });
+  writeFileSync(join(folder, 'calibration.csv.gz'), await writeRecording(calibration));
+  writeFileSync(join(folder, 'lap.csv.gz'), await writeRecording(lap));
+
+  const printed = lapJson(replayLap(folder));
+  expect(printed).toEqual(lapJson(live));
+  expect(Math.abs(printed.totalToe.front - stream.truths[0].totalToeDeg.front)).toBeLessThan(0.05);
+});
