@@ -3,7 +3,7 @@ export const PHONE_LIMITS = {
   /** Sample-to-sample noise. It grows with the sample rate, so this limit is wide. */
   gyroNoiseDegPerS: 0.5,
   /** Allan deviation at 1 s, which is what sets a lap's accuracy. */
-  allanDeviationDegPerS: 0.012,
+  allanDeviationDegPerS: 0.01,
   /** Allan deviation at `biasWindowS`. */
   biasStabilityDegPerS: 0.015,
   sampleHz: 50,
