@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 
 import { expectAccessible } from './support/access';
-import { screenshot, see, shown, tap } from './support/actions';
+import { field, screenshot, see, shown, tap } from './support/actions';
 import { openApp } from './support/browser';
 import { seed } from './support/seed';
 
@@ -46,7 +46,6 @@ test('the user can go on without what cannot be read', async () => {
   const storage = seed({ plan: 'garage' });
   const page = await openApp('/', { storage, prepare: breaking('getItem', 'entitlement') });
   await tap(page, 'Go on without it');
-  await tap(page, 'Go on');
   await see(page, 'Some data could not be read');
   await screenshot(page, 'storage without plan');
   expect(await stored(page)).toEqual(storage);
@@ -71,4 +70,20 @@ test('a failed write is shown, kept in memory and saved when storage works again
   await page.evaluate('window.mended = true');
   await shown(page, 'Recent changes are not saved').waitFor({ state: 'hidden' });
   expect((await stored(page)).entitlement).toContain('garage');
+});
+
+test('a second tab waits for the first to close, and then has all that the first saved', async () => {
+  const first = await openApp('/vehicle/new', { storage: seed({ plan: 'garage' }) });
+  await field(first, 'Make').fill('Saab');
+  const second = await first.context().newPage();
+  await second.goto('/');
+  await see(second, 'Open in another tab');
+  await expectAccessible(second);
+  expect(await second.getByRole('button').count()).toBe(0);
+
+  await tap(first, 'Save');
+  await see(first, /No result yet/);
+  await first.close();
+  await see(second, 'Saab');
+  await see(second, 'Car A');
 });

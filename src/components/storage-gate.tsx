@@ -1,6 +1,7 @@
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
+import { claimStorage } from '@/services/storage/claim';
 import { showToast } from '@/services/toast';
 import { devicePlatform } from '@/state/device-platform';
 import { loadData } from '@/state/launch';
@@ -8,31 +9,24 @@ import { saveNow } from '@/state/persistence/session';
 import { useData } from '@/state/store';
 
 import { Button } from './button';
-import { askToConfirm } from './confirm-dialog';
 import { Notice } from './notice';
 import { Page } from './page';
 import { describeKeys } from './storage-notice';
-
-async function goOnWithoutUnread(): Promise<void> {
-  // AsyncStorage on iOS unlists a file that it could not read with its next write of any key.
-  const confirmed = await askToConfirm({
-    title: 'Go on without it?',
-    message: 'The phone may then lose that part for good. Restart the phone first, if you have not.',
-    confirmLabel: 'Go on',
-    destructive: true,
-  });
-  if (confirmed) await loadData(devicePlatform, { withoutUnread: true });
-}
 
 /** Loads the stored data, and shows the app only once it is safe to change. */
 export function StorageGate({ children }: { children: ReactNode }): ReactNode {
   const status = useData((data) => data.status);
   const unreadKeys = useData((data) => data.unreadKeys);
   const failedSaves = useData((data) => data.failedSaves);
+  const [claim, setClaim] = useState<'asked' | 'waiting' | Error>('asked');
 
   useEffect(() => {
     // After a crash screen the gate mounts again, and memory may hold changes that are not yet saved.
-    if (useData.getState().status !== 'ready') void loadData(devicePlatform);
+    if (useData.getState().status !== 'ready') {
+      claimStorage(() => setClaim('waiting'))
+        .then(() => loadData(devicePlatform))
+        .then(() => setClaim('asked'), setClaim);
+    }
     const subscription = AppState.addEventListener('change', () => void saveNow());
     return () => subscription.remove();
   }, []);
@@ -42,6 +36,17 @@ export function StorageGate({ children }: { children: ReactNode }): ReactNode {
   }, [failedSaves]);
 
   if (status === 'ready') return children;
+  if (claim instanceof Error) throw claim;
+  if (claim === 'waiting') {
+    return (
+      <Page
+        back={false}
+        eyebrow="Saved data"
+        title="Open in another tab"
+        intro="Only one tab can use your data at a time. Go back to the other one, or close it and this one carries on."
+      />
+    );
+  }
   if (status === 'loading') return null;
   if (status === 'newer') {
     return (
@@ -62,10 +67,19 @@ export function StorageGate({ children }: { children: ReactNode }): ReactNode {
       title="Could not be read"
       intro="Nothing has been changed. Try again. If that fails, restart the phone and open the app."
     >
-      {unreadKeys.length > 0 && <Notice tone="caution" message={`Not read: ${describeKeys(unreadKeys)}.`} />}
       <Button label="Try again" icon="refresh-cw" onPress={() => void loadData(devicePlatform)} />
       {unreadKeys.length > 0 && (
-        <Button label="Go on without it" kind="outline" onPress={() => void goOnWithoutUnread()} />
+        <Notice
+          tone="caution"
+          title={`Not read: ${describeKeys(unreadKeys)}`}
+          message="If you go on, that part stays on the phone as it is, and changes to it are not saved."
+        >
+          <Button
+            label="Go on without it"
+            kind="outline"
+            onPress={() => void loadData(devicePlatform, { withoutUnread: true })}
+          />
+        </Notice>
       )}
     </Page>
   );

@@ -1,8 +1,8 @@
 import type { ListableStore } from './key-value-store';
 
 /**
- * AsyncStorage on iOS forgets a key whose file it once failed to read, so that a second try finds nothing there
- * and invites an overwrite. Through this wrapper a key that was listed stays listed, and goes on failing.
+ * AsyncStorage on iOS answers for a value whose file is gone as if it had never been stored. Through this wrapper a
+ * key that was listed stays listed and fails to read, so that the user is told.
  */
 export function rememberingKeys(store: ListableStore): ListableStore {
   const listed = new Set<string>();
