@@ -1,6 +1,11 @@
 import { execFileSync } from 'node:child_process';
+import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
+
+import withOfflineRelease from '../../plugins/with-offline-release';
 
 const config = JSON.parse(
   execFileSync(process.execPath, ['node_modules/expo/bin/cli', 'config', '--type', 'introspect', '--json'], {
@@ -53,4 +58,25 @@ test('iOS names only motion and photos, and has no background mode', () => {
   const uses = Object.keys(ios.infoPlist).filter((key) => key.endsWith('UsageDescription'));
   expect(uses.sort()).toEqual(['NSMotionUsageDescription', 'NSPhotoLibraryUsageDescription']);
   expect(ios.infoPlist.UIBackgroundModes ?? []).toEqual([]);
+});
+
+test('an Android release build has no INTERNET permission', async () => {
+  const platformProjectRoot = mkdtempSync(join(tmpdir(), 'android-'));
+  onTestFinished(() => rmSync(platformProjectRoot, { recursive: true }));
+  expect(config.plugins).toContain('./plugins/with-offline-release');
+  await withOfflineRelease({}).mods.android.dangerous({ modRequest: { platformProjectRoot } });
+  expect(readFileSync(join(platformProjectRoot, 'app/src/release/AndroidManifest.xml'), 'utf8')).toContain(
+    '"android.permission.INTERNET" tools:node="remove"',
+  );
+});
+
+test('the installed AsyncStorage has the patch that keeps it from dropping data', () => {
+  const [patch] = readdirSync('patches').filter((name) => name.includes('async-storage'));
+  const files = readFileSync(join('patches', patch), 'utf8').split('\n+++ b/').slice(1);
+  expect(files).toHaveLength(2);
+  for (const [path, ...lines] of files.map((file) => file.split('\n'))) {
+    const installed = readFileSync(path, 'utf8');
+    for (const added of lines.filter((line) => line.startsWith('+')))
+      expect(installed).toContain(added.slice(1));
+  }
 });
