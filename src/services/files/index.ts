@@ -18,16 +18,13 @@ export async function shareFile({ name, mimeType, content }: SharedFile): Promis
   ]);
 }
 
-/** Android keeps assets inside the package; this copies one out to where it can be read. */
-async function unpack(moduleId: number): Promise<File> {
-  const asset = await Asset.fromModule(moduleId).downloadAsync();
-  return new File(asset.localUri ?? asset.uri);
-}
-
-export async function readAsset(moduleId: number): Promise<Uint8Array> {
-  return (await unpack(moduleId)).bytes();
-}
-
 export async function readAssetBase64(moduleId: number): Promise<string> {
-  return (await unpack(moduleId)).base64();
+  // Android keeps assets inside the package; this copies one out to where it can be read.
+  const asset = await Asset.fromModule(moduleId).downloadAsync();
+  return new File(asset.localUri ?? asset.uri).base64();
+}
+
+/** Not `File.bytes()`: on iOS that demands write access, which a file in the app's bundle does not give. */
+export async function readAsset(moduleId: number): Promise<Uint8Array> {
+  return Uint8Array.from(atob(await readAssetBase64(moduleId)), (byte) => byte.charCodeAt(0));
 }
