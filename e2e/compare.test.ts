@@ -41,9 +41,9 @@ test('Acceptance 11: choosing the laps labeled before and after shows a delta fo
   expect((await deltas(page))['Front left toe']).toBe('−0.15°');
 
   await tap(page, /Before: /);
-  await tap(page, /Labeled before/);
+  await tap(page, /[AP]M Before/);
   await tap(page, /After: /);
-  await tap(page, /Labeled after/);
+  await tap(page, /[AP]M After/);
   expect(await deltas(page)).toEqual({
     'Front total toe': '−0.05°',
     'Front left toe': '−0.20°',
@@ -68,9 +68,11 @@ test('Compare starts from the labels, offers only this vehicle’s complete laps
   expect((await deltas(page))['Front left toe']).toBe('−0.20°');
 
   await tap(page, /Before: /);
-  await see(page, 'Choose the before lap');
+  await see(page, 'The before lap');
+  await tap(page, 'Back');
+  await tap(page, /Before: /);
   await expect.poll(() => page.getByRole('button', { name: /confidence/ }).count()).toBe(3);
-  await tap(page, /Labeled after/);
+  await tap(page, /[AP]M After/);
   expect((await deltas(page))['Front left toe']).toBe('+0.20°');
   await see(page, 'The before lap was measured later than the after lap.');
 });

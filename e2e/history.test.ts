@@ -29,7 +29,7 @@ test('History lists a vehicle’s laps newest first, with no numbers, and opens 
   await expectAccessible(page);
   await screenshot(page, 'history');
   const text = await page.getByRole('main').innerText();
-  expect(text).toMatch(/Jan 4.*High confidence.*After.*Jan 3.*Cancelled.*Jan 2.*no results.*Jan 1.*Before/s);
+  expect(text).toMatch(/Jan 4.*After.*High confidence.*Jan 3.*Cancelled.*Jan 2.*no results.*Jan 1.*Before/s);
   expect(text).not.toMatch(/Jan 5|°/);
 
   await tap(page, /^Jan 2/);

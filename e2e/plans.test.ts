@@ -79,5 +79,6 @@ test('an expired yearly plan falls back to the one-time plan, and can be bought 
   await see(page, '1 in use, 2 view-only');
   await screenshot(page, 'plans expired');
   await tap(page, 'Buy Mobile Mechanic');
-  await see(page, '3, no limit');
+  await see(page, 'Paid until');
+  expect(await shown(page, 'view-only').count()).toBe(0);
 });

@@ -9,6 +9,7 @@ import { FIELD_LIMITS } from '@/state/field-limits';
 import { expectAccessible } from './support/access';
 import { printedPdf, screenshot, see, tap } from './support/actions';
 import { getBrowser, openApp } from './support/browser';
+import { drawLogo } from './support/logo';
 import { keepPdf, pdfPages, pdfPaperMm, pdfPictures } from './support/pdf';
 import { seed } from './support/seed';
 
@@ -17,16 +18,7 @@ const anHourAgo = subHours(new Date(), 1).toISOString();
 
 async function logoOf(width, height) {
   const page = await (await getBrowser()).newPage();
-  const logo = await page.evaluate(
-    (size) => {
-      const canvas = Object.assign(document.createElement('canvas'), size);
-      const pen = canvas.getContext('2d');
-      pen.fillStyle = '#1D4ED8';
-      pen.fillRect(0, 0, size.width, size.height);
-      return canvas.toDataURL();
-    },
-    { width, height },
-  );
+  const logo = await drawLogo(page, width, height);
   await page.close();
   return logo;
 }

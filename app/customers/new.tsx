@@ -1,1 +1,1 @@
-export { CustomerScreen as default } from '@/screens/customer/customer-screen';
+export { CustomerFormScreen as default } from '@/screens/customer-form/customer-form-screen';

@@ -24,6 +24,13 @@ export async function tap(page: Page, name: Words, role: Role = 'button') {
 
 export const field = (page: Page, name: Words) => page.getByRole('textbox', { name, exact: true });
 
+/** Types into each labeled field. */
+export async function fill(page: Page, texts: Record<string, string>) {
+  for (const [label, text] of Object.entries(texts)) await field(page, label).fill(text);
+}
+
+export const pathOf = (page: Page) => new URL(page.url()).pathname;
+
 /** Saves a picture when the SCREENSHOTS setting names a folder. */
 export async function screenshot(page: Page, name: string) {
   const folder = process.env.SCREENSHOTS;

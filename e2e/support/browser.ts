@@ -42,6 +42,7 @@ export async function openApp(path = '/', options: OpenOptions = {}) {
     viewport,
     locale: 'en-US',
     hasTouch: true,
+    reducedMotion: 'reduce',
     storageState: { cookies: [], origins: [{ origin, localStorage }] },
   });
   context.setDefaultTimeout(30_000);

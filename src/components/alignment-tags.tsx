@@ -1,21 +1,33 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { space } from '@/constants/tokens';
+import { capitalized } from '@/lib/alignment/values';
 import type { Alignment } from '@/state/records';
 
 import { ConfidenceChip } from './confidence-chip';
 import { Row } from './row';
 import { SimulatedTag } from './simulated-tag';
+import { Tag } from './tag';
 
-export function AlignmentTags({
-  alignment: { confidence, simulated },
-}: {
-  alignment: Alignment;
-}): ReactElement {
+interface AlignmentTagsProps {
+  alignment?: Alignment;
+  /** Adds what tells one lap of a vehicle from another. */
+  detailed?: boolean;
+  /** Further tags. */
+  children?: ReactNode;
+}
+
+export function AlignmentTags({ alignment, detailed, children }: AlignmentTagsProps): ReactElement {
+  const { state, confidence, label, rimChecked, simulated } = alignment ?? {};
   return (
     <Row wrap style={{ columnGap: space.tight, marginTop: 4 }}>
+      {detailed && label && <Tag label={capitalized(label)} icon="tag" />}
       {confidence && <ConfidenceChip level={confidence} />}
+      {state === 'failed' && <Tag label="Inconsistent, no results" tone="bad" icon="alert-triangle" />}
+      {state === 'cancelled' && <Tag label="Cancelled" icon="slash" />}
+      {detailed && rimChecked && <Tag label="Rim check" icon="rotate-cw" />}
       {simulated && <SimulatedTag />}
+      {children}
     </Row>
   );
 }

@@ -5,8 +5,9 @@ import { create } from 'zustand';
 import { palette, space } from '@/constants/tokens';
 
 import { AppText } from './app-text';
+import { Appear } from './appear';
 import { Button } from './button';
-import { Card } from './card';
+import { cardStyle } from './card';
 
 export interface Question {
   title: string;
@@ -49,7 +50,7 @@ export function ConfirmDialog(): ReactElement | null {
       onRequestClose={withdrawQuestion}
     >
       <ScrollView style={styles.backdrop} contentContainerStyle={styles.centre}>
-        <Card style={styles.dialog}>
+        <Appear style={[cardStyle, styles.dialog]}>
           <AppText variant="heading" role="heading">
             {open.title}
           </AppText>
@@ -60,7 +61,7 @@ export function ConfirmDialog(): ReactElement | null {
             onPress={() => open.answer(true)}
           />
           <Button label={open.cancelLabel ?? 'Cancel'} kind="outline" onPress={withdrawQuestion} />
-        </Card>
+        </Appear>
       </ScrollView>
     </Modal>
   );

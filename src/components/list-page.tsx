@@ -3,6 +3,8 @@ import { FlatList, StyleSheet } from 'react-native';
 
 import { space } from '@/constants/tokens';
 
+import { Appear } from './appear';
+import { FieldScroller } from './field-scroller';
 import { PAGE_SCROLLING, type PageProps } from './page';
 import { PageFrame } from './page-frame';
 import { PageHeading } from './page-heading';
@@ -29,24 +31,27 @@ export function ListPage<Item extends { id: string }>({
 }: ListPageProps<Item>): ReactElement {
   return (
     <PageFrame {...frame}>
-      <FlatList
-        {...PAGE_SCROLLING}
-        data={items}
-        renderItem={({ item }) => renderItem(item)}
-        windowSize={7}
-        ListHeaderComponent={
-          <>
-            <PageHeading eyebrow={eyebrow} title={title} intro={intro} />
-            {children}
-          </>
-        }
-        ListHeaderComponentStyle={styles.stack}
-        ListEmptyComponent={empty}
-        ListFooterComponent={after}
-        ListFooterComponentStyle={styles.stack}
-      />
+      <Appear style={styles.fill}>
+        <FlatList
+          renderScrollComponent={(props) => <FieldScroller {...props} />}
+          {...PAGE_SCROLLING}
+          data={items}
+          renderItem={({ item }) => renderItem(item)}
+          windowSize={7}
+          ListHeaderComponent={
+            <>
+              <PageHeading eyebrow={eyebrow} title={title} intro={intro} />
+              {children}
+            </>
+          }
+          ListHeaderComponentStyle={styles.stack}
+          ListEmptyComponent={empty}
+          ListFooterComponent={after}
+          ListFooterComponentStyle={styles.stack}
+        />
+      </Appear>
     </PageFrame>
   );
 }
 
-const styles = StyleSheet.create({ stack: { gap: space.gap } });
+const styles = StyleSheet.create({ fill: { flex: 1 }, stack: { gap: space.gap } });

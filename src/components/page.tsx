@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
-import { ScrollView, type ScrollViewProps } from 'react-native';
+import { type ScrollViewProps, StyleSheet, View } from 'react-native';
 
 import { space } from '@/constants/tokens';
 
+import { Appear } from './appear';
+import { FieldScroller } from './field-scroller';
 import { PageFrame, type PageFrameProps } from './page-frame';
 import { PageHeading, type PageHeadingProps } from './page-heading';
 
@@ -14,14 +16,27 @@ export const PAGE_SCROLLING = {
   contentContainerStyle: { flexGrow: 1, gap: space.gap, padding: space.page, paddingTop: space.tight },
 } satisfies ScrollViewProps;
 
-export function Page({ eyebrow, title, intro, children, ...frame }: PageProps): ReactElement {
+/** A page with a title fades in. `live` is for one that is drawn while the sensors run, which must not. */
+export function Page({
+  eyebrow,
+  title,
+  intro,
+  live,
+  children,
+  ...frame
+}: PageProps & { live?: boolean }): ReactElement {
+  const Content = title && !live ? Appear : View;
   return (
     <PageFrame {...frame}>
       {/* A tab stop lets a keyboard scroll a page that holds only text. */}
-      <ScrollView {...PAGE_SCROLLING} tabIndex={0}>
-        <PageHeading eyebrow={eyebrow} title={title} intro={intro} />
-        {children}
-      </ScrollView>
+      <FieldScroller {...PAGE_SCROLLING} tabIndex={0}>
+        <Content style={styles.content}>
+          <PageHeading eyebrow={eyebrow} title={title} intro={intro} />
+          {children}
+        </Content>
+      </FieldScroller>
     </PageFrame>
   );
 }
+
+const styles = StyleSheet.create({ content: { flexGrow: 1, gap: space.gap } });

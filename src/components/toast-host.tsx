@@ -3,12 +3,20 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
-import { size, space, type Tone } from '@/constants/tokens';
+import { corner, palette, size, space, type Tone } from '@/constants/tokens';
 
 import { Notice } from './notice';
 
 function toastIn(tone: Tone, { text1, isVisible }: ToastConfigParams<unknown>): ReactElement {
-  return <View style={styles.toast}>{isVisible && <Notice tone={tone} message={text1} />}</View>;
+  return (
+    <View style={styles.toast}>
+      {isVisible && (
+        <View style={styles.lifted}>
+          <Notice tone={tone} message={text1} />
+        </View>
+      )}
+    </View>
+  );
 }
 
 const TOASTS: ToastConfig = {
@@ -22,5 +30,6 @@ export function ToastHost(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  toast: { width: '100%', maxWidth: size.widestPage, paddingHorizontal: space.page },
+  toast: { width: '100%', maxWidth: size.widestPage, paddingHorizontal: space.gap },
+  lifted: { borderRadius: corner.medium, boxShadow: `0 12px 24px 12px ${palette.page}` },
 });

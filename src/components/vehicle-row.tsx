@@ -8,7 +8,6 @@ import { useIsViewOnly, vehicleDescription, vehicleTitle } from '@/state/vehicle
 import { AlignmentTags } from './alignment-tags';
 import { AppText } from './app-text';
 import { LinkRow } from './link-row';
-import { Row } from './row';
 import { Tag } from './tag';
 
 interface VehicleRowProps {
@@ -29,11 +28,8 @@ export function VehicleRow({ vehicle, latest, customerName }: VehicleRowProps): 
       <AppText variant="small" tone="muted">
         {latest ? `Measured ${formatMoment(latest.startedAt)}` : 'Not measured yet'}
       </AppText>
-      {latest && <AlignmentTags alignment={latest} />}
-      {viewOnly && (
-        <Row>
-          <Tag label="View-only" icon="lock" />
-        </Row>
+      {(latest || viewOnly) && (
+        <AlignmentTags alignment={latest}>{viewOnly && <Tag label="View-only" icon="lock" />}</AlignmentTags>
       )}
     </LinkRow>
   );

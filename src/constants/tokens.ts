@@ -20,6 +20,8 @@ export const corner = { small: 4, medium: 6, large: 8 } as const;
 
 export const size = { button: 52, target: 48, widestPage: 640 } as const;
 
+export const motion = { durationMs: 220, rise: 10 } as const;
+
 export const font = {
   title: 'BebasNeue_400Regular',
   regular: 'Inter_400Regular',

@@ -1,10 +1,11 @@
 import { useMemo } from 'react';
 
 import { type AlignmentResults, deriveResults } from '@/lib/alignment/results';
+import { formatMoment } from '@/lib/dates';
 import { useAlignmentDetail } from '@/state/alignment-detail';
 import { useAlignment } from '@/state/alignments';
 import type { Alignment, AlignmentDetail, Vehicle } from '@/state/records';
-import { useVehicle } from '@/state/vehicles';
+import { useVehicle, vehicleTitle } from '@/state/vehicles';
 
 export interface MeasuredAlignment {
   alignment: Alignment;
@@ -12,6 +13,9 @@ export interface MeasuredAlignment {
   detail: AlignmentDetail;
   results: AlignmentResults;
 }
+
+export const lapCaption = ({ vehicle, alignment }: MeasuredAlignment): string =>
+  `${vehicleTitle(vehicle)} · ${formatMoment(alignment.startedAt)}`;
 
 /** An alignment judged against its vehicle's present spec. `none`: no complete alignment has this id. */
 export function useAlignmentResults(

@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { findById } from './lists';
 import { commit, type Change } from './persistence/session';
+import { hasMechanicTools } from './plan';
 import type { Alignment } from './records';
 import { useData } from './store';
 
@@ -32,6 +33,15 @@ export function alignmentsRemoved(isRemoved: (alignment: Alignment) => boolean):
     details: Object.fromEntries(alignments.filter(isRemoved).map(({ id }) => [id, null])),
     alignments: alignments.filter((alignment) => !isRemoved(alignment)),
   };
+}
+
+/** Labels laps before or after, by id. It does nothing without a Mechanic plan. */
+export function labelAlignments(labels: Record<string, Alignment['label']>): void {
+  if (!hasMechanicTools()) return;
+  const { alignments } = useData.getState();
+  commit({
+    alignments: alignments.map((lap) => (lap.id in labels ? { ...lap, label: labels[lap.id] } : lap)),
+  });
 }
 
 export function deleteAlignment(id: string): void {

@@ -5,6 +5,8 @@ import { hasMechanicTools } from './plan';
 import { customerFieldsSchema, type Customer, type CustomerFields, type Vehicle } from './records';
 import { useData } from './store';
 
+export const BLANK_CUSTOMER: CustomerFields = { name: '', phone: '', email: '', notes: '' };
+
 export const useCustomer = (id: string | null | undefined): Customer | undefined =>
   useData(({ customers }) => findById(customers, id));
 
@@ -18,6 +20,12 @@ export function addCustomer(fields: CustomerFields): string | null {
   commit({ customers: [...useData.getState().customers, { ...customerFieldsSchema.parse(fields), id }] });
   return id;
 }
+
+export const customerNamed = (customers: Customer[], name: string): Customer | undefined =>
+  customers.findLast((customer) => customer.name.toLowerCase() === name.trim().toLowerCase());
+
+export const findOrAddCustomer = (name: string): string | null =>
+  customerNamed(useData.getState().customers, name)?.id ?? addCustomer({ ...BLANK_CUSTOMER, name });
 
 /** False without a Mechanic plan. */
 export function updateCustomer(id: string, fields: CustomerFields): boolean {

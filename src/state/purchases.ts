@@ -9,7 +9,7 @@ import { useData } from './store';
 const STORE_TIMEOUT_MS = 30_000;
 
 export type StoreOutcome =
-  | { kind: 'done' | 'nothing-owned' | 'cancelled' }
+  | { kind: 'done' | 'nothing-owned' | 'not-renewed' | 'cancelled' }
   | { kind: 'offline' | 'unavailable' }
   | { kind: 'refused'; message: string };
 
@@ -51,5 +51,8 @@ export const restorePurchases = (): Promise<StoreOutcome> =>
   askStore(async (store) => {
     const receipts = await store.restore();
     grant((owned) => withRestored(owned, receipts));
-    return { kind: receipts.length > 0 ? 'done' : 'nothing-owned' };
+    if (receipts.length === 0) return { kind: 'nothing-owned' };
+    const onlyLapsed =
+      currentRights().yearlyExpired && receipts.every(({ productId }) => productId === 'mech_yearly');
+    return { kind: onlyLapsed ? 'not-renewed' : 'done' };
   });

@@ -53,21 +53,20 @@ function rimCheckBlock({ results: { rimCheck }, toeDisplay }: ReportInput): Mark
 function beforeAndAfter(before: ReportedLap, input: ReportInput): Markup {
   const cells = (value: NamedValue): Markup =>
     html`<td><b>${formatSigned(value.deg, displayFor(value.kind, input.toeDisplay))}</b></td>
-      <td class="small">
-        <span class="${value.state}">${SPEC_STATE_WORDS[value.state]}</span>, ${value.confidence.level}
-      </td>`;
+      <td class="small ${value.state}">${SPEC_STATE_WORDS[value.state]}</td>
+      <td class="small">${value.confidence.level}</td>`;
   const when = (lap: ReportedLap): string => `${lap.date}${lap.simulated ? ' (simulated)' : ''}`;
   return html`<div>
     <h2>Before and after</h2>
-    <small
-      >Before: ${when(before)}. After: ${when(input)}. Each value has its verdict and its confidence.</small
-    >
+    <small>Before: ${when(before)}. After: ${when(input)}.</small>
     <table class="figures close">
       <thead>
         <tr>
           <th>Value</th>
           <th colspan="2">Before</th>
+          <th>Confidence</th>
           <th colspan="2">After</th>
+          <th>Confidence</th>
           <th colspan="2">Change</th>
         </tr>
       </thead>

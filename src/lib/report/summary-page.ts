@@ -1,6 +1,8 @@
 import { FRONT_WHEELS, lapInstruction, REAR_FIRST_ADVICE, rearNeedsWork } from '../alignment/adjustment';
+import { compareResults } from '../alignment/comparison';
 import { findingsOf, GENERIC_TARGETS_NOTE, headline, SHOP_CHECK_ADVICE } from '../alignment/findings';
 import { wheelTitle } from '../alignment/values';
+import { progressText } from './before-lap';
 import { html, type Markup } from './markup';
 import { pageTitle, stateMark } from './parts';
 import type { ReportInput } from './report-input';
@@ -38,7 +40,7 @@ function nextSteps({ results, toeDisplay }: ReportInput): Markup {
 }
 
 export function summaryPage(input: ReportInput): Markup {
-  const { results, vehicle, customer, toeDisplay } = input;
+  const { results, before, vehicle, customer, toeDisplay } = input;
   const { title, detail } = headline(results);
   return html`${letterhead(input)} ${pageTitle('Wheel alignment report', input)}
     <div class="row top">
@@ -48,6 +50,7 @@ export function summaryPage(input: ReportInput): Markup {
     <div class="box verdict ${results.state}">
       <div class="display">${title}</div>
       <p>${detail} Confidence in the measurement: <b>${results.confidence.level}</b>.</p>
+      ${before && html`<p>${progressText(compareResults(before.results, results))} Page 3 shows each change.</p>`}
       ${results.spec.mode === 'generic' && html`<small>${GENERIC_TARGETS_NOTE}</small>`}
     </div>
     <table class="findings">

@@ -29,7 +29,7 @@ const WORDS: Record<SpecKind, [RegExp, string][]> = {
     [/^pos(itive)?(?![a-z])\.?(?!\d)/, 'i'],
     [/^neg(ative)?(?![a-z])\.?(?!\d)/, 'o'],
   ],
-  thrust: [],
+  thrust: [[/^(max(imum)?(?![a-z])\.?(?!\d)|<=?|≤|or less)/, '']],
 };
 
 /** Straight after a bare number, "in" is inches or toe-in. The rest of the text may settle which. */

@@ -41,6 +41,10 @@ export const rangesOf = ({ front, rear, thrustMaxDeg }: VehicleSpec): Record<Spe
 
 export const isToeLine = (line: SpecLine): boolean => line.endsWith('Toe');
 
+/** A line's generic target as it would be typed, for a manual that gives none. It reads the same under any convention. */
+export const genericText = (line: SpecLine): string =>
+  `${formatRange(rangesOf(GENERIC_SPEC)[line])}${isToeLine(line) ? ' total' : ''}`;
+
 /** A line's range, and the words that say how it was understood. */
 interface Understood {
   range: Range;
@@ -68,11 +72,7 @@ export interface SheetReading {
 
 export function readSheet(sheet: SpecSheet): SheetReading {
   const readLine = (line: SpecLine, diameterMm?: number): Reading<Understood> =>
-    sheet[line].trim()
-      ? attempt(() => understand(sheet, line, diameterMm))
-      : {
-          problem: `Type the range. If the manual has none, ${formatRange(rangesOf(GENERIC_SPEC)[line])} is usual.`,
-        };
+    sheet[line].trim() ? attempt(() => understand(sheet, line, diameterMm)) : { problem: 'Type the range.' };
 
   const needsDiameter = SPEC_LINES.some((line) => readLine(line).problem === NEEDS_DIAMETER);
   const diameterMm = needsDiameter ? attempt(() => readDiameterMm(sheet.diameter)) : null;

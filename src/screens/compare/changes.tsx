@@ -15,6 +15,7 @@ import { GENERIC_TARGETS_NOTE } from '@/lib/alignment/findings';
 import { diameterNote, formatChange, formatSigned, type ToeDisplay } from '@/lib/alignment/format';
 import { SPEC_STATE_WORDS } from '@/lib/alignment/spec';
 import { displayFor, type NamedValue } from '@/lib/alignment/values';
+import { progressText } from '@/lib/report/before-lap';
 import { useData } from '@/state/store';
 
 import { DeltaChart, TREND_TONES } from './delta-chart';
@@ -78,6 +79,7 @@ export function Changes({ beforeId, afterId }: { beforeId: string; afterId: stri
       {isBackward && (
         <Notice tone="caution" message="The before lap was measured later than the after lap." />
       )}
+      <Notice icon="bar-chart-2" title={progressText(changes)} />
       {groups.map(({ title, kinds, note }) => {
         const shown = changes.filter((change) => kinds.includes(change.after.kind));
         return (

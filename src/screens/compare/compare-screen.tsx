@@ -8,6 +8,7 @@ import { MechanicOnlyPage } from '@/components/mechanic-only-page';
 import { MissingPage } from '@/components/missing-page';
 import { Page } from '@/components/page';
 import { useCompleteAlignments } from '@/hooks/use-complete-alignments';
+import { useHeldScreen } from '@/hooks/use-held-screen';
 import { suggestedPair } from '@/lib/alignment/pairing';
 import { usePlanRights } from '@/state/plan';
 import type { Alignment, Vehicle } from '@/state/records';
@@ -28,6 +29,11 @@ function ComparePage({ vehicle, laps, openedId }: ComparePageProps): ReactElemen
   const [pair, setPair] = useState(() => suggestedPair(laps, openedId));
   const [choosing, setChoosing] = useState<Side | null>(null);
   const eyebrow = vehicleTitle(vehicle);
+  // Back from the list of laps returns to the comparison.
+  useHeldScreen(choosing !== null, () => {
+    setChoosing(null);
+    return false;
+  });
 
   if (choosing) {
     const choose = (lap: Alignment): void => {
@@ -39,10 +45,10 @@ function ComparePage({ vehicle, laps, openedId }: ComparePageProps): ReactElemen
     return (
       <ListPage
         eyebrow={eyebrow}
-        title={`Choose the ${choosing} lap`}
+        title={`The ${choosing} lap`}
+        intro="Choose one. The newest is first."
         items={laps}
         renderItem={(lap) => <LapRow lap={lap} onPress={() => choose(lap)} />}
-        footer={<Button label="Keep the same lap" kind="outline" onPress={() => setChoosing(null)} />}
       />
     );
   }

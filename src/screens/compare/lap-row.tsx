@@ -15,12 +15,8 @@ interface LapRowProps {
 export function LapRow({ lap, side, onPress }: LapRowProps): ReactElement {
   const moment = formatMoment(lap.startedAt);
   return (
-    <LinkRow
-      title={side ? `${side}: ${moment}` : moment}
-      detail={lap.label ? `Labeled ${lap.label}` : undefined}
-      onPress={onPress}
-    >
-      <AlignmentTags alignment={lap} />
+    <LinkRow title={side ? `${side}: ${moment}` : moment} onPress={onPress}>
+      <AlignmentTags alignment={lap} detailed={!side} />
     </LinkRow>
   );
 }

@@ -1,110 +1,87 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { AppText } from '@/components/app-text';
 import { Button } from '@/components/button';
-import { askToConfirm } from '@/components/confirm-dialog';
-import { FormField } from '@/components/form-field';
-import { LapsedPlanNotice } from '@/components/lapsed-plan-notice';
-import { MechanicOnlyPage } from '@/components/mechanic-only-page';
+import { Card } from '@/components/card';
+import { DeleteButton } from '@/components/delete-button';
+import { Icon } from '@/components/icon';
+import { ViewOnlyNotice } from '@/components/view-only-notice';
 import { MissingPage } from '@/components/missing-page';
 import { Page } from '@/components/page';
-import { useEditForm } from '@/hooks/use-edit-form';
-import { goBack } from '@/services/go-back';
-import { addCustomer, deleteCustomer, updateCustomer, useCustomer } from '@/state/customers';
-import { FIELD_LIMITS } from '@/state/field-limits';
+import { Row } from '@/components/row';
+import { Section } from '@/components/section';
+import { VehicleRow } from '@/components/vehicle-row';
+import { palette } from '@/constants/tokens';
+import { useLatestAlignments } from '@/state/alignments';
+import { deleteCustomer, useCustomer, useCustomerVehicles } from '@/state/customers';
 import { usePlanRights } from '@/state/plan';
-import { type Customer, type CustomerFields, customerFieldsSchema } from '@/state/records';
 
-import { CustomerVehicles } from './customer-vehicles';
+const DETAILS = [
+  { field: 'phone', icon: 'phone' },
+  { field: 'email', icon: 'mail' },
+  { field: 'notes', icon: 'edit-3' },
+] as const;
 
-const BLANK: CustomerFields = { name: '', phone: '', email: '', notes: '' };
-
-const formSchema = customerFieldsSchema.extend({
-  email: customerFieldsSchema.shape.email.regex(
-    /^$|^[^\s@]+@[^\s@]+\.[^\s@]+$/,
-    'An address looks like name@example.com.',
-  ),
-});
-
-/** Adds a customer, or shows and edits the one that the route names. */
 export function CustomerScreen(): ReactElement {
-  const { customerId } = useLocalSearchParams<{ customerId?: string }>();
+  const { customerId } = useLocalSearchParams<{ customerId: string }>();
   const customer = useCustomer(customerId);
-  const { mechanicTools } = usePlanRights();
-  const editable = mechanicTools === 'full';
-  const { form, onValid, close } = useEditForm(formSchema, customer ?? BLANK);
-  if (customerId && !customer) return <MissingPage what="customer" />;
+  const vehicles = useCustomerVehicles(customerId);
+  const latest = useLatestAlignments();
+  const editable = usePlanRights().mechanicTools === 'full';
+  if (!customer) return <MissingPage what="customer" />;
 
-  function save(fields: CustomerFields): void {
-    const saved = customer ? updateCustomer(customer.id, fields) : addCustomer(fields);
-    if (saved) close(goBack);
-    else router.push('/plans');
-  }
-
-  async function confirmAndDelete({ id, name }: Customer): Promise<void> {
-    const confirmed = await askToConfirm({
-      title: 'Delete this customer?',
-      message: `The details and notes of ${name} will be deleted. Their vehicles and alignments are kept.`,
-      confirmLabel: 'Delete',
-      destructive: true,
-    });
-    if (!confirmed) return;
-    close(goBack);
-    deleteCustomer(id);
-  }
-
-  const shared = { control: form.control, readOnly: !editable };
-  if (mechanicTools === 'none')
-    return <MechanicOnlyPage title="Customers" intro="Keep this customer’s details with their vehicles." />;
+  const details = DETAILS.filter(({ field }) => customer[field]);
   return (
     <Page
       eyebrow="Customer"
-      title={customer?.name ?? 'Add customer'}
-      footer={editable && <Button label="Save" icon="check" onPress={onValid(save)} />}
-    >
-      <LapsedPlanNotice />
-      <FormField
-        {...shared}
-        name="name"
-        label="Name"
-        limit={FIELD_LIMITS.customerName}
-        autoCapitalize="words"
-        autoCorrect={false}
-      />
-      <FormField
-        {...shared}
-        name="phone"
-        label="Phone (optional)"
-        limit={FIELD_LIMITS.phone}
-        inputMode="tel"
-      />
-      <FormField
-        {...shared}
-        name="email"
-        label="Email (optional)"
-        limit={FIELD_LIMITS.email}
-        inputMode="email"
-        autoCapitalize="none"
-        autoCorrect={false}
-      />
-      <FormField
-        {...shared}
-        name="notes"
-        label="Notes (optional)"
-        limit={FIELD_LIMITS.customerNotes}
-        multiline
-      />
-      {customer && (
-        <>
-          <CustomerVehicles customerId={customer.id} editable={editable} />
+      title={customer.name}
+      footer={
+        editable && (
           <Button
-            label="Delete customer"
-            kind="danger"
-            icon="trash-2"
-            onPress={() => confirmAndDelete(customer)}
+            label="Add vehicle"
+            icon="plus"
+            onPress={() => router.push(`/vehicle/new?customerId=${customerId}`)}
           />
-        </>
+        )
+      }
+    >
+      {!editable && <ViewOnlyNotice />}
+      {details.length > 0 && (
+        <Card>
+          {details.map(({ field, icon }) => (
+            <Row key={field}>
+              <Icon name={icon} color={palette.accent} />
+              <AppText selectable>{customer[field]}</AppText>
+            </Row>
+          ))}
+        </Card>
       )}
+      <Section
+        title="Vehicles"
+        detail={
+          editable && vehicles.length === 0
+            ? 'None yet. Add one, or link a saved one with its Edit vehicle button.'
+            : undefined
+        }
+      >
+        {vehicles.map((vehicle) => (
+          <VehicleRow key={vehicle.id} vehicle={vehicle} latest={latest.get(vehicle.id)} />
+        ))}
+      </Section>
+      {editable && (
+        <Button
+          label="Edit customer"
+          kind="outline"
+          icon="edit-2"
+          onPress={() => router.push(`/customers/${customerId}/edit`)}
+        />
+      )}
+      <DeleteButton
+        what="customer"
+        consequence={`The details and notes of ${customer.name} will be deleted. Their vehicles and alignments are kept.`}
+        onDelete={() => deleteCustomer(customerId)}
+      />
     </Page>
   );
 }

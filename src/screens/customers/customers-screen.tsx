@@ -5,7 +5,7 @@ import { Button } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
 import { LinkRow } from '@/components/link-row';
 import { ListPage } from '@/components/list-page';
-import { LapsedPlanNotice } from '@/components/lapsed-plan-notice';
+import { ViewOnlyNotice } from '@/components/view-only-notice';
 import { MechanicOnlyPage } from '@/components/mechanic-only-page';
 import { useSearch } from '@/hooks/use-search';
 import { usePlanRights } from '@/state/plan';
@@ -48,7 +48,7 @@ export function CustomersScreen(): ReactElement {
         editable && <Button label="Add customer" icon="plus" onPress={() => router.push('/customers/new')} />
       }
     >
-      <LapsedPlanNotice />
+      {!editable && <ViewOnlyNotice />}
       {searchBox}
       {editable && customers.length === 0 && (
         <EmptyState

@@ -2,14 +2,11 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AlignmentTags } from '@/components/alignment-tags';
 import { AppText } from '@/components/app-text';
 import { cardStyle } from '@/components/card';
-import { ConfidenceChip } from '@/components/confidence-chip';
 import { askToConfirm } from '@/components/confirm-dialog';
 import { IconButton } from '@/components/icon-button';
-import { Row } from '@/components/row';
-import { SimulatedTag } from '@/components/simulated-tag';
-import { Tag } from '@/components/tag';
 import { Touchable } from '@/components/touchable';
 import { palette, space } from '@/constants/tokens';
 import { formatMoment } from '@/lib/dates';
@@ -32,19 +29,12 @@ async function confirmDeletion({ id, startedAt, state }: Alignment): Promise<voi
 }
 
 export function HistoryRow({ alignment }: { alignment: Alignment }): ReactElement {
-  const { id, state, confidence, label, rimChecked, simulated } = alignment;
+  const { id, state } = alignment;
   const moment = formatMoment(alignment.startedAt);
   const summary = (
     <>
       <AppText variant="strong">{moment}</AppText>
-      <Row wrap style={styles.tags}>
-        {confidence && <ConfidenceChip level={confidence} />}
-        {state === 'failed' && <Tag label="Inconsistent, no results" tone="bad" icon="alert-triangle" />}
-        {state === 'cancelled' && <Tag label="Cancelled" icon="slash" />}
-        {label && <Tag label={label === 'before' ? 'Before' : 'After'} icon="tag" />}
-        {rimChecked && <Tag label="Rim check" icon="rotate-cw" />}
-        {simulated && <SimulatedTag />}
-      </Row>
+      <AlignmentTags alignment={alignment} detailed />
     </>
   );
   return (
@@ -74,6 +64,5 @@ const styles = StyleSheet.create({
     paddingRight: 4,
     backgroundColor: palette.bar,
   },
-  summary: { flex: 1, gap: space.tight, paddingVertical: space.gap, paddingLeft: 16 },
-  tags: { columnGap: space.tight },
+  summary: { flex: 1, gap: 2, paddingVertical: space.gap, paddingLeft: 16 },
 });

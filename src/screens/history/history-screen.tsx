@@ -20,7 +20,7 @@ export function HistoryScreen(): ReactElement {
     <ListPage
       eyebrow={vehicleTitle(vehicle)}
       title="History"
-      intro={alignments.length > 0 ? 'Newest first. Tap a lap to open it.' : undefined}
+      intro={alignments.length > 0 ? 'Newest first. Tap one to open it.' : undefined}
       items={alignments}
       renderItem={(alignment) => <HistoryRow alignment={alignment} />}
       empty={

@@ -7,9 +7,11 @@ import { LinkRow } from '@/components/link-row';
 import { Notice } from '@/components/notice';
 import { Page } from '@/components/page';
 import { usePlanRights } from '@/state/plan';
+import { useData } from '@/state/store';
 
 export function MoreScreen(): ReactElement {
   const { name, mechanicTools } = usePlanRights();
+  const shopName = useData((data) => data.shopProfile.name);
   const forMechanics = (detail: string): string =>
     mechanicTools === 'none' ? 'On the Mechanic plans' : detail;
   return (
@@ -24,13 +26,13 @@ export function MoreScreen(): ReactElement {
       <LinkRow
         icon="briefcase"
         title="Shop Profile"
-        detail={forMechanics('Your name and logo on reports')}
+        detail={forMechanics(shopName || 'Your name and logo on reports')}
         onPress={() => router.push('/shop-profile')}
       />
       <LinkRow
         icon="shield"
         title="Safety"
-        detail="Chocks, level ground and a shop check"
+        detail="Read before you measure"
         onPress={() => router.push('/welcome')}
       />
       <Notice

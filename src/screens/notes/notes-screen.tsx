@@ -6,14 +6,13 @@ import { AppText } from '@/components/app-text';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { FormField } from '@/components/form-field';
-import { LapsedPlanNotice } from '@/components/lapsed-plan-notice';
+import { ViewOnlyNotice } from '@/components/view-only-notice';
 import { MechanicOnlyPage } from '@/components/mechanic-only-page';
 import { Page } from '@/components/page';
 import { SegmentedChoice } from '@/components/segmented-choice';
 import { ValueRow } from '@/components/value-row';
-import type { MeasuredAlignment } from '@/hooks/use-alignment-results';
+import { lapCaption, type MeasuredAlignment } from '@/hooks/use-alignment-results';
 import { useEditForm } from '@/hooks/use-edit-form';
-import { formatMoment } from '@/lib/dates';
 import { goBack } from '@/services/go-back';
 import { showToast } from '@/services/toast';
 import { saveNotes } from '@/state/alignment-detail';
@@ -26,12 +25,13 @@ const notesSchema = alignmentDetailSchema
   .extend({ label: alignmentSchema.shape.label });
 
 const LABELS = [
-  { value: null, label: 'None' },
+  { value: null, label: 'Neither' },
   { value: 'before', label: 'Before' },
   { value: 'after', label: 'After' },
 ] as const;
 
-function NotesForm({ alignment, detail }: MeasuredAlignment): ReactElement {
+function NotesForm(measured: MeasuredAlignment): ReactElement {
+  const { alignment, detail } = measured;
   const { form, onValid, close } = useEditForm(notesSchema, { notes: detail.notes, label: alignment.label });
   const { control, formState } = form;
   const save = onValid(async (fields) => {
@@ -41,9 +41,8 @@ function NotesForm({ alignment, detail }: MeasuredAlignment): ReactElement {
 
   return (
     <Page
-      eyebrow={formatMoment(alignment.startedAt)}
+      eyebrow={lapCaption(measured)}
       title="Notes"
-      back="Cancel"
       footer={<Button label="Save" icon="check" busy={formState.isSubmitting} onPress={save} />}
     >
       <FormField
@@ -58,11 +57,16 @@ function NotesForm({ alignment, detail }: MeasuredAlignment): ReactElement {
         control={control}
         name="label"
         render={({ field }) => (
-          <SegmentedChoice label="Label" options={LABELS} value={field.value} onChange={field.onChange} />
+          <SegmentedChoice
+            label="Measured before or after the work?"
+            options={LABELS}
+            value={field.value}
+            onChange={field.onChange}
+          />
         )}
       />
       <AppText variant="small" tone="muted">
-        The report of a lap labeled After also shows the Before lap that came ahead of it.
+        The report of an After lap compares it with the last Before lap.
       </AppText>
     </Page>
   );
@@ -78,8 +82,8 @@ function NotesPage(measured: MeasuredAlignment): ReactElement {
     );
   }
   return (
-    <Page eyebrow={formatMoment(alignment.startedAt)} title="Notes">
-      <LapsedPlanNotice />
+    <Page eyebrow={lapCaption(measured)} title="Notes">
+      <ViewOnlyNotice />
       <Card>
         <ValueRow label="Label" value={LABELS.find(({ value }) => value === alignment.label)?.label} />
         <AppText selectable>{detail.notes || 'No notes.'}</AppText>

@@ -1,9 +1,9 @@
+import { format } from 'date-fns';
 import type { ReactElement } from 'react';
 
 import { Card } from '@/components/card';
 import { Notice } from '@/components/notice';
 import { ValueRow } from '@/components/value-row';
-import { formatMoment } from '@/lib/dates';
 import { usePlanRights } from '@/state/plan';
 import { useData } from '@/state/store';
 import { useHasRoomForVehicle } from '@/state/vehicles';
@@ -33,7 +33,7 @@ export function CurrentPlan(): ReactElement {
         <ValueRow label="Vehicles" value={vehicleUse(rights, vehicleCount)} />
         <ValueRow label="Measuring" value={rights.plan === 'free' ? freeLaps : 'Unlimited'} />
         {rights.plan === 'mech_yearly' && expiresAt && (
-          <ValueRow label="Paid until" value={formatMoment(expiresAt)} />
+          <ValueRow label="Paid until" value={format(expiresAt, 'PP')} />
         )}
       </Card>
       {rights.yearlyExpired ? (

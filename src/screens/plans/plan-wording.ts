@@ -22,7 +22,7 @@ export const paymentOf = (product: ProductId): string =>
 export const UNAVAILABLE = 'Purchases are unavailable in this version of the app.';
 
 export function vehicleUse({ vehicleLimit }: PlanRights, count: number): string {
-  if (vehicleLimit === Infinity) return `${count}, no limit`;
+  if (vehicleLimit === Infinity) return 'Unlimited';
   if (count > vehicleLimit) return `${vehicleLimit} in use, ${count - vehicleLimit} view-only`;
   return `${count} of ${vehicleLimit}`;
 }
@@ -36,6 +36,8 @@ export function setbackOf(outcome: StoreOutcome): string | null {
       return `${outcome.message} Your plan has not changed.`;
     case 'nothing-owned':
       return 'The store has no purchases to restore.';
+    case 'not-renewed':
+      return 'The store has no renewal of your yearly plan. Buy it again to carry on.';
     case 'unavailable':
       return UNAVAILABLE;
     case 'done':

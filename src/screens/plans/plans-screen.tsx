@@ -1,10 +1,11 @@
+import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useEffect, useState } from 'react';
 
 import { Button } from '@/components/button';
 import { Notice } from '@/components/notice';
 import { Page } from '@/components/page';
 import { Tag } from '@/components/tag';
-import { PRODUCT_IDS, type ProductId, productName } from '@/lib/plans/catalog';
+import { PLANS, PRODUCT_IDS, type ProductId, productName } from '@/lib/plans/catalog';
 import { canBuy } from '@/lib/plans/rights';
 import { appStore } from '@/services/billing/app-store';
 import type { Product } from '@/services/billing/billing';
@@ -20,6 +21,10 @@ import { TestStoreChoice } from './test-store-choice';
 
 type Request = ProductId | 'restore';
 
+const forMechanics = (product: ProductId): number =>
+  Number(product !== 'extra_vehicle' && PLANS[product].mechanicTools);
+const MECHANIC_FIRST = [...PRODUCT_IDS].sort((a, b) => forMechanics(b) - forMechanics(a));
+
 function successOf(request: Request): string {
   if (request === 'extra_vehicle') return 'You have room for one more vehicle.';
   return `${request === 'restore' ? 'Purchases restored. ' : ''}Your plan is ${currentRights().name}.`;
@@ -27,6 +32,9 @@ function successOf(request: Request): string {
 
 export function PlansScreen(): ReactElement {
   const rights = usePlanRights();
+  const { first } = useLocalSearchParams<{ first?: 'mechanic' }>();
+  // Settled once, so that a purchase does not move another plan's button under the finger.
+  const [order] = useState(first || rights.mechanicTools !== 'none' ? MECHANIC_FIRST : PRODUCT_IDS);
   const [products, setProducts] = useState<Product[]>([]);
   const [pending, setPending] = useState<Request | null>(null);
 
@@ -50,6 +58,11 @@ export function PlansScreen(): ReactElement {
     onPress: () => void ask(request),
   });
 
+  const needsRestore = rights.mechanicTools === 'view';
+  const restore = appStore !== null && (
+    <Button label="Restore purchases" kind="outline" icon="refresh-cw" {...asking('restore')} />
+  );
+
   return (
     <Page
       eyebrow="Vehicles and measuring"
@@ -57,8 +70,9 @@ export function PlansScreen(): ReactElement {
       corner={appStore instanceof TestStore && <Tag label="Test store: charges nothing" tone="accent" />}
     >
       <CurrentPlan />
+      {needsRestore && restore}
       {appStore === null && <Notice tone="caution" message={UNAVAILABLE} />}
-      {PRODUCT_IDS.map((product) => (
+      {order.map((product) => (
         <ProductCard
           key={product}
           product={product}
@@ -70,9 +84,7 @@ export function PlansScreen(): ReactElement {
           )}
         </ProductCard>
       ))}
-      {appStore !== null && (
-        <Button label="Restore purchases" kind="outline" icon="refresh-cw" {...asking('restore')} />
-      )}
+      {!needsRestore && restore}
       {appStore instanceof TestStore && <TestStoreChoice store={appStore} />}
     </Page>
   );

@@ -12,7 +12,7 @@ import { sharePdf } from '@/services/printing';
 import { fontFaceCss } from '@/services/printing/fonts';
 import { useCustomer } from '@/state/customers';
 import { usePlanRights } from '@/state/plan';
-import type { Customer, ShopProfile } from '@/state/records';
+import type { Alignment, Customer, ShopProfile } from '@/state/records';
 import { useData } from '@/state/store';
 import { vehicleDescription, vehicleTitle } from '@/state/vehicles';
 
@@ -20,7 +20,7 @@ interface Report {
   /** What the plan adds to the report; null where it adds nothing. */
   shop: ShopProfile | null;
   customer: Customer | null;
-  beforeId: string | undefined;
+  beforeLap: Alignment | undefined;
   before: ReturnType<typeof useAlignmentResults>;
   share: () => Promise<void>;
 }
@@ -39,9 +39,8 @@ export function useReport(measured: MeasuredAlignment): Report {
   const shop = useData((data) => (isMechanic ? data.shopProfile : null));
   const customer = useCustomer(isMechanic ? vehicle.customerId : null) ?? null;
   const laps = useCompleteAlignments(vehicle.id);
-  const beforeId =
-    isMechanic && alignment.label === 'after' ? labeledBefore(laps, alignment.id)?.id : undefined;
-  const before = useAlignmentResults(beforeId);
+  const beforeLap = isMechanic && alignment.label === 'after' ? labeledBefore(laps, alignment.id) : undefined;
+  const before = useAlignmentResults(beforeLap?.id);
 
   async function share(): Promise<void> {
     const title = vehicleTitle(vehicle);
@@ -60,5 +59,5 @@ export function useReport(measured: MeasuredAlignment): Report {
     await sharePdf({ html, paper, name });
   }
 
-  return { shop, customer, beforeId, before, share };
+  return { shop, customer, beforeLap, before, share };
 }

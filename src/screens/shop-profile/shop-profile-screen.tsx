@@ -5,9 +5,10 @@ import { z } from 'zod';
 
 import { Button } from '@/components/button';
 import { FormField } from '@/components/form-field';
-import { LapsedPlanNotice } from '@/components/lapsed-plan-notice';
+import { ViewOnlyNotice } from '@/components/view-only-notice';
 import { MechanicOnlyPage } from '@/components/mechanic-only-page';
 import { Page } from '@/components/page';
+import { NAME_KEYBOARD } from '@/components/text-box';
 import { useEditForm } from '@/hooks/use-edit-form';
 import { useTask } from '@/hooks/use-task';
 import { goBack } from '@/services/go-back';
@@ -25,7 +26,7 @@ const formSchema = shopProfileSchema.omit({ logoUri: true }).extend({ pickedLogo
 export function ShopProfileScreen(): ReactElement {
   const { logoUri: kept, ...texts } = useData((data) => data.shopProfile);
   const { mechanicTools } = usePlanRights();
-  const { form, onValid, close } = useEditForm(formSchema, { ...texts, pickedLogo: undefined });
+  const { form, onValid, leadsTo, close } = useEditForm(formSchema, { ...texts, pickedLogo: undefined });
   const { field: logo } = useController({ control: form.control, name: 'pickedLogo' });
 
   const [save] = useTask(async ({ pickedLogo, ...fields }: z.output<typeof formSchema>) => {
@@ -52,14 +53,14 @@ export function ShopProfileScreen(): ReactElement {
       intro="Printed at the top of each report."
       footer={editable && <Button label="Save" icon="check" onPress={onValid(save)} />}
     >
-      <LapsedPlanNotice />
-
+      {!editable && <ViewOnlyNotice />}
       <FormField
         {...shared}
         name="name"
         label="Shop name"
         limit={FIELD_LIMITS.shopName}
-        autoCapitalize="words"
+        {...NAME_KEYBOARD}
+        {...leadsTo('contactLine')}
       />
       <FormField
         {...shared}

@@ -2,16 +2,14 @@ import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 
 import { AppText } from '@/components/app-text';
-import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { IconButton } from '@/components/icon-button';
 import { LinkRow } from '@/components/link-row';
 import { Row } from '@/components/row';
-import { TextBox } from '@/components/text-box';
+import { NAME_KEYBOARD, TextBox } from '@/components/text-box';
 import { search } from '@/lib/search';
-import { addCustomer, useCustomer } from '@/state/customers';
+import { customerNamed, useCustomer } from '@/state/customers';
 import { FIELD_LIMITS } from '@/state/field-limits';
-import { customerFieldsSchema } from '@/state/records';
 import { useData } from '@/state/store';
 
 import type { VehicleFormControl } from './schema';
@@ -23,7 +21,7 @@ export function CustomerPicker({ control }: { control: VehicleFormControl }): Re
   const {
     field: { ref, value: name, onChange: setName },
     fieldState: { error },
-  } = useController({ control, name: 'customerSearch' });
+  } = useController({ control, name: 'typedCustomer' });
   const customers = useData((data) => data.customers);
   const chosen = useCustomer(customerId.value);
 
@@ -46,18 +44,18 @@ export function CustomerPicker({ control }: { control: VehicleFormControl }): Re
   const newestMatches = search(customers, name, (customer) => `${customer.name} ${customer.phone}`)
     .slice(-MOST_SHOWN)
     .reverse();
-  const newCustomer = customerFieldsSchema.safeParse({ name, phone: '', email: '', notes: '' });
+  const outcome = customerNamed(customers, name) ? 'links your customer of' : 'adds a new customer with';
   return (
     <>
       <TextBox
         label="Find or add a customer"
         limit={FIELD_LIMITS.customerName}
+        hint={name.trim() && `Save ${outcome} this name.`}
         ref={ref}
         error={error?.message}
         value={name}
         onChangeText={setName}
-        autoCapitalize="words"
-        autoCorrect={false}
+        {...NAME_KEYBOARD}
       />
       {newestMatches.map((customer) => (
         <LinkRow
@@ -68,14 +66,6 @@ export function CustomerPicker({ control }: { control: VehicleFormControl }): Re
           onPress={() => choose(customer.id)}
         />
       ))}
-      {newCustomer.success && (
-        <Button
-          label="Add as a new customer"
-          kind="outline"
-          icon="user-plus"
-          onPress={() => choose(addCustomer(newCustomer.data))}
-        />
-      )}
     </>
   );
 }

@@ -34,6 +34,8 @@ const isModelYear = (text: string): boolean =>
 const readRatio = (text: string): number =>
   Number(text.replace(/\s*(:|to)\s*1$/, '').replace(',', '.') || DEFAULT_STEERING_RATIO);
 
+export type SavedVehicleForm = VehicleFields & { typedCustomer: string };
+
 export const vehicleFormSchema = z
   .object({
     make: limitedText('make'),
@@ -44,7 +46,8 @@ export const vehicleFormSchema = z
       .refine((text) => text === '' || isModelYear(text), 'Type a year in four digits, or leave it empty.'),
     name: limitedText('nickname'),
     customerId: z.string().nullable(),
-    customerSearch: z.string().trim().max(0, 'Choose or add the customer below, or clear this box.'),
+    /** A name that was typed in place of choosing a customer. */
+    typedCustomer: limitedText('customerName'),
     specMode: z.enum(['generic', 'custom']),
     sheet: z.custom<SpecSheet>(),
     steeringRatio: z
@@ -65,7 +68,7 @@ export const vehicleFormSchema = z
       if (message) context.addIssue({ code: 'custom', path: ['sheet', field], message });
     }
   })
-  .transform(({ year, customerSearch, specMode, sheet, steeringRatio, ...rest }): VehicleFields => ({
+  .transform(({ year, specMode, sheet, steeringRatio, ...rest }): SavedVehicleForm => ({
     ...rest,
     year: year ? Number(year) : null,
     spec: specMode === 'generic' ? GENERIC_SPEC : readSheet(sheet).spec!,
@@ -75,7 +78,7 @@ export const vehicleFormSchema = z
   }));
 
 type VehicleForm = z.input<typeof vehicleFormSchema>;
-export type VehicleFormControl = Control<VehicleForm, unknown, VehicleFields>;
+export type VehicleFormControl = Control<VehicleForm, unknown, SavedVehicleForm>;
 
 export const formValuesOf = (vehicle: Partial<Vehicle>): VehicleForm => ({
   make: vehicle.make ?? '',
@@ -83,7 +86,7 @@ export const formValuesOf = (vehicle: Partial<Vehicle>): VehicleForm => ({
   year: String(vehicle.year ?? ''),
   name: vehicle.name ?? '',
   customerId: vehicle.customerId ?? null,
-  customerSearch: '',
+  typedCustomer: '',
   specMode: vehicle.spec?.mode ?? 'generic',
   sheet: specSheetSchema.parse(vehicle.specText ?? {}),
   steeringRatio: String(vehicle.steeringRatio ?? DEFAULT_STEERING_RATIO),

@@ -1,11 +1,19 @@
 import type { ReactElement } from 'react';
 import { Controller, useWatch } from 'react-hook-form';
 
+import { Button } from '@/components/button';
 import { Notice } from '@/components/notice';
 import { SegmentedChoice } from '@/components/segmented-choice';
 import { SwitchRow } from '@/components/switch-row';
 import { TextBox } from '@/components/text-box';
-import { isToeLine, readSheet, SPEC_LINE_NAMES, SPEC_LINES, type SpecLine } from '@/lib/specs/sheet';
+import {
+  genericText,
+  isToeLine,
+  readSheet,
+  SPEC_LINE_NAMES,
+  SPEC_LINES,
+  type SpecLine,
+} from '@/lib/specs/sheet';
 
 import { type SheetField, sheetProblem, type VehicleFormControl } from './schema';
 
@@ -49,7 +57,16 @@ export function SpecSheetFields({ control }: { control: VehicleFormControl }): R
           onBlur={field.onBlur}
           autoCapitalize="none"
           autoCorrect={false}
-        />
+        >
+          {formState.isSubmitted && name !== 'diameter' && !field.value.trim() && (
+            <Button
+              label="Not in my manual: use generic"
+              spokenLabel={`${label} is not in my manual: use generic`}
+              kind="outline"
+              onPress={() => field.onChange(genericText(name))}
+            />
+          )}
+        </TextBox>
       )}
     />
   );

@@ -10,25 +10,23 @@ import { Page } from '@/components/page';
 import { Section } from '@/components/section';
 import { SegmentedChoice } from '@/components/segmented-choice';
 import { SpecCard } from '@/components/spec-card';
+import { NAME_KEYBOARD } from '@/components/text-box';
 import { useEditForm } from '@/hooks/use-edit-form';
 import { DEFAULT_STEERING_RATIO, GENERIC_SPEC } from '@/lib/alignment/spec';
 import { goBack } from '@/services/go-back';
-import { useCustomer } from '@/state/customers';
+import { findOrAddCustomer, useCustomer } from '@/state/customers';
 import { FIELD_LIMITS } from '@/state/field-limits';
 import { usePlanRights } from '@/state/plan';
-import type { VehicleFields } from '@/state/records';
 import { addVehicle, updateVehicle, useHasRoomForVehicle, useIsViewOnly, useVehicle } from '@/state/vehicles';
 
 import { CustomerPicker } from './customer-picker';
-import { formValuesOf, vehicleFormSchema } from './schema';
+import { formValuesOf, type SavedVehicleForm, vehicleFormSchema } from './schema';
 import { SpecSheetFields } from './spec-sheet-fields';
 
 const SPEC_MODES = [
   { value: 'generic', label: 'Generic targets' },
   { value: 'custom', label: 'From my manual' },
 ] as const;
-
-const NAME_KEYBOARD = { autoCapitalize: 'words', autoCorrect: false } as const;
 
 /** Adds a vehicle, or edits the one that the route names. */
 export function VehicleFormScreen(): ReactElement {
@@ -38,7 +36,7 @@ export function VehicleFormScreen(): ReactElement {
   const hasRoom = useHasRoomForVehicle();
   const viewOnly = useIsViewOnly(vehicleId ?? '');
   const { mechanicTools } = usePlanRights();
-  const { form, onValid, close } = useEditForm(
+  const { form, onValid, leadsTo, close } = useEditForm(
     vehicleFormSchema,
     formValuesOf(vehicle ?? { customerId: owner?.id }),
   );
@@ -47,7 +45,8 @@ export function VehicleFormScreen(): ReactElement {
   if (vehicleId && !vehicle) return <MissingPage what="vehicle" />;
 
   // Plans opens over the form, so that what was typed is still there after a purchase.
-  function save(fields: VehicleFields): void {
+  function save({ typedCustomer, ...typed }: SavedVehicleForm): void {
+    const fields = typedCustomer ? { ...typed, customerId: findOrAddCustomer(typedCustomer) } : typed;
     if (vehicle) return updateVehicle(vehicle.id, fields) ? close(goBack) : router.push('/plans');
     const id = addVehicle(fields);
     return id ? close(() => router.replace(`/vehicle/${id}`)) : router.push('/plans');
@@ -66,9 +65,29 @@ export function VehicleFormScreen(): ReactElement {
           message="Your plan has no room for this vehicle. Save opens Plans."
         />
       )}
-      <FormField control={control} name="make" label="Make" limit={FIELD_LIMITS.make} {...NAME_KEYBOARD} />
-      <FormField control={control} name="model" label="Model" limit={FIELD_LIMITS.model} {...NAME_KEYBOARD} />
-      <FormField control={control} name="year" label="Year (optional)" inputMode="numeric" />
+      <FormField
+        control={control}
+        name="make"
+        label="Make"
+        limit={FIELD_LIMITS.make}
+        {...NAME_KEYBOARD}
+        {...leadsTo('model')}
+      />
+      <FormField
+        control={control}
+        name="model"
+        label="Model"
+        limit={FIELD_LIMITS.model}
+        {...NAME_KEYBOARD}
+        {...leadsTo('year')}
+      />
+      <FormField
+        control={control}
+        name="year"
+        label="Year (optional)"
+        inputMode="numeric"
+        {...leadsTo('name')}
+      />
       <FormField
         control={control}
         name="name"

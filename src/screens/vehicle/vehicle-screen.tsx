@@ -2,19 +2,20 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/button';
+import { DeleteButton } from '@/components/delete-button';
 import { LinkRow } from '@/components/link-row';
 import { MissingPage } from '@/components/missing-page';
 import { Notice } from '@/components/notice';
 import { Page } from '@/components/page';
 import { Section } from '@/components/section';
+import { ViewOnlyNotice } from '@/components/view-only-notice';
 import { SpecCard } from '@/components/spec-card';
 import { useCompleteAlignments } from '@/hooks/use-complete-alignments';
 import { useVehicleAlignments } from '@/state/alignments';
 import { useCustomer } from '@/state/customers';
 import { usePlanRights } from '@/state/plan';
-import { useIsViewOnly, useVehicle, vehicleDescription, vehicleTitle } from '@/state/vehicles';
+import { deleteVehicle, useIsViewOnly, useVehicle, vehicleDescription, vehicleTitle } from '@/state/vehicles';
 
-import { DeleteVehicleButton } from './delete-vehicle-button';
 import { LastResult } from './last-result';
 
 export function VehicleScreen(): ReactElement {
@@ -28,6 +29,7 @@ export function VehicleScreen(): ReactElement {
   if (!vehicle) return <MissingPage what="vehicle" />;
 
   const [latest] = complete;
+  const lapCount = alignments.length === 1 ? '1 alignment' : `${alignments.length} alignments`;
   return (
     <Page
       eyebrow="Vehicle"
@@ -39,15 +41,7 @@ export function VehicleScreen(): ReactElement {
         )
       }
     >
-      {viewOnly && (
-        <Notice
-          icon="lock"
-          title="View-only"
-          message="Your plan does not cover this vehicle. Its history stays readable."
-        >
-          <Button label="See plans" kind="outline" onPress={() => router.push('/plans')} />
-        </Notice>
-      )}
+      {viewOnly && <ViewOnlyNotice />}
       {latest ? (
         <LastResult alignment={latest} />
       ) : (
@@ -59,7 +53,7 @@ export function VehicleScreen(): ReactElement {
         <LinkRow
           icon="clock"
           title="History"
-          detail={alignments.length === 1 ? '1 lap' : `${alignments.length} laps`}
+          detail={lapCount}
           onPress={() => router.push(`/vehicle/${vehicleId}/history`)}
         />
       )}
@@ -90,7 +84,11 @@ export function VehicleScreen(): ReactElement {
           onPress={() => router.push(`/vehicle/${vehicleId}/edit`)}
         />
       )}
-      <DeleteVehicleButton vehicle={vehicle} lapCount={alignments.length} />
+      <DeleteButton
+        what="vehicle"
+        consequence={`${vehicleTitle(vehicle)}${alignments.length > 0 ? ` and its ${lapCount}` : ''} will be deleted. This cannot be undone.`}
+        onDelete={() => deleteVehicle(vehicleId)}
+      />
     </Page>
   );
 }

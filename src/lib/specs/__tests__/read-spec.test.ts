@@ -6,6 +6,8 @@ import { formatRange } from '../../alignment/format';
 import { readDiameterMm } from '../diameter';
 import { attempt } from '../problem';
 import { readCamber, readThrustMaxDeg, readToe } from '../read-spec';
+import { genericText, readSheet, SPEC_LINES, specSheetSchema } from '../sheet';
+import { GENERIC_SPEC } from '../../alignment/spec';
 
 const toe = (text, convention = {}) =>
   readToe(text, { plainUnit: 'degrees', perWheel: false, ...convention }).range;
@@ -183,4 +185,17 @@ describe('for any spec', () => {
       { seed: 7, numRuns: 10_000 },
     );
   });
+});
+
+test.each(['max 0.15', "max. 9'", '0.15° maximum', '≤ 0.15', '<0.15', "9' or less"])(
+  'thrust of %s is 0.15°',
+  (text) => {
+    expect(readThrustMaxDeg(text)).toBe(0.15);
+  },
+);
+
+test('the generic figures that fill a blank line read as generic under any convention', () => {
+  const lines = Object.fromEntries(SPEC_LINES.map((line) => [line, genericText(line)]));
+  const sheet = specSheetSchema.parse({ ...lines, toeUnit: 'mm', toePerWheel: true });
+  expect(readSheet(sheet).spec).toEqual({ ...GENERIC_SPEC, mode: 'custom' });
 });

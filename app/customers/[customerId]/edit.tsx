@@ -1,0 +1,1 @@
+export { CustomerFormScreen as default } from '@/screens/customer-form/customer-form-screen';

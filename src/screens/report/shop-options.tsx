@@ -1,0 +1,72 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { Card } from '@/components/card';
+import { LinkRow } from '@/components/link-row';
+import { SwitchRow } from '@/components/switch-row';
+import type { MeasuredAlignment } from '@/hooks/use-alignment-results';
+import { useCompleteAlignments } from '@/hooks/use-complete-alignments';
+import { formatMoment } from '@/lib/dates';
+import { offeredBefore } from '@/lib/report/before-lap';
+import { labelAlignments } from '@/state/alignments';
+import { usePlanRights } from '@/state/plan';
+import type { Alignment, Customer, ShopProfile } from '@/state/records';
+
+interface ShopOptionsProps extends MeasuredAlignment {
+  shop: ShopProfile;
+  customer: Customer | null;
+  /** The lap that the report shows as "before". */
+  before?: Alignment;
+}
+
+/** What a Mechanic plan adds to the report, each with the way to change it. */
+export function ShopOptions({
+  alignment,
+  vehicle,
+  detail,
+  shop,
+  customer,
+  before,
+}: ShopOptionsProps): ReactElement {
+  const editable = usePlanRights().mechanicTools === 'full';
+  const offered = offeredBefore(useCompleteAlignments(vehicle.id), alignment.id);
+  const earlier = before ?? offered;
+  return (
+    <>
+      {editable && earlier && (
+        <Card>
+          <SwitchRow
+            label="Show before and after"
+            detail={`Against the lap of ${formatMoment(earlier.startedAt)}`}
+            value={before !== undefined}
+            onChange={(on) =>
+              labelAlignments(
+                on ? { [earlier.id]: 'before', [alignment.id]: 'after' } : { [alignment.id]: null },
+              )
+            }
+          />
+        </Card>
+      )}
+      <LinkRow
+        icon="edit-3"
+        title="Notes"
+        detail={detail.notes ? 'Printed on page 3' : 'None yet'}
+        onPress={() => router.push(`/alignment/${alignment.id}/notes`)}
+      />
+      {(customer || editable) && (
+        <LinkRow
+          icon="user"
+          title={customer?.name ?? 'Add the customer'}
+          detail="Customer, on page 1"
+          onPress={() => router.push(customer ? `/customers/${customer.id}` : `/vehicle/${vehicle.id}/edit`)}
+        />
+      )}
+      <LinkRow
+        icon="briefcase"
+        title={shop.name || 'Add your shop’s name and logo'}
+        detail="Shop Profile, on page 1"
+        onPress={() => router.push('/shop-profile')}
+      />
+    </>
+  );
+}

@@ -1,0 +1,2 @@
+/** A phone has no address bar to put right. */
+export const rememberAddress = (): (() => void) => () => {};
