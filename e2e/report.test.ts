@@ -88,8 +88,9 @@ test('Acceptance 10: on a Mechanic plan the logo and shop name are on page 1', a
   expect(pages.join()).not.toContain('Pays late');
 });
 
-test('Without a logo the report prints the shop name, and without the plan neither', async () => {
-  const plain = await printed(await openReport(MECHANIC), 'report no logo');
+test('Without a logo the report prints the shop name, on a lapsed plan too, and without the plan neither', async () => {
+  const lapsed = { plan: 'mech_yearly', entitlement: { expiresAt: anHourAgo } };
+  const plain = await printed(await openReport({ ...MECHANIC, ...lapsed }), 'report no logo');
   expect(pdfPictures(plain)).toEqual([]);
   expect(pdfPages(plain)[0]).toContain('Shop A Mobile Alignment');
 
