@@ -1,6 +1,6 @@
-import { test } from 'vitest';
+import { expect, test } from 'vitest';
 
-import { field, fill, screenshot, see, tap } from './support/actions';
+import { field, fill, screenshot, see, shown, tap } from './support/actions';
 import { openApp } from './support/browser';
 import { seed } from './support/seed';
 
@@ -39,4 +39,16 @@ test('without a Mechanic plan, Customers and Shop Profile lead to Plans', async 
     await tap(page, 'See plans');
     await page.waitForURL('**/plans?first=mechanic');
   }
+});
+
+test('500 customers, and a customer’s 500 vehicles, are drawn only near the screen', async () => {
+  const customers = [{ name: 'Fleet' }, ...Array(499).fill({})];
+  const vehicles = Array(500).fill({ customerId: 'customer-1' });
+  const page = await openApp('/customers', { storage: seed({ plan: 'mech_pro', customers, vehicles }) });
+  await see(page, 'Customer A');
+  expect(await shown(page, /^Customer /).count()).toBeLessThan(100);
+  await fill(page, { 'Search customers': 'fleet' });
+  await tap(page, 'Fleet');
+  await see(page, 'Car A');
+  expect(await shown(page, /^Car /).count()).toBeLessThan(100);
 });

@@ -66,7 +66,7 @@ async function addCustomerWithSpecs(page) {
   await fill(page, {
     'Front toe': "10' ± 10'",
     'Rear toe': "15'+ 15'/-10'",
-    'Front camber': "-1° 20' ± 45'",
+    'Front camber': "-1° 10' ± 45'",
     'Thrust angle': "max. 10'",
   });
   await tap(page, 'Save');
@@ -76,7 +76,7 @@ async function addCustomerWithSpecs(page) {
   await tap(page, 'Save');
   await see(page, /No result yet/);
   expect(await screenText(page)).toMatch(
-    /Customer A.*0\.00° to \+0\.33°.*−2\.08° to −0\.58°.*\+0\.08° to \+0\.50°.*−1\.50° to 0\.00°.*−0\.17° to \+0\.17°/s,
+    /Customer A.*0\.00° to \+0\.33°.*−1\.92° to −0\.42°.*\+0\.08° to \+0\.50°.*−1\.50° to 0\.00°.*−0\.17° to \+0\.17°/s,
   );
 }
 
@@ -96,7 +96,7 @@ async function alignAndReport(page) {
   await measureLap(page);
 
   await tap(page, /Compare/);
-  await see(page, /In range: \d+ of 12 values before, 1[12] after/);
+  await see(page, /Values in range: \d before, 1[12] after/);
   await page.getByRole('group', { name: /^Front right toe: change \+0\.4\d°, Closer to target/ }).waitFor();
   await inspect(page, 'mechanic compare');
   await tap(page, 'Back');
@@ -119,7 +119,9 @@ async function expectBrandedReport(page) {
   const pages = pdfPages(pdf);
   expect(pages).toHaveLength(3);
   expect(pdfPictures(pdf)).toMatchObject([{ page: 1 }]);
-  expect(pages[0]).toMatch(/Shop A Mobile.*555-0100.*2016 VW Golf +Customer A.*555-0199.*values before/s);
+  expect(pages[0]).toMatch(
+    /Shop A Mobile.*555-0100.*2016 VW Golf +Customer A.*555-0199.*Values in range.*needs no work/s,
+  );
   expect(pages[1]).toContain('0.00° to +0.33°');
   expect(pages[2]).toMatch(/Front right toe +−0\.3\d° +Out of range.*In range.*Closer to target/);
   expect(pages[2]).toContain('Replaced the right tie rod end.');

@@ -20,7 +20,6 @@ async function axeFindings(page: Page) {
 
 function smallTargets(page: Page) {
   return page
-    .getByRole('main')
     .locator(CONTROLS)
     .filter({ visible: true })
     .evaluateAll(

@@ -17,5 +17,5 @@ export function offeredBefore<Each extends Lap>(laps: Each[], afterId: string): 
 export function progressText(changes: Change[]): string {
   const inRange = (side: 'before' | 'after'): number =>
     changes.filter((change) => change[side].state === 'in').length;
-  return `In range: ${inRange('before')} of ${changes.length} values before, ${inRange('after')} after.`;
+  return `Values in range: ${inRange('before')} before, ${inRange('after')} after`;
 }

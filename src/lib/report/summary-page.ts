@@ -1,7 +1,8 @@
 import { FRONT_WHEELS, lapInstruction, REAR_FIRST_ADVICE, rearNeedsWork } from '../alignment/adjustment';
 import { compareResults } from '../alignment/comparison';
 import { findingsOf, GENERIC_TARGETS_NOTE, headline, SHOP_CHECK_ADVICE } from '../alignment/findings';
-import { wheelTitle } from '../alignment/values';
+import type { AlignmentResults } from '../alignment/results';
+import { steerAheadValue, toeValues, wheelTitle } from '../alignment/values';
 import { progressText } from './before-lap';
 import { html, type Markup } from './markup';
 import { pageTitle, stateMark } from './parts';
@@ -29,12 +30,17 @@ const party = (caption: string, name: string, details: string): Markup =>
     ${userText(details, { widthMm: HALF_PAGE_MM, heightMm: 15, sizePt: 9 })}
   </div>`;
 
+function stepsIntro(results: AlignmentResults): string {
+  if (rearNeedsWork(results)) return REAR_FIRST_ADVICE;
+  return [...toeValues(results, 'front'), steerAheadValue(results)].every(({ state }) => state === 'in')
+    ? 'The front toe is in range and needs no work. For the very middle of the target:'
+    : 'This brings each front wheel to the middle of its target.';
+}
+
 function nextSteps({ results, toeDisplay }: ReportInput): Markup {
   return html`<div class="steps">
     <h2>Setting the front wheels</h2>
-    <p class="muted">
-      ${rearNeedsWork(results) ? REAR_FIRST_ADVICE : 'This brings each front wheel to the middle of its target.'}
-    </p>
+    <p class="muted">${stepsIntro(results)}</p>
     ${FRONT_WHEELS.map((wheel) => html`<p><b class="wheel">${wheelTitle(wheel)}</b> ${lapInstruction(results, wheel, toeDisplay).text}.</p>`)}
   </div>`;
 }
@@ -50,7 +56,7 @@ export function summaryPage(input: ReportInput): Markup {
     <div class="box verdict ${results.state}">
       <div class="display">${title}</div>
       <p>${detail} Confidence in the measurement: <b>${results.confidence.level}</b>.</p>
-      ${before && html`<p>${progressText(compareResults(before.results, results))} Page 3 shows each change.</p>`}
+      ${before && html`<p>${progressText(compareResults(before.results, results))}. Page 3 shows each change.</p>`}
       ${results.spec.mode === 'generic' && html`<small>${GENERIC_TARGETS_NOTE}</small>`}
     </div>
     <table class="findings">

@@ -7,8 +7,8 @@ import { Card } from '@/components/card';
 import { DeleteButton } from '@/components/delete-button';
 import { Icon } from '@/components/icon';
 import { ViewOnlyNotice } from '@/components/view-only-notice';
+import { ListPage } from '@/components/list-page';
 import { MissingPage } from '@/components/missing-page';
-import { Page } from '@/components/page';
 import { Row } from '@/components/row';
 import { Section } from '@/components/section';
 import { VehicleRow } from '@/components/vehicle-row';
@@ -33,7 +33,26 @@ export function CustomerScreen(): ReactElement {
 
   const details = DETAILS.filter(({ field }) => customer[field]);
   return (
-    <Page
+    <ListPage
+      items={vehicles}
+      renderItem={(vehicle) => <VehicleRow vehicle={vehicle} latest={latest.get(vehicle.id)} />}
+      after={
+        <>
+          {editable && (
+            <Button
+              label="Edit customer"
+              kind="outline"
+              icon="edit-2"
+              onPress={() => router.push(`/customers/${customerId}/edit`)}
+            />
+          )}
+          <DeleteButton
+            what="customer"
+            consequence={`The details and notes of ${customer.name} will be deleted. Their vehicles and alignments are kept.`}
+            onDelete={() => deleteCustomer(customerId)}
+          />
+        </>
+      }
       eyebrow="Customer"
       title={customer.name}
       footer={
@@ -64,24 +83,7 @@ export function CustomerScreen(): ReactElement {
             ? 'None yet. Add one, or link a saved one with its Edit vehicle button.'
             : undefined
         }
-      >
-        {vehicles.map((vehicle) => (
-          <VehicleRow key={vehicle.id} vehicle={vehicle} latest={latest.get(vehicle.id)} />
-        ))}
-      </Section>
-      {editable && (
-        <Button
-          label="Edit customer"
-          kind="outline"
-          icon="edit-2"
-          onPress={() => router.push(`/customers/${customerId}/edit`)}
-        />
-      )}
-      <DeleteButton
-        what="customer"
-        consequence={`The details and notes of ${customer.name} will be deleted. Their vehicles and alignments are kept.`}
-        onDelete={() => deleteCustomer(customerId)}
       />
-    </Page>
+    </ListPage>
   );
 }

@@ -43,6 +43,7 @@ function NotesForm(measured: MeasuredAlignment): ReactElement {
     <Page
       eyebrow={lapCaption(measured)}
       title="Notes"
+      back="Cancel"
       footer={<Button label="Save" icon="check" busy={formState.isSubmitting} onPress={save} />}
     >
       <FormField

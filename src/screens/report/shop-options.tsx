@@ -37,7 +37,7 @@ export function ShopOptions({
         <Card>
           <SwitchRow
             label="Show before and after"
-            detail={`Against the lap of ${formatMoment(earlier.startedAt)}`}
+            detail={`Before: ${formatMoment(earlier.startedAt)}`}
             value={before !== undefined}
             onChange={(on) =>
               labelAlignments(

@@ -1,7 +1,7 @@
 import { describe, expect, test, vi } from 'vitest';
 import { saveNotes } from '../alignment-detail';
 import { deleteAlignment } from '../alignments';
-import { deleteCustomer } from '../customers';
+import { deleteCustomer, findOrAddCustomer } from '../customers';
 import { sampleMeasurement } from '../dev/sample-data';
 import { SAMPLE_PHONE } from '../dev/shop-data';
 import { setProngMark } from '../gauge';
@@ -20,6 +20,7 @@ const CHANGES = {
     completeLap(id, sampleMeasurement());
   },
   'a vehicle and its lap in one go': () => measure(addVehicle(CAR)),
+  'a vehicle with a new customer': () => addVehicle({ ...CAR, customerId: findOrAddCustomer('Customer B') }),
   'a rim check': () => addRimCheck(lastLap(), shaky()),
   'notes and a label': () => saveNotes(lastLap(), { notes: 'New tie rod ends', label: 'after' }),
   'deleting an alignment': () => deleteAlignment(lastLap()),

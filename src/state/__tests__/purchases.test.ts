@@ -1,6 +1,7 @@
 import { addYears } from 'date-fns';
 import { expect, test, vi } from 'vitest';
 import { saveNotes } from '../alignment-detail';
+import { labelAlignments } from '../alignments';
 import { addCustomer, updateCustomer } from '../customers';
 import { SAMPLE_PHONE } from '../dev/shop-data';
 import { lapBlocker } from '../lap-blocker';
@@ -93,4 +94,16 @@ test('an expired yearly plan leaves everything readable, and renewing opens it a
   await buy('mech_yearly');
   expect(updateVehicle(second, { name: 'Car C' })).toBe(true);
   expect(data().vehicles[1]).toMatchObject({ name: 'Car C', customerId });
+});
+
+test('after a yearly plan has ended, Restore says that it was not renewed and labels cannot change', async () => {
+  const { vehicleId } = await readyPhone('mech_yearly');
+  const id = measure(vehicleId);
+  labelAlignments({ [id]: 'before' });
+  vi.useFakeTimers({ now: addYears(new Date(), 2) });
+  labelAlignments({ [id]: 'after' });
+  expect(data().alignments[0].label).toBe('before');
+  expect(await restorePurchases()).toEqual({ kind: 'not-renewed' });
+  await buy('diyer');
+  expect(await restorePurchases()).toEqual({ kind: 'done' });
 });
