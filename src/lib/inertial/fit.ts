@@ -1,12 +1,13 @@
-import type { Segment, Segments } from './evidence';
+import { mean } from '../statistics';
+import type { Segments } from './evidence';
 import { Gaussian, type Linear } from './gaussian';
 import type { Move } from './move';
 import { rateVariance, type Plateau } from './plateaus';
 import { apply, fromRotationVector, IDENTITY, multiply, row, shortestTurn, type Mat3 } from './rotation';
 import { GRAVITY_M_S2 } from './sample';
-import { MODEL_SIZE, STATE, STATE_SIZE, SYMMETRIC_ENTRY, type SensorModel } from './sensor-model';
+import { matrixAt, MODEL_SIZE, STATE, STATE_SIZE, SYMMETRIC_ENTRY, type SensorModel } from './sensor-model';
 import { TUNING } from './tuning';
-import { dot, RAD_PER_DEG, scale, subtract, UNIT_Z, type Vec3 } from './vector';
+import { add, dot, RAD_PER_DEG, scale, subtract, UNIT_Z, type Vec3 } from './vector';
 
 /** What is known of the sensor model before the run. */
 export interface Prior {
@@ -48,6 +49,8 @@ export const SENSORS_DISAGREE_CHI_SQUARED = 40;
 const AXES = [0, 1, 2] as const;
 const UNKNOWN_BIAS = (10 * RAD_PER_DEG) ** 2;
 const UNKNOWN_TILT = (10 * RAD_PER_DEG) ** 2;
+/** Systems step the bias at a move's ends more often than in its middle, which widens the variance. */
+const STEP_DOUBT = 1.5;
 /** Room for unknowns that a caller adds. */
 const SPARE_STATES = 4;
 
@@ -76,7 +79,8 @@ export function fitSegments(run: Segments, prior: Prior, roughness: Roughness, k
     const { move, plateau, step } = segment;
     if (move) {
       wait((nowS + plateau.middleS) / 2);
-      applyMove(belief, worldFromPhone, move, segment, run, roughness);
+      applyMove(belief, worldFromPhone, move, run, roughness);
+      if (step) allowForStep(belief, worldFromPhone, move, step);
       worldFromPhone = multiply(worldFromPhone, move.startFromEnd);
     }
     wait(plateau.middleS);
@@ -128,7 +132,6 @@ function applyMove(
   belief: Gaussian,
   worldFromStart: Mat3,
   move: Move,
-  { step }: Segment,
   { model, noise }: Segments,
   roughness: Roughness,
 ): void {
@@ -138,7 +141,6 @@ function applyMove(
     ((roughness.biasWalk * noise) ** 2 * durationS ** 3) / 12 +
     (roughness.turn * move.travelRad) ** 2 +
     move.doubt;
-  const missed: number[] = [];
   for (const k of AXES) {
     const [x, y, z] = row(worldFromStart, k);
     const sum = (which: number, axis: number): number =>
@@ -152,18 +154,21 @@ function applyMove(
         addTerm(change, STATE.gSensitivity + entry, -sum(4 + j, i), model.values[STATE.gSensitivity + entry]);
       }
     }
-    // A step came at an unknown moment of the move: on average half of it counts, and the rest is doubt.
-    missed[k] = step ? dot(step, [sum(0, 0), sum(0, 1), sum(0, 2)]) : 0;
-    change.value -= missed[k] / 2;
     belief.shift(STATE.attitude + k, change);
+    belief.widen(STATE.attitude + k, STATE.attitude + k, variance);
   }
+}
+
+/** The bias stepped at an unknown moment of the move, so any one of the turns that this would add may be true. */
+function allowForStep(belief: Gaussian, worldFromStart: Mat3, move: Move, step: Vec3): void {
+  const whole = apply(matrixAt(move.sums, 0), step);
+  const added = move.sumsUntil.map((until) => apply(worldFromStart, subtract(whole, apply(until, step))));
+  const usual = scale(added.reduce(add), 1 / added.length);
   for (const i of AXES) {
+    belief.mean[STATE.attitude + i] -= usual[i];
     for (let j = 0; j <= i; j++) {
-      belief.widen(
-        STATE.attitude + i,
-        STATE.attitude + j,
-        (missed[i] * missed[j]) / 8 + (i === j ? variance : 0),
-      );
+      const together = mean(added.map((turn) => (turn[i] - usual[i]) * (turn[j] - usual[j])));
+      belief.widen(STATE.attitude + i, STATE.attitude + j, STEP_DOUBT * together);
     }
   }
 }

@@ -1,7 +1,7 @@
 import { fade } from './plateaus';
 import { fromRotationVector, IDENTITY, multiply, type Mat3 } from './rotation';
 import { GRAVITY_M_S2 } from './sample';
-import type { SensorModel } from './sensor-model';
+import { matrixAt, type SensorModel } from './sensor-model';
 import type { Span, TickLog } from './ticks';
 import { TUNING } from './tuning';
 import { add, cross, norm, scale, subtract, type Vec3 } from './vector';
@@ -16,12 +16,16 @@ export interface Move {
    * time × the g along each axis. They are the turn's sensitivity to bias, gyroMatrix and gSensitivity.
    */
   sums: Float64Array;
+  /** The time-weighted sum as it stood at evenly spaced moments: what a step in the bias then would not reach. */
+  sumsUntil: Mat3[];
   durationS: number;
   /** The angle turned, counting every direction. */
   travelRad: number;
   /** Variance of the turn that lost samples may hide, rad². */
   doubt: number;
 }
+
+const MOMENTS = 12;
 
 /** The phone's turn in tick `i`, coning included, as a rotation vector. */
 export function tickTurn(ticks: TickLog, i: number, model: SensorModel, bias: Vec3): Vec3 {
@@ -30,10 +34,11 @@ export function tickTurn(ticks: TickLog, i: number, model: SensorModel, bias: Ve
 }
 
 export function summariseMove(ticks: TickLog, start: Span, end: Span, model: SensorModel, bias: Vec3): Move {
-  const move = {
+  const move: Move = {
     startFromEnd: IDENTITY,
     bias,
     sums: new Float64Array(63),
+    sumsUntil: [],
     durationS: 0,
     travelRad: 0,
     doubt: 0,
@@ -59,6 +64,8 @@ export function summariseMove(ticks: TickLog, start: Span, end: Span, model: Sen
     move.durationS += seconds;
     move.travelRad += norm(turn);
     move.doubt += ticks.doubt(i);
+    while ((i + 1 - first) * MOMENTS >= (move.sumsUntil.length + 0.5) * (last - first))
+      move.sumsUntil.push(matrixAt(sums, 0));
   }
   return move;
 }

@@ -39,7 +39,7 @@ export const vectorAt = (values: ArrayLike<number>, at: number): Vec3 => [
   values[at + 2],
 ];
 
-const matrixAt = (values: ArrayLike<number>, at: number): Mat3 => [
+export const matrixAt = (values: ArrayLike<number>, at: number): Mat3 => [
   ...vectorAt(values, at),
   ...vectorAt(values, at + 3),
   ...vectorAt(values, at + 6),
