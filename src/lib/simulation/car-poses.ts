@@ -8,6 +8,7 @@ export const PLACING = {
   /** At each prong. */
   rimMm: 0.02,
   wallMm: 0.045,
+  sillMm: 0.05,
   floorMm: 0.09,
   /** How well the hand follows the bubbles. */
   levelDeg: 0.2,
@@ -23,7 +24,7 @@ export const wheelAt = (station: number): Wheel => WHEELS[((station % 4) + 4) % 
 export const headingAtDeg = (station: number): number => 180 * (1 + Math.floor(station / 2));
 
 /** Upright against a face of the car, and levelled by the bubble. */
-function upright(rig: Rig, car: Car, station: number, toeDeg: number, leanDeg: number): Pose {
+function upright(rig: Rig, car: Car, station: number, toeDeg: number, leanDeg: number, seatMm: number): Pose {
   const { random, world } = rig;
   const { imprecision } = world.user;
   const wheel = wheelAt(station);
@@ -32,7 +33,7 @@ function upright(rig: Rig, car: Car, station: number, toeDeg: number, leanDeg: n
   return restingOn(
     worldFromCar(car),
     [headingAtDeg(station) + toeAsHeadingDeg(wheel, toeDeg), leanDeg, spinDeg],
-    seatedWithin(random, PLACING.rimMm * imprecision, world.riseMm),
+    seatedWithin(random, seatMm * imprecision, world.riseMm),
   );
 }
 
@@ -40,13 +41,20 @@ export function onWheel(rig: Rig, car: Car, station: number): Pose {
   const wheel = wheelAt(station);
   const { toe, camber } = car.runoutDeg[wheel];
   const sign = car.rolled ? -1 : 1;
-  return upright(rig, car, station, car.toeDeg[wheel] + sign * toe, -car.camberDeg[wheel] - sign * camber);
+  return upright(
+    rig,
+    car,
+    station,
+    car.toeDeg[wheel] + sign * toe,
+    -car.camberDeg[wheel] - sign * camber,
+    PLACING.rimMm,
+  );
 }
 
 /** Only the outer prongs touch, so the hand sets the lean. */
 export function onSill(rig: Rig, car: Car, station: number): Pose {
   const faceLeanDeg = car.sillSlantDeg + (isLeft(wheelAt(station)) ? 1 : -1) * car.slopeAcrossDeg;
-  const onFace = upright(rig, car, station, car.sillTaperDeg, car.sillSlantDeg);
+  const onFace = upright(rig, car, station, car.sillTaperDeg, car.sillSlantDeg, PLACING.sillMm);
   const leanDeg = rig.random.normal(PLACING.sillLeanDeg * rig.world.user.imprecision);
   return tilted(onFace, [faceLeanDeg - leanDeg, 0, 0]);
 }
