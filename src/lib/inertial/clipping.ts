@@ -4,8 +4,13 @@ import { RAD_PER_DEG } from './vector';
 const LEAST_RANGE = 30 * RAD_PER_DEG;
 /** Close to the widest range that phones have. */
 const WIDEST_RANGE = 1900 * RAD_PER_DEG;
-/** A true peak rounds off; a clipped one is entered by a step larger than this. */
-const CORNER = 0.3 * RAD_PER_DEG;
+/** A true peak rounds off, so the sharper the step into a flat top, the fewer repeats show that it is clipped. */
+const CORNERS = [
+  { step: 15 * RAD_PER_DEG, repeats: 1 },
+  { step: 2 * RAD_PER_DEG, repeats: 2 },
+  { step: 0.3 * RAD_PER_DEG, repeats: 6 },
+];
+const MOST_REPEATS = 14;
 
 /** Watches one gyroscope axis for a flat top, since phones do not say what their range is. */
 export class ClipWatch {
@@ -27,6 +32,7 @@ export class ClipWatch {
       return Math.abs(rate) > WIDEST_RANGE;
     }
     const atExtreme = rate === this.highest || rate === this.lowest;
-    return ++this.repeats >= (atExtreme && this.entry > CORNER ? 3 : 9);
+    const corner = atExtreme ? CORNERS.find(({ step: least }) => this.entry > least) : undefined;
+    return ++this.repeats >= (corner?.repeats ?? MOST_REPEATS);
   }
 }
