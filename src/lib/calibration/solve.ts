@@ -1,7 +1,7 @@
 import { SENSORS_DISAGREE } from '../capture/faults';
 import type { Hold, HoldCapture } from '../capture/hold-capture';
 import { X } from '../inertial/bracket-attitude';
-import { fitSegments, SENSORS_DISAGREE_CHI_SQUARED } from '../inertial/fit';
+import { fitSegments, sensorsAgree } from '../inertial/fit';
 import { halfWidthDeg } from '../inertial/gaussian';
 import { column, fromRotationVector, multiply } from '../inertial/rotation';
 import { measureRoughness, USUAL_ROUGHNESS } from '../inertial/roughness';
@@ -44,7 +44,7 @@ export function solveCalibration(capture: HoldCapture, taken: Record<Calibration
     if (pass < PASSES) continue;
 
     const gyroError = Math.max(...model.values.slice(STATE.gyroMatrix, STATE.gSensitivity).map(Math.abs));
-    if (!(fit.worstTilt < SENSORS_DISAGREE_CHI_SQUARED && gyroError < LARGEST_GYRO_ERROR)) {
+    if (!(sensorsAgree(fit) && gyroError < LARGEST_GYRO_ERROR)) {
       return { state: 'failed', reasons: [SENSORS_DISAGREE] };
     }
     if (surfaces.missed.length) {

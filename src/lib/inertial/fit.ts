@@ -20,7 +20,7 @@ export interface Prior {
 export interface Roughness {
   /** The bias's wander in 1 s, as a share of the gyroscope's Allan deviation at 1 s. */
   biasWalk: number;
-  /** 1σ of the bias's ramp as the phone warms, rad/s². */
+  /** 1σ of the bias's ramp in 1 s as the phone warms, as a share of the same. */
   ramp: number;
   /** m/s² in a hold's mean. */
   accel: number;
@@ -44,7 +44,9 @@ export interface Fit {
 }
 
 /** A `worstTilt` above this is no noise: the phone turned and the gyroscope did not see it. */
-export const SENSORS_DISAGREE_CHI_SQUARED = 40;
+const DISAGREEING_CHI_SQUARED = 40;
+
+export const sensorsAgree = ({ worstTilt }: Fit): boolean => worstTilt < DISAGREEING_CHI_SQUARED;
 
 const AXES = [0, 1, 2] as const;
 const UNKNOWN_BIAS = (10 * RAD_PER_DEG) ** 2;
@@ -64,7 +66,7 @@ export function fitSegments(run: Segments, prior: Prior, roughness: Roughness, k
   const belief = startBelief(
     prior,
     segments[0].plateau.rate,
-    roughness,
+    roughness.ramp * noise,
     STATE_SIZE + 3 * kept + SPARE_STATES,
   );
   const fit: Fit = { belief, holds: [], worstTilt: 0 };
@@ -107,13 +109,13 @@ export function fitSegments(run: Segments, prior: Prior, roughness: Roughness, k
   return fit;
 }
 
-function startBelief(prior: Prior, rate: Vec3, roughness: Roughness, capacity: number): Gaussian {
+function startBelief(prior: Prior, rate: Vec3, rampSigma: number, capacity: number): Gaussian {
   const belief = new Gaussian(capacity);
   belief.size = MODEL_SIZE;
   belief.mean.set(prior.mean);
   belief.covariance.set(prior.covariance);
   for (const k of AXES) belief.append(rate[k], UNKNOWN_BIAS);
-  AXES.forEach(() => belief.append(0, roughness.ramp ** 2));
+  AXES.forEach(() => belief.append(0, rampSigma ** 2));
   AXES.forEach(() => belief.append(0, TUNING.earthRadPerS ** 2));
   // The first heading defines the world's axes.
   for (const k of AXES) belief.append(0, k === 2 ? 0 : UNKNOWN_TILT);
@@ -124,7 +126,7 @@ function passTime(belief: Gaussian, seconds: number, noise: number, roughness: R
   for (const k of AXES) {
     belief.shift(STATE.bias + k, { value: 0, index: [STATE.ramp + k], weight: [seconds] });
     belief.widen(STATE.bias + k, STATE.bias + k, (roughness.biasWalk * noise) ** 2 * seconds);
-    belief.widen(STATE.ramp + k, STATE.ramp + k, (roughness.ramp ** 2 * seconds) / TUNING.warmingS);
+    belief.widen(STATE.ramp + k, STATE.ramp + k, ((roughness.ramp * noise) ** 2 * seconds) / TUNING.warmingS);
   }
 }
 

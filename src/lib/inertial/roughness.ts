@@ -1,6 +1,5 @@
 import type { Segments } from './evidence';
 import { fitSegments, type Prior, type Roughness } from './fit';
-import { RAD_PER_DEG } from './vector';
 
 /** For each noise level: its usual value first, then the values that evidence can raise it to. */
 export type Ladders<Levels> = { [Name in keyof Levels]: readonly number[] };
@@ -38,7 +37,7 @@ export function likeliestLevels<Levels extends { [Name in keyof Levels]: number 
 
 const LADDERS: Ladders<Roughness> = {
   biasWalk: [0.07, 0.15, 0.35, 0.8, 2, 5],
-  ramp: [0.00006, 0.00025, 0.001].map((degPerS2) => degPerS2 * RAD_PER_DEG),
+  ramp: [0.013, 0.05, 0.2],
   accel: [0.001, 0.003, 0.008, 0.02],
   turn: [1e-5, 8e-5, 2.5e-4, 8e-4, 2.5e-3],
 };

@@ -4,8 +4,8 @@ import { POSE_DOUBT, priorFrom } from '../calibration/priors';
 import type { SensorCalibration } from '../calibration/record';
 import { SENSORS_DISAGREE } from '../capture/faults';
 import type { HoldCapture } from '../capture/hold-capture';
-import type { Segments } from '../inertial/evidence';
-import { fitSegments, SENSORS_DISAGREE_CHI_SQUARED, type Fit, type Prior } from '../inertial/fit';
+import type { Segment, Segments } from '../inertial/evidence';
+import { fitSegments, sensorsAgree, type Fit, type Prior } from '../inertial/fit';
 import { fromRotationVector, multiply, type Mat3 } from '../inertial/rotation';
 import { measureRoughness, USUAL_ROUGHNESS } from '../inertial/roughness';
 import { SensorModel, STATE, vectorAt } from '../inertial/sensor-model';
@@ -14,12 +14,13 @@ import { LIMITS } from '../limits';
 import { anglesOf } from './angles';
 import { fittedHolds, headingOf, pointerOf, type FittedHold } from './bearings';
 import { CarFit, type Slip } from './car-fit';
+import { mishapReason, NOISE_REASON, sensorReason } from './cause';
 import { driftReasons, measureDrift } from './drift';
 import { holdEquations, roughCar, UNKNOWN, type HoldEquation } from './equations';
-import type { LapOutcome } from './measurement';
-import type { LapHold } from './order';
+import type { LapOutcome, Reading } from './measurement';
+import { HOLDS_PER_ROUND, type LapHold } from './order';
 import { takeReadings } from './readings';
-import { camberReasons, sillReasons } from './revisits';
+import { revisitReasons } from './revisits';
 
 export interface Verdict {
   outcome: LapOutcome;
@@ -44,6 +45,8 @@ const SLIP_ODDS = { allowed: -1, failed: 4.5, ended: 9 };
 const RESEAT_DEG = 0.4;
 /** χ² of the lap's full turn from which the gyroscope no longer matches its calibration. */
 const TURN_CHI_SQUARED = 30;
+/** Later rests can still move the spread a little, but not back under its limit from here. */
+const SURE_SPREAD_DEG = 1.25 * LIMITS.spreadDeg;
 const LARGEST_TOE_DEG = 4;
 /** A total toe less certain than this is no use for setting it. */
 const WIDEST_INTERVAL_DEG = 0.2;
@@ -58,6 +61,7 @@ export class LapJudge {
   readonly model: SensorModel;
   readonly phoneFromBracket: Mat3;
   private readonly prior: Prior;
+  private roughness = USUAL_ROUGHNESS;
 
   constructor(calibration: SensorCalibration) {
     this.model = new SensorModel(calibration.model);
@@ -65,16 +69,23 @@ export class LapJudge {
     this.prior = priorFrom(calibration);
   }
 
-  /** |A − B| in heading. */
-  repeatDiffDeg(capture: HoldCapture, a: LapHold, b: LapHold): number {
-    const fit = fitSegments(this.segments(capture, [a, b], RECENT_PLATEAUS), this.prior, USUAL_ROUGHNESS);
+  /** |A − B| in heading, and anything in the sensors that would explain it. */
+  repeat(capture: HoldCapture, a: LapHold, b: LapHold): { diffDeg: number; cause: string | null } {
+    const run = this.segments(capture, [a, b], RECENT_PLATEAUS);
+    const fit = fitSegments(run, this.prior, USUAL_ROUGHNESS);
     const [first, second] = fittedHolds([a, b], fit, this.phoneFromBracket);
-    return Math.abs(fit.belief.meanOf(headingOf(second, pointerOf(first)))) * DEG_PER_RAD;
+    return {
+      diffDeg: Math.abs(fit.belief.meanOf(headingOf(second, pointerOf(first)))) * DEG_PER_RAD,
+      cause: sensorReason(since(a, run)),
+    };
   }
 
   /** At the end of a visit. */
   soFar(capture: HoldCapture, taken: readonly LapHold[]): Progress {
-    const fit = fitSegments(this.segments(capture, taken), this.prior, USUAL_ROUGHNESS);
+    const run = this.segments(capture, taken);
+    let fit = fitSegments(run, this.prior, this.roughness);
+    // Measuring the roughness is slow, so it waits until the usual one would end the lap.
+    if (!sensorsAgree(fit)) fit = this.fitAtOwnRoughness(run);
     const holds = fittedHolds(taken, fit, this.phoneFromBracket);
     const { trouble } = checkCradle(
       fit,
@@ -82,15 +93,10 @@ export class LapJudge {
       holdEquations(holds, fit.belief, roughCar(holds)),
       SLIP_ODDS.ended,
     );
-    const { wheel, round } = holds[holds.length - 1];
-    const strayed =
-      round > holds[0].round &&
-      measureDrift(takeReadings(fit, holds).readings).spreadDeg > 1.5 * LIMITS.spreadDeg;
-    const warning = `The rounds disagree at the ${WHEEL_NAMES[wheel]}. Did the steering move? Finish, then go one more round.`;
     const mountTurn = fromRotationVector(vectorAt(fit.belief.mean, STATE.mount));
     return {
-      fatal: trouble,
-      warning: strayed ? warning : null,
+      fatal: sensorsAgree(fit) ? trouble : SENSORS_DISAGREE,
+      warning: holds.length > HOLDS_PER_ROUND ? earlyWarning(takeReadings(fit, holds).readings) : null,
       phoneFromBracket: multiply(this.phoneFromBracket, mountTurn),
     };
   }
@@ -98,25 +104,23 @@ export class LapJudge {
   /** `taken` is two whole rounds. Only a lap that passes every gate gets the fully tied fit. */
   whole(capture: HoldCapture, taken: readonly LapHold[], repeatDiffDeg: Record<Wheel, number>): Verdict {
     const run = this.segments(capture, taken);
-    const fit = fitSegments(run, this.prior, measureRoughness(run, this.prior));
-    if (!(fit.worstTilt < SENSORS_DISAGREE_CHI_SQUARED)) return refuse([SENSORS_DISAGREE]);
+    const fit = this.fitAtOwnRoughness(run);
+    if (!sensorsAgree(fit)) return refuse([SENSORS_DISAGREE]);
     const holds = fittedHolds(taken, fit, this.phoneFromBracket);
     const worldFromCar = roughCar(holds);
     const equations = holdEquations(holds, fit.belief, worldFromCar);
     const { trouble, slip } = checkCradle(fit, holds, equations, SLIP_ODDS.failed);
     if (trouble) return refuse([trouble]);
 
-    const { readings, turnSurprise } = takeReadings(fit, holds);
-    const { residuals, ...drift } = measureDrift(readings);
-    const biasStepped = run.segments.some(
-      ({ step, move, plateau }) => step && move && plateau.from > taken[0].from,
-    );
-    const reasons = [
-      ...driftReasons({ ...drift, residuals }, biasStepped),
-      ...camberReasons(readings),
-      ...sillReasons(readings),
-    ];
-    if (reasons.length) return refuse(reasons, true);
+    const { readings, turnSurprise, changeCovariance } = takeReadings(fit, holds);
+    const { residualsDeg, ...drift } = measureDrift(readings);
+    const [broken, causes] = [driftReasons(drift), revisitReasons(readings)];
+    if (causes.length) return refuse([...broken, ...causes], true);
+    if (broken.length) {
+      const cause =
+        mishapReason(residualsDeg, changeCovariance) ?? sensorReason(since(taken[0], run), this.roughness);
+      return refuse([...broken, cause ?? NOISE_REASON], true);
+    }
     if (turnSurprise > TURN_CHI_SQUARED) {
       return refuse([
         'The walk round the car did not add up to a full turn. Let the phone settle to the temperature here, then calibrate again.',
@@ -141,9 +145,26 @@ export class LapJudge {
     return { outcome: { state: 'complete', measurement: { ...angles, ...drift, readings } }, canGoOn: false };
   }
 
+  private fitAtOwnRoughness(run: Segments): Fit {
+    this.roughness = measureRoughness(run, this.prior);
+    return fitSegments(run, this.prior, this.roughness);
+  }
+
   private segments(capture: HoldCapture, holds: readonly LapHold[], recent?: number): Segments {
     return capture.evidence.segments(holds, capture.openRest, this.model, POSE_DOUBT.calibrated, recent);
   }
+}
+
+const since = (hold: LapHold, { segments }: Segments): Segment[] =>
+  segments.filter(({ plateau }) => plateau.from >= hold.to);
+
+/** In the second round, when the wheels so far are enough to fail the lap. */
+function earlyWarning(readings: readonly Reading[]): string | null {
+  const { wheel } = readings[readings.length - 1];
+  const doomed = measureDrift(readings).spreadDeg > SURE_SPREAD_DEG || revisitReasons(readings).length > 0;
+  return doomed
+    ? `The two rounds disagree by the ${WHEEL_NAMES[wheel]} wheel. Finish this round, then go one more.`
+    : null;
 }
 
 /** Judged on tilts alone, so that a wheel that moved is not blamed on the phone. */

@@ -13,6 +13,8 @@ export interface Readings {
   readings: Reading[];
   /** χ² of the lap's full turn against the calibrated scale. */
   turnSurprise: number;
+  /** Of the sensors' error in each wheel's change between visits. */
+  changeCovariance: number[][];
 }
 
 /**
@@ -29,12 +31,16 @@ export function takeReadings(fit: Fit, holds: readonly FittedHold[]): Readings {
     holds.some((hold) => hold.wheel === wheel && hold.round > first.round),
   );
   const belief = fit.belief.copy();
-  const closure = combine(
-    holds.flatMap(({ wheel, kind, round }, i) => {
-      if (stanceOf(kind) !== 'wheel' || !revisited.includes(wheel)) return [];
-      return [[(round > first.round ? 0.5 : -0.5) / revisited.length, headings[i]] as const];
-    }),
+  const changes = revisited.map((revisit) =>
+    combine(
+      holds.flatMap(({ wheel, kind, round }, i) =>
+        wheel === revisit && stanceOf(kind) === 'wheel'
+          ? [[round > first.round ? 0.5 : -0.5, headings[i]] as const]
+          : [],
+      ),
+    ),
   );
+  const closure = combine(changes.map((change) => [1 / changes.length, change]));
   const turnSurprise = revisited.length
     ? belief.observeZero(closure, seatVariance(X, RIM_SEAT_MM[0]) / revisited.length)
     : 0;
@@ -56,5 +62,5 @@ export function takeReadings(fit: Fit, holds: readonly FittedHold[]): Readings {
       stdDevDeg: Math.sqrt(Math.max(0, belief.varianceOf(heading))) * DEG_PER_RAD,
     };
   });
-  return { readings, turnSurprise };
+  return { readings, turnSurprise, changeCovariance: belief.covarianceOf(changes) };
 }

@@ -1,4 +1,4 @@
-import { WHEEL_NAMES, WHEELS } from '../alignment/wheels';
+import { axleOf, WHEEL_NAMES, WHEELS, type Wheel } from '../alignment/wheels';
 import { mean } from '../statistics';
 import type { Reading } from './measurement';
 import { stanceOf } from './order';
@@ -8,8 +8,8 @@ const CAMBER_REPEAT_DEG = 0.2;
 const SILL_REPEAT_DEG = 0.25;
 
 /** Two wheels on one side can share a heading, so a visit to the wrong one may show only in its lean. */
-export function camberReasons(readings: readonly Reading[]): string[] {
-  return WHEELS.flatMap((wheel) => {
+function camberReasons(readings: readonly Reading[], wheels: Wheel[]): string[] {
+  return wheels.flatMap((wheel) => {
     const onRim = readings.filter((it) => it.wheel === wheel && stanceOf(it.kind) === 'wheel');
     const lean = (visit: number): number =>
       mean(onRim.filter((it) => it.visit === visit).map((it) => it.rollDeg));
@@ -22,8 +22,8 @@ export function camberReasons(readings: readonly Reading[]): string[] {
 }
 
 /** Each sill is compared with its own wheel, so that drift plays no part. */
-export function sillReasons(readings: readonly Reading[]): string[] {
-  return (['RL', 'RR'] as const).flatMap((wheel) => {
+function sillReasons(readings: readonly Reading[], wheels: Wheel[]): string[] {
+  return wheels.flatMap((wheel) => {
     const of = (kind: string): number[] =>
       readings.filter((it) => it.wheel === wheel && it.kind === kind).map(({ headingDeg }) => headingDeg);
     const [sill, rim] = [of('sill'), of('B')];
@@ -34,4 +34,16 @@ export function sillReasons(readings: readonly Reading[]): string[] {
           `The two sill readings by the ${WHEEL_NAMES[wheel]} wheel disagree. Use the same upright, flat spot each time.`,
         ];
   });
+}
+
+/** Of the wheels that have been visited twice. */
+export function revisitReasons(readings: readonly Reading[]): string[] {
+  const wheels = WHEELS.filter((wheel) => readings.some((it) => it.wheel === wheel && it.visit === 2));
+  return [
+    ...sillReasons(
+      readings,
+      wheels.filter((wheel) => axleOf(wheel) === 'rear'),
+    ),
+    ...camberReasons(readings, wheels),
+  ];
 }

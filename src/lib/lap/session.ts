@@ -19,6 +19,9 @@ const MOST_CLOCKWISE = 1;
 /** Whole holds in the wrong place, one after another, from which the user has lost their place in the lap. */
 const MOST_MISPLACED = 4;
 
+const BADLY_SEATED = 'Clean the lip, keep the prongs off the tire and wheel weights, and use the same spot.';
+const CLOCKWISE =
+  "The lap went clockwise round the car, so left and right are most likely swapped. Left is as seen from the driver's seat: start at the front left and keep the car on your left.";
 const NEVER_LEVEL =
   'The bracket did not come level. If it looked level, the phone has moved in its cradle: calibrate again.';
 
@@ -41,8 +44,8 @@ export class LapSession implements Session<LapView> {
   private failedRepeat: LapView['failedRepeat'] = null;
   private warning: string | null = null;
   private outcome: LapOutcome | null = null;
-  /** The failure that another round is there to mend; it stands if that round is not finished. */
-  private mending: LapOutcome | null = null;
+  /** The reasons that another round is there to mend; they stand if that round is not finished. */
+  private mending: string[] = [];
   private over = false;
 
   constructor(
@@ -102,25 +105,24 @@ export class LapSession implements Session<LapView> {
   }
 
   private take(taken: Hold): void {
-    const hold = { ...taken, ...this.step, repeatDiffDeg: 0 };
+    const hold = { ...taken, ...this.step };
     this.outcome = this.failedRepeat = null;
     this.misplaced = 0;
     this.offLevel = false;
     if (hold.kind === 'A') this.checkWinding(hold);
-    if (hold.kind === 'B')
-      hold.repeatDiffDeg = this.judge.repeatDiffDeg(this.capture, this.lastOnWheel!, hold);
+    const repeat = hold.kind === 'B' ? this.judge.repeat(this.capture, this.lastOnWheel!, hold) : null;
     if (stanceOf(hold.kind) === 'wheel') this.lastOnWheel = hold;
-    if (!(hold.repeatDiffDeg <= LIMITS.repeatDeg)) return this.failRepeat(hold.wheel);
-    this.holds.push(hold);
+    if (repeat && !(repeat.diffDeg <= LIMITS.repeatDeg)) return this.failRepeat(hold.wheel, repeat.cause);
+    this.holds.push({ ...hold, repeatDiffDeg: repeat?.diffDeg ?? 0 });
     if (hold.kind === 'floor') this.endVisit();
   }
 
-  private failRepeat(wheel: Wheel): void {
+  private failRepeat(wheel: Wheel, cause: string | null): void {
     const triesLeft = LIMITS.repeatTries - ++this.failedTries;
     if (triesLeft === 0) {
       return this.fail([
-        `The two readings of the ${WHEEL_NAMES[wheel]} wheel disagreed ${LIMITS.repeatTries} times. Clean the lip, keep the prongs off the tire and wheel weights, and use the same spot.`,
-        ...(this.suspicion ? [this.suspicion] : []),
+        `The two readings of the ${WHEEL_NAMES[wheel]} wheel disagreed ${LIMITS.repeatTries} times.`,
+        cause ?? this.suspicion ?? BADLY_SEATED,
       ]);
     }
     this.holds.pop();
@@ -132,13 +134,7 @@ export class LapSession implements Session<LapView> {
     const last = this.lastOnWheel;
     if (!last || isLeft(last.wheel) === isLeft(hold.wheel) || this.poses.turnRad(last.pose, hold.pose) > 0)
       return;
-    const advice =
-      "Left is as seen from the driver's seat: start at the front left and keep the car on your left.";
-    if (++this.clockwise > MOST_CLOCKWISE) {
-      return this.fail([
-        `The lap went clockwise round the car, so left and right are most likely swapped. ${advice}`,
-      ]);
-    }
+    if (++this.clockwise > MOST_CLOCKWISE) return this.fail([CLOCKWISE]);
     this.warn('You turned clockwise to get here. Keep the car on your left, and always turn left.');
   }
 
@@ -157,9 +153,10 @@ export class LapSession implements Session<LapView> {
       Math.max(...lap.map((it) => (it.wheel === wheel ? it.repeatDiffDeg : 0))),
     );
     const { outcome, canGoOn } = this.judge.whole(this.capture, lap, repeats);
-    this.warning = this.mending = null;
-    if (!canGoOn) return this.finish(outcome);
-    this.outcome = this.mending = outcome;
+    this.warning = null;
+    if (outcome.state === 'complete' || !canGoOn) return this.finish(outcome);
+    this.outcome = outcome;
+    this.mending = outcome.reasons;
     this.rounds++;
     this.onCue('trouble');
   }
@@ -190,8 +187,7 @@ export class LapSession implements Session<LapView> {
       this.over = true;
       return this.capture.stop();
     }
-    const earlier = this.mending?.state === 'failed' ? this.mending.reasons : [];
-    this.finish({ state: 'failed', reasons: [...reasons, ...earlier] });
+    this.finish({ state: 'failed', reasons: [...reasons, ...this.mending] });
   }
 
   private finish(outcome: LapOutcome): void {
