@@ -21,6 +21,14 @@ const SAME_CHI_SQUARED = 12;
 /** An odd stretch of more plateaus than this is a bias of its own. */
 const LONGEST_TURNING = 2;
 
+/** A rest with no plateau long enough to trust is a hand that nearly stopped. */
+function isAllScraps(plateaus: readonly Plateau[], at: number): boolean {
+  const { from, to } = plateaus[at];
+  return plateaus
+    .slice(Math.max(0, at - 1), at + 2)
+    .every((other) => other.to < from || other.from > to || other.weightS < TUNING.scrapS);
+}
+
 /**
  * Finds where the system re-estimated the gyroscope's bias, as Android does.
  * `poseDoubt` is the 1σ of the g-sensitivity that `model` has not removed, rad/s per g.
@@ -79,8 +87,21 @@ export function trackBias(
     return best.at ? [...split(run.slice(0, best.at)), ...split(run.slice(best.at))] : [run];
   };
 
-  const steady = plateaus.filter(({ tilting }) => !tilting);
-  const turning = new Set(plateaus.filter(({ tilting }) => tilting));
+  /** A hand's creep at one end of a rest looks like a step, but the rests around it agree better without it. */
+  const creeps = (before: Plateau, plateau: Plateau, after: Plateau): boolean => {
+    const sides = [between([before], [plateau]).chiSquared, between([plateau], [after]).chiSquared];
+    const across = between([before], [after]).chiSquared;
+    return Math.max(...sides) > TUNING.stepChiSquared && across < Math.min(...sides, SAME_CHI_SQUARED);
+  };
+
+  const steady: Plateau[] = [];
+  const turning = new Set<Plateau>();
+  plateaus.forEach((plateau, i) => {
+    const [before, after] = [steady.at(-1), plateaus[i + 1]];
+    if (plateau.tilting || isAllScraps(plateaus, i) || (before && after && creeps(before, plateau, after)))
+      turning.add(plateau);
+    else steady.push(plateau);
+  });
   const runs = split(steady);
   const stepAt = new Map<Plateau, Vec3>();
   let current = runs[0];
