@@ -5,6 +5,7 @@ export type RunFault = SampleFault | 'too-long';
 
 export const FAULT_REASONS: Record<RunFault, string> = {
   gap: 'Sensor samples were lost, so the phone lost track of its heading. Close other apps and turn off battery saver.',
+  slow: 'The sensors slowed down too far to follow the bracket. Close other apps and turn off battery saver.',
   clipped:
     'The bracket was swung or knocked faster than the gyroscope can measure. Move it smoothly and set it down gently.',
   clock:

@@ -21,7 +21,7 @@ export interface HoldGuide {
   taken(hold: Hold): void;
   /** The user held a wrong pose for as long as a reading takes. */
   refused?(pose: Pose): void;
-  /** The heading was lost after the first hold, or time is up. */
+  /** The heading was lost after the first hold, the sensors are too slow, or time is up. */
   fault(fault: RunFault): void;
 }
 
@@ -92,7 +92,8 @@ export class HoldCapture {
   private onTick(fault: SampleFault | null): void {
     const { ticks } = this;
     if (ticks.startS(ticks.length) > LIMITS.longestRunS) return this.guide.fault('too-long');
-    if (fault && (this.holdsTaken > 0 || this.phase === 'reading')) return this.guide.fault(fault);
+    const begun = this.holdsTaken > 0 || this.phase === 'reading';
+    if (fault && (begun || fault === 'slow')) return this.guide.fault(fault);
     const restFrom = this.stillness.since;
     this.stillness.update(fault !== null);
     this.tracker.update();

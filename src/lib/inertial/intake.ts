@@ -5,12 +5,14 @@ import { TUNING } from './tuning';
 import { norm, RAD_PER_DEG, scale, subtract, ZERO, type Vec3 } from './vector';
 
 /** Why the heading was lost in a tick. */
-export type SampleFault = 'gap' | 'clipped' | 'clock';
+export type SampleFault = 'gap' | 'slow' | 'clipped' | 'clock';
 
 /** A tick with a fault says nothing about how far the phone turned. */
 const LOST_RAD2 = 1;
 /** Any wait this long is a gap, however slow the sensor has become. */
 const SLOWEST_STEP_S = 0.022;
+/** Each gap raises the usual step. Past this, nearly all samples are gaps, and a slow turn would be bridged away. */
+const HOPELESS_STEP_S = 0.03;
 /** Samples out of order are squared against the gaps around them after this long. */
 const REORDER_S = 0.25;
 /** This many samples in a row from the past mean that the clock was set back. */
@@ -123,6 +125,7 @@ export class Intake {
     this.surplus -= Math.round(gapS / this.stepS) - 1;
     this.surplusAtS = t;
     this.stepS *= 1.05;
+    if (this.stepS > HOPELESS_STEP_S) this.fault = 'slow';
   }
 
   private closeTick(): void {
