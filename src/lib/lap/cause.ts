@@ -14,11 +14,12 @@ interface Mishap {
   reason: string;
 }
 
+const RECENTER = 'Center the steering wheel, fix it in place, and measure again.';
+
 const MISHAPS: Mishap[] = [
   {
     wheels: ['FL', 'FR'],
-    reason:
-      'Both front wheels turned the same way, so the steering most likely moved. Hold the steering wheel still.',
+    reason: 'Both front wheels turned the same way, so the steering most likely moved.',
   },
   {
     wheels: ['RR', 'FR'],
@@ -32,13 +33,19 @@ const MISHAPS: Mishap[] = [
 
 const MISHAP_RAD = 0.3 * RAD_PER_DEG;
 const SHARED_RAD = 5 * RAD_PER_DEG;
-/** Noise is the usual cause, so a mishap is named only when it is this much likelier, as a logarithm. */
-const MISHAP_ODDS = 2;
+/** Noise is the usual cause. These are the log odds against it from which a mishap is named, and acted on. */
+const MISHAP_ODDS = { named: 2, sure: 4 };
 /** Lost samples are named when they may hide this much turn. */
 const LOST_RAD = 0.03 * RAD_PER_DEG;
 
-/** The mishap that best explains each wheel's change between visits, or null when sensor error alone does. */
-export function mishapReason(residualsDeg: readonly number[], covariance: number[][]): string | null {
+/**
+ * The mishap that best explains each wheel's change between visits, or null when sensor error alone does.
+ * Another round would agree with steering that is off center, so it cannot mend that.
+ */
+export function likelyMishap(
+  residualsDeg: readonly number[],
+  covariance: number[][],
+): { reason: string; mendable: boolean } | null {
   const logLikelihood = (moved: Wheel[]): number => {
     const equations = WHEELS.map((wheel, i) => ({
       residual: residualsDeg[i] * RAD_PER_DEG,
@@ -49,7 +56,11 @@ export function mishapReason(residualsDeg: readonly number[], covariance: number
   };
   const scores = MISHAPS.map(({ wheels }) => logLikelihood(wheels));
   const best = Math.max(...scores);
-  return best > logLikelihood([]) + MISHAP_ODDS ? MISHAPS[scores.indexOf(best)].reason : null;
+  const odds = best - logLikelihood([]);
+  if (odds < MISHAP_ODDS.named) return null;
+  const { wheels, reason } = MISHAPS[scores.indexOf(best)];
+  const steered = odds > MISHAP_ODDS.sure && wheels.every((wheel) => axleOf(wheel) === 'front');
+  return { reason: steered ? `${reason} ${RECENTER}` : reason, mendable: !steered };
 }
 
 /** What the sensors did in these moves, beyond their usual noise, that spoils a heading. */

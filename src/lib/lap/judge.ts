@@ -14,7 +14,7 @@ import { LIMITS } from '../limits';
 import { anglesOf } from './angles';
 import { fittedHolds, headingOf, pointerOf, type FittedHold } from './bearings';
 import { CarFit, type Slip } from './car-fit';
-import { mishapReason, NOISE_REASON, sensorReason } from './cause';
+import { likelyMishap, NOISE_REASON, sensorReason } from './cause';
 import { driftReasons, measureDrift } from './drift';
 import { holdEquations, roughCar, UNKNOWN, type HoldEquation } from './equations';
 import type { LapOutcome, Reading } from './measurement';
@@ -115,11 +115,12 @@ export class LapJudge {
     const { readings, turnSurprise, changeCovariance } = takeReadings(fit, holds);
     const { residualsDeg, ...drift } = measureDrift(readings);
     const [broken, causes] = [driftReasons(drift), revisitReasons(readings)];
-    if (causes.length) return refuse([...broken, ...causes], true);
-    if (broken.length) {
-      const cause =
-        mishapReason(residualsDeg, changeCovariance) ?? sensorReason(since(taken[0], run), this.roughness);
-      return refuse([...broken, cause ?? NOISE_REASON], true);
+    if (broken.length || causes.length) {
+      const mishap = likelyMishap(residualsDeg, changeCovariance);
+      if (mishap && !mishap.mendable) return refuse([...broken, ...causes, mishap.reason]);
+      if (causes.length) return refuse([...broken, ...causes], true);
+      const cause = mishap?.reason ?? sensorReason(since(taken[0], run), this.roughness) ?? NOISE_REASON;
+      return refuse([...broken, cause], true);
     }
     if (turnSurprise > TURN_CHI_SQUARED) {
       return refuse([
@@ -163,7 +164,7 @@ function earlyWarning(readings: readonly Reading[]): string | null {
   const { wheel } = readings[readings.length - 1];
   const doomed = measureDrift(readings).spreadDeg > SURE_SPREAD_DEG || revisitReasons(readings).length > 0;
   return doomed
-    ? `The two rounds disagree by the ${WHEEL_NAMES[wheel]} wheel. Finish this round, then go one more.`
+    ? `The rounds disagree by the ${WHEEL_NAMES[wheel]} wheel. If the steering moved, start again. If not, finish this round and go one more.`
     : null;
 }
 

@@ -12,10 +12,21 @@ function walk({ seed = 8, user = {}, fault = undefined, extraRounds = 0 } = {}) 
   const session = new LapSession(driveCalibration(world).outcome.calibration);
   const stream = lapStream(world, () => session.view(), { fault });
   const flagged = new Set();
+  let warnedAt;
   const outcomes = driveLap(stream, session, extraRounds, {
-    onView: ({ failedRepeat }) => failedRepeat && flagged.add(failedRepeat.wheel),
+    onView: ({ failedRepeat, warning, step }) => {
+      if (failedRepeat) flagged.add(failedRepeat.wheel);
+      if (warning) warnedAt ??= step;
+    },
   });
-  return { outcomes, outcome: outcomes.at(-1), truth: stream.truths.at(-1), flagged, view: session.view() };
+  return {
+    outcomes,
+    outcome: outcomes.at(-1),
+    truth: stream.truths.at(-1),
+    flagged,
+    warnedAt,
+    view: session.view(),
+  };
 }
 
 function expectRight({ outcome, truth }) {
@@ -44,15 +55,41 @@ describe('a lap from raw samples', () => {
     expectRight(walk({ fault: { kind: 'bias-step', at: 0.4, size: 0.15, during: 'rest' } }));
   });
 
-  it('mends moved steering with one more round', () => {
-    const lap = walk({ fault: { kind: 'steering-moved', at: 0.5, size: 0.4 }, extraRounds: 1 });
-    expect(lap.outcomes[0].reasons.join(' ')).toMatch(/steering most likely moved/);
+  it('mends a prong that was off the lip with one more round', () => {
+    const lap = walk({ fault: { kind: 'prong-on-tire', at: 0.15, size: 0.2 }, extraRounds: 1 });
+    expect(lap.outcomes[0].reasons.at(-1)).toMatch(/rear left wheel/);
+    expectRight(lap);
+  });
+
+  it.each([0.2, 0.5, 0.7])('offers no further round once the steering has moved (at %f)', (at) => {
+    const { outcomes, view } = walk({ fault: { kind: 'steering-moved', at, size: 0.4 }, extraRounds: 1 });
+    expect(outcomes).toHaveLength(1);
+    expect(view.canGoOn).toBe(false);
+    expect(outcomes[0].reasons.at(-1)).toMatch(/steering.*Center the steering wheel/);
+  });
+
+  it('blames noise, not the car, for a slow lap that misses widely', () => {
+    const { outcome, view } = walk({ seed: 7, user: { lapS: 360 } });
+    expect(outcome.reasons.at(-1)).toMatch(/gyroscope noise/);
+    expect(view.canGoOn).toBe(true);
+  });
+
+  it('warns at the wheel that reads differently', () => {
+    const { warnedAt } = walk({ fault: { kind: 'wheel-moved', at: 0.3, size: 0.27 } });
+    expect(warnedAt).toMatchObject({ round: 2, wheel: 'RR', kind: 'A' });
+  });
+
+  it('keeps its heading when the system takes a slow slide for a bias', () => {
+    const fault = { kind: 'bias-tracked-at-rest', at: 0.72, size: 6.1, during: 'move' };
+    const lap = walk({ seed: 1240, user: createWorld({ seed: 1240 }).user, fault, extraRounds: 1 });
+    expect(lap.outcomes).toHaveLength(2);
     expectRight(lap);
   });
 
   it.each([
     [{ kind: 'gap', at: 0.25, size: 0.8 }, /samples were lost/, 7],
     [{ kind: 'clipping', at: 0.25, size: 250 }, /faster than the gyroscope/, 7],
+    [{ kind: 'rate-change', at: 0.25, size: 35, during: 'rest' }, /slowed down/, 8],
     [{ kind: 'backward-time', at: 0.25, size: 2 }, /clock/, 7],
     [{ kind: 'slip-every-try', at: 0, size: 0.3 }, /disagreed 3 times/, 1],
     [{ kind: 'mirrored', at: 0, size: 1 }, /clockwise/, 15],

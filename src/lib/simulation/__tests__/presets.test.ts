@@ -45,7 +45,7 @@ describe('the demo', () => {
     ['slip', ['complete']],
     ['slips-thrice', ['failed']],
     ['closure', ['failed', 'complete']],
-    ['steering-moved', ['failed', 'complete']],
+    ['steering-moved', ['failed']],
     ['phone-shifted', ['failed']],
     ['mirrored', ['failed']],
     ['gap', ['failed']],
