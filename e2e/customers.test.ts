@@ -37,7 +37,7 @@ test('without a Mechanic plan, Customers and Shop Profile lead to Plans', async 
   for (const path of ['/customers', '/customers/new', '/shop-profile']) {
     await page.goto(path);
     await tap(page, 'See plans');
-    await page.waitForURL('**/plans?first=mechanic');
+    await page.waitForURL('**/plans?for=mechanic');
   }
 });
 

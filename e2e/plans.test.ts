@@ -81,4 +81,6 @@ test('an expired yearly plan falls back to the one-time plan, and can be bought 
   await tap(page, 'Buy Mobile Mechanic');
   await see(page, 'Paid until');
   expect(await shown(page, 'view-only').count()).toBe(0);
+  await tap(page, 'Buy Mobile Mechanic Pro');
+  await see(page, 'so that it does not renew');
 });

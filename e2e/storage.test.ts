@@ -77,7 +77,7 @@ test('a second tab waits for the first to close, and then has all that the first
   await field(first, 'Make').fill('Saab');
   const second = await first.context().newPage();
   await second.goto('/');
-  await see(second, 'Open in another tab');
+  await see(second, 'Already open');
   await expectAccessible(second);
   expect(await second.getByRole('button').count()).toBe(0);
 

@@ -14,6 +14,7 @@ test('Acceptance 2: on the free plan with one vehicle, Add vehicle opens Plans a
   await fill(page, { Make: 'Second' });
   await tap(page, 'Save');
   await expect.poll(() => pathOf(page)).toBe('/plans');
+  await see(page, 'The Free plan has no room for another vehicle.');
 
   await page.goto('/');
   await see(page, 'Car A');

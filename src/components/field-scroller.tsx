@@ -44,9 +44,9 @@ export function FieldScroller({
     const frame = scroller.current.getNativeScrollRef()!;
     const content = scroller.current.getInnerViewRef();
     const [field, window, all] = await Promise.all([view, frame, content].map(spanOf));
-    const down = field.bottom + space.gap - window.bottom;
-    const up = Math.min(0, field.top - space.gap - window.top);
-    const by = Math.max(down, up);
+    const hiddenBelow = Math.max(0, field.bottom + space.gap - window.bottom);
+    // A field too tall for the window shows its top, where the input is.
+    const by = Math.min(hiddenBelow, field.top - space.gap - window.top);
     if (by !== 0) scroller.current?.scrollTo({ y: window.top - all.top + by, animated: false });
   }, []);
 

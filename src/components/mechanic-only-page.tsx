@@ -8,7 +8,7 @@ import { Page } from './page';
 export function MechanicOnlyPage({ title, intro }: { title: string; intro: string }): ReactElement {
   return (
     <Page eyebrow="Mechanic plans" title={title} intro={intro}>
-      <Button label="See plans" icon="unlock" onPress={() => router.push('/plans?first=mechanic')} />
+      <Button label="See plans" icon="unlock" onPress={() => router.push('/plans?for=mechanic')} />
     </Page>
   );
 }

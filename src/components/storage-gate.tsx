@@ -42,8 +42,8 @@ export function StorageGate({ children }: { children: ReactNode }): ReactNode {
       <Page
         back={false}
         eyebrow="Saved data"
-        title="Open in another tab"
-        intro="Only one tab can use your data at a time. Go back to the other one, or close it and this one carries on."
+        title="Already open"
+        intro="Another tab has the app open, and only one can use your data. Go back to that tab, or close it to carry on here."
       />
     );
   }

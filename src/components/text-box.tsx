@@ -88,5 +88,5 @@ const styles = StyleSheet.create({
   count: { flexShrink: 0 },
   input: { backgroundColor: palette.card },
   oneLine: { height: size.button },
-  manyLines: { minHeight: 120, maxHeight: 220, paddingTop: space.gap, paddingBottom: space.gap },
+  manyLines: { minHeight: 120, maxHeight: 160, paddingTop: space.gap, paddingBottom: space.gap },
 });

@@ -1,4 +1,4 @@
-import { format } from 'date-fns';
+import { format, isFuture } from 'date-fns';
 import type { ReactElement } from 'react';
 
 import { Card } from '@/components/card';
@@ -10,7 +10,8 @@ import { useHasRoomForVehicle } from '@/state/vehicles';
 
 import { vehicleUse } from './plan-wording';
 
-export function CurrentPlan(): ReactElement {
+/** `wantsRoom`: the user came here by trying to add a vehicle. */
+export function CurrentPlan({ wantsRoom }: { wantsRoom: boolean }): ReactElement {
   const rights = usePlanRights();
   const hasRoom = useHasRoomForVehicle();
   const vehicleCount = useData(({ vehicles }) => vehicles.length);
@@ -36,6 +37,9 @@ export function CurrentPlan(): ReactElement {
           <ValueRow label="Paid until" value={format(expiresAt, 'PP')} />
         )}
       </Card>
+      {rights.plan === 'mech_pro' && expiresAt && isFuture(expiresAt) && (
+        <Notice message="You no longer need the yearly plan. If you have not yet, cancel it in the store so that it does not renew." />
+      )}
       {rights.yearlyExpired ? (
         <Notice
           tone="caution"
@@ -43,6 +47,7 @@ export function CurrentPlan(): ReactElement {
           message="Nothing was deleted, and all of it can still be read. If you have renewed, restore your purchases."
         />
       ) : (
+        wantsRoom &&
         !hasRoom && <Notice message={`The ${rights.name} plan has no room for another vehicle.`} />
       )}
     </>

@@ -32,9 +32,11 @@ function successOf(request: Request): string {
 
 export function PlansScreen(): ReactElement {
   const rights = usePlanRights();
-  const { first } = useLocalSearchParams<{ first?: 'mechanic' }>();
+  const { for: wanted } = useLocalSearchParams<{ for?: 'mechanic' | 'vehicle' }>();
   // Settled once, so that a purchase does not move another plan's button under the finger.
-  const [order] = useState(first || rights.mechanicTools !== 'none' ? MECHANIC_FIRST : PRODUCT_IDS);
+  const [order] = useState(
+    wanted === 'mechanic' || rights.mechanicTools !== 'none' ? MECHANIC_FIRST : PRODUCT_IDS,
+  );
   const [products, setProducts] = useState<Product[]>([]);
   const [pending, setPending] = useState<Request | null>(null);
 
@@ -69,7 +71,7 @@ export function PlansScreen(): ReactElement {
       title="Plans"
       corner={appStore instanceof TestStore && <Tag label="Test store: charges nothing" tone="accent" />}
     >
-      <CurrentPlan />
+      <CurrentPlan wantsRoom={wanted === 'vehicle'} />
       {needsRestore && restore}
       {appStore === null && <Notice tone="caution" message={UNAVAILABLE} />}
       {order.map((product) => (

@@ -44,7 +44,7 @@ function ReportPage(measured: MeasuredAlignment): ReactElement {
           icon="briefcase"
           title="Add your shop’s name and logo"
           detail="With the customer, notes and a before-and-after section, on Mechanic plans."
-          onPress={() => router.push('/plans?first=mechanic')}
+          onPress={() => router.push('/plans?for=mechanic')}
         />
       )}
     </Page>

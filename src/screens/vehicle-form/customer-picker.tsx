@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 
 import { AppText } from '@/components/app-text';
+import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { IconButton } from '@/components/icon-button';
-import { LinkRow } from '@/components/link-row';
 import { Row } from '@/components/row';
 import { NAME_KEYBOARD, TextBox } from '@/components/text-box';
 import { search } from '@/lib/search';
@@ -14,7 +14,8 @@ import { useData } from '@/state/store';
 
 import type { VehicleFormControl } from './schema';
 
-const MOST_SHOWN = 4;
+/** As many as fit between the field and a small phone's keyboard. */
+const MOST_SHOWN = 2;
 
 export function CustomerPicker({ control }: { control: VehicleFormControl }): ReactElement {
   const { field: customerId } = useController({ control, name: 'customerId' });
@@ -46,26 +47,25 @@ export function CustomerPicker({ control }: { control: VehicleFormControl }): Re
     .reverse();
   const outcome = customerNamed(customers, name) ? 'links your customer of' : 'adds a new customer with';
   return (
-    <>
-      <TextBox
-        label="Find or add a customer"
-        limit={FIELD_LIMITS.customerName}
-        hint={name.trim() && `Save ${outcome} this name.`}
-        ref={ref}
-        error={error?.message}
-        value={name}
-        onChangeText={setName}
-        {...NAME_KEYBOARD}
-      />
+    <TextBox
+      label="Find or add a customer"
+      limit={FIELD_LIMITS.customerName}
+      hint={name.trim() && `Save ${outcome} this name.`}
+      ref={ref}
+      error={error?.message}
+      value={name}
+      onChangeText={setName}
+      {...NAME_KEYBOARD}
+    >
       {newestMatches.map((customer) => (
-        <LinkRow
+        <Button
           key={customer.id}
+          kind="outline"
           icon="user"
-          title={customer.name}
-          detail={customer.phone}
+          label={[customer.name, customer.phone].filter(Boolean).join(' · ')}
           onPress={() => choose(customer.id)}
         />
       ))}
-    </>
+    </TextBox>
   );
 }

@@ -49,7 +49,7 @@ export function VehicleFormScreen(): ReactElement {
     const fields = typedCustomer ? { ...typed, customerId: findOrAddCustomer(typedCustomer) } : typed;
     if (vehicle) return updateVehicle(vehicle.id, fields) ? close(goBack) : router.push('/plans');
     const id = addVehicle(fields);
-    return id ? close(() => router.replace(`/vehicle/${id}`)) : router.push('/plans');
+    return id ? close(() => router.replace(`/vehicle/${id}`)) : router.push('/plans?for=vehicle');
   }
 
   return (
