@@ -75,7 +75,9 @@ function summarisePlateau(ticks: TickLog, span: Span, noise: number): Plateau {
 export function findPlateaus(ticks: TickLog, rest: Span, noise: number): Plateau[] {
   const interior = interiorOf(ticks, rest);
   const count = interior.to - interior.from;
-  const pieces = Math.ceil(ticks.spanS(interior) / TUNING.longestPlateauS);
+  const restS = ticks.spanS(interior);
+  // A pause of minutes gets longer pieces, so that it does not slow the fit.
+  const pieces = Math.ceil(Math.min(restS / TUNING.longestPlateauS, Math.sqrt(restS)));
   const cut = (k: number): number => interior.from + Math.round((k * count) / pieces);
   const spans = Array.from({ length: pieces }, (_, k) =>
     splitAtStep(ticks, { from: cut(k), to: cut(k + 1) }, noise),
