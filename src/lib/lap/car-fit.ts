@@ -4,6 +4,7 @@ import { likeliestLevels, lowestLevels, type Ladders } from '../inertial/roughne
 import { FLOOR_SEAT_MM, RIM_SEAT_MM, seatVariance } from '../inertial/seating';
 import { RAD_PER_DEG } from '../inertial/vector';
 import { UNKNOWN, type HoldEquation } from './equations';
+import { HOLDS_PER_ROUND } from './order';
 
 /** 1σ of the scatter in each kind of hold, in mm at a prong, and of two things that are usually nil, in degrees. */
 interface Scatter extends Record<HoldEquation['subject'], number> {
@@ -24,8 +25,10 @@ const UNKNOWN_DEG = 5;
 const CROWN_DEG = 2;
 const TWIST_DEG = 0.02;
 const SLIP_DEG = 0.25;
+/** As a logarithm. */
+const SLIP_RULED_OUT_ODDS = -2;
 
-export interface Slip {
+interface Slip {
   /** The first hold after it. */
   hold: number;
   /** How much likelier than no slip, as a logarithm. */
@@ -49,6 +52,15 @@ export class CarFit {
     return this.solveWith(scatter, slipAt);
   }
 
+  /**
+   * A slip between the rounds turns every heading alike, so the spread cannot show it and the full turn would
+   * take it for scale. It is allowed for unless the lap speaks clearly against it.
+   */
+  solveLap(): LeastSquares {
+    const [plain, slipped] = [this.solve(), this.solve(HOLDS_PER_ROUND)];
+    return slipped.logLikelihood - plain.logLikelihood > SLIP_RULED_OUT_ODDS ? slipped : plain;
+  }
+
   /** The likeliest moment for the phone to have moved in its cradle, against `plain`, the fit without a slip. */
   likeliestSlip(plain: LeastSquares): Slip {
     let best: Slip = { hold: 0, odds: -Infinity };
@@ -63,7 +75,9 @@ export class CarFit {
         if (odds > best.odds) best = { hold, odds };
       }
     }
-    return best;
+    // Only a slip in doubt is worth a fit with a scatter of its own.
+    if (best.odds < 0) return best;
+    return { ...best, odds: Math.max(best.odds, this.solve(best.hold).logLikelihood - plain.logLikelihood) };
   }
 
   private solveWith(scatter: Scatter, slipAt: number): LeastSquares {

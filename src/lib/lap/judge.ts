@@ -13,7 +13,7 @@ import { DEG_PER_RAD } from '../inertial/vector';
 import { LIMITS } from '../limits';
 import { anglesOf } from './angles';
 import { fittedHolds, headingOf, pointerOf, type FittedHold } from './bearings';
-import { CarFit, type Slip } from './car-fit';
+import { CarFit } from './car-fit';
 import { likelyMishap, NOISE_REASON, sensorReason } from './cause';
 import { driftReasons, measureDrift } from './drift';
 import { holdEquations, roughCar, UNKNOWN, type HoldEquation } from './equations';
@@ -39,8 +39,8 @@ interface Progress {
 
 /** The plateaus before A that its bias is taken from; more would add time and no accuracy. */
 const RECENT_PLATEAUS = 8;
-/** Log odds of a slip from which the fit allows for it, the finished lap fails, and an unfinished one is ended. */
-const SLIP_ODDS = { allowed: -1, failed: 4.5, ended: 9 };
+/** Log odds of a slip from which the finished lap fails, and an unfinished one is ended. */
+const SLIP_ODDS = { failed: 4.5, ended: 9 };
 /** A phone that leans this differently from its calibration has been re-seated. */
 const RESEAT_DEG = 0.4;
 /** χ² of the lap's full turn from which the gyroscope no longer matches its calibration. */
@@ -87,7 +87,7 @@ export class LapJudge {
     // Measuring the roughness is slow, so it waits until the usual one would end the lap.
     if (!sensorsAgree(fit)) fit = this.fitAtOwnRoughness(run);
     const holds = fittedHolds(taken, fit, this.phoneFromBracket);
-    const { trouble } = checkCradle(
+    const trouble = cradleTrouble(
       fit,
       holds,
       holdEquations(holds, fit.belief, roughCar(holds)),
@@ -109,7 +109,7 @@ export class LapJudge {
     const holds = fittedHolds(taken, fit, this.phoneFromBracket);
     const worldFromCar = roughCar(holds);
     const equations = holdEquations(holds, fit.belief, worldFromCar);
-    const { trouble, slip } = checkCradle(fit, holds, equations, SLIP_ODDS.failed);
+    const trouble = cradleTrouble(fit, holds, equations, SLIP_ODDS.failed);
     if (trouble) return refuse([trouble]);
 
     const { readings, turnSurprise, changeCovariance } = takeReadings(fit, holds);
@@ -128,7 +128,7 @@ export class LapJudge {
       ]);
     }
 
-    const car = new CarFit(equations, fit.belief).solve(slip.odds > SLIP_ODDS.allowed ? slip.hold : Infinity);
+    const car = new CarFit(equations, fit.belief).solveLap();
     const angles = anglesOf(car, worldFromCar, repeatDiffDeg);
     if (!Object.values(angles.wheels).every(({ toeDeg }) => Math.abs(toeDeg) < LARGEST_TOE_DEG)) {
       return refuse([
@@ -169,12 +169,12 @@ function earlyWarning(readings: readonly Reading[]): string | null {
 }
 
 /** Judged on tilts alone, so that a wheel that moved is not blamed on the phone. */
-function checkCradle(
+function cradleTrouble(
   fit: Fit,
   holds: readonly FittedHold[],
   equations: readonly HoldEquation[],
   failingOdds: number,
-): { trouble: string | null; slip: Slip } {
+): string | null {
   const tilts = new CarFit(
     equations.filter(({ subject }) => subject === 'camber' || subject === 'floor'),
     fit.belief,
@@ -182,12 +182,9 @@ function checkCradle(
   const plain = tilts.solve();
   const slip = tilts.likeliestSlip(plain);
   const reseat = plain.estimate({ index: [UNKNOWN.reseat], weight: [1] });
-  let trouble: string | null = null;
-  if (slip.odds > failingOdds) {
-    trouble = `The phone moved in its cradle, at about the ${WHEEL_NAMES[holds[slip.hold].wheel]} wheel. Clamp it firmly and calibrate again.`;
-  } else if ((Math.abs(reseat.mean) - Math.sqrt(reseat.variance)) * DEG_PER_RAD > RESEAT_DEG) {
-    trouble =
-      'The phone sits differently in the bracket than at its calibration, or the floor is twisted. Calibrate again.';
-  }
-  return { trouble, slip };
+  if (slip.odds > failingOdds)
+    return `The phone moved in its cradle, at about the ${WHEEL_NAMES[holds[slip.hold].wheel]} wheel. Clamp it firmly and calibrate again.`;
+  return (Math.abs(reseat.mean) - Math.sqrt(reseat.variance)) * DEG_PER_RAD > RESEAT_DEG
+    ? 'The phone sits differently in the bracket than at its calibration, or the floor is twisted. Calibrate again.'
+    : null;
 }

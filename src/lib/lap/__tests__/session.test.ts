@@ -68,6 +68,17 @@ describe('a lap from raw samples', () => {
     expect(outcomes[0].reasons.at(-1)).toMatch(/steering.*Center the steering wheel/);
   });
 
+  it.each([
+    [4, 0.154],
+    [231, 0.212],
+    [253, 0.131],
+  ])('takes no small slip between the rounds for scale (car %i, %f°)', (seed, size) => {
+    const fault = { kind: 'phone-shifted-between-rounds', at: 0, size, axis: 'y' };
+    const lap = walk({ seed, user: { lapS: 150, pauseChance: 0.05, fumbleChance: 0.04 }, fault });
+    if (lap.outcome.state === 'complete') expectRight(lap);
+    else expect(lap.outcome.reasons[0]).toMatch(/moved in its cradle/);
+  });
+
   it('blames noise, not the car, for a slow lap that misses widely', () => {
     const { outcome, view } = walk({ seed: 7, user: { lapS: 360 } });
     expect(outcome.reasons.at(-1)).toMatch(/gyroscope noise/);
