@@ -6,6 +6,7 @@ import { HoldPrompt } from '@/components/measuring/hold-prompt';
 import { HoldStatus } from '@/components/measuring/hold-status';
 import { LivePage } from '@/components/measuring/live-page';
 import { PosePicture } from '@/components/measuring/pose-picture';
+import { ShareRecordingButton } from '@/components/measuring/share-recording-button';
 import { INTERRUPTIONS, StoppedPage } from '@/components/measuring/stopped-page';
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
 import { useRun } from '@/hooks/use-run';
@@ -14,7 +15,7 @@ import { CalibrationSession } from '@/lib/calibration/session';
 import { CALIBRATION_HOLDS, type CalibrationView } from '@/lib/calibration/view';
 import { CALIBRATION_POSES } from '@/lib/poses/calibration-poses';
 import { useDevice } from '@/services/device';
-import { keepRecording } from '@/services/recordings';
+import { keepRecording, keepRefusedCalibration } from '@/services/recordings';
 import { saveCalibration } from '@/state/gauge';
 import { useData } from '@/state/store';
 
@@ -72,17 +73,22 @@ export function CalibrationRun({ onAgain }: { onAgain: () => void }): ReactEleme
     if (saved) keepRecording('calibration', saved.id, recording);
   }, [result, device, recording]);
 
+  const refusal = outcome?.state === 'failed' ? outcome.reasons : null;
+  useEffect(() => {
+    if (refusal) keepRefusedCalibration(recording);
+  }, [refusal, recording]);
+
   if (result) return <CalibrationVerdict calibration={result} onAgain={onAgain} />;
   if (!outcome && !interruption) return <CalibrationGuide view={view} />;
-  const refusal = outcome?.state === 'failed' ? outcome.reasons : [];
   return (
     <StoppedPage
       eyebrow="Calibrate"
       title="Not calibrated"
-      reasons={interruption ? [INTERRUPTIONS[interruption]] : refusal}
+      reasons={interruption ? [INTERRUPTIONS[interruption]] : (refusal ?? [])}
       onAgain={onAgain}
     >
-      <AppText tone="muted">Nothing was saved. An earlier calibration stays as it is.</AppText>
+      <AppText tone="muted">An earlier calibration stays as it is.</AppText>
+      {refusal && <ShareRecordingButton />}
     </StoppedPage>
   );
 }

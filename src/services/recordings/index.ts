@@ -8,34 +8,44 @@ import { shelf } from './shelf';
 
 type Kind = 'calibration' | 'lap';
 
+const REFUSED = 'refused-calibration';
+
 /** Both kinds are filed under the calibration's id, which is what pairs a lap with its calibration. */
 const nameOf = (kind: Kind, calibrationId: string): string => `${kind}.${calibrationId}`;
 const idIn = (name: string): string => name.slice(name.indexOf('.') + 1);
 const lastLap = (): string | undefined => shelf.names().find((name) => name.startsWith('lap.'));
 
-/** Keeps it in place of the last one. An older calibration stays for as long as the kept lap needs it. */
-export function keepRecording(kind: Kind, calibrationId: string, recording: Recording): void {
+function keep(name: string, recording: Recording, outdated: () => string[] = () => []): void {
   try {
-    const lap = kind === 'calibration' ? lastLap() : undefined;
-    const needed = [calibrationId, lap && idIn(lap)];
-    for (const name of shelf.names()) if (!needed.includes(idIn(name))) shelf.remove(name);
-    shelf.write(nameOf(kind, calibrationId), recording.toBytes());
+    outdated().forEach(shelf.remove);
+    shelf.write(name, recording.toBytes());
   } catch (error) {
     console.warn(error);
     showToast('error', 'The raw recording could not be kept. The result is not affected.');
   }
 }
 
+/** Keeps it in place of the last one. An older calibration stays for as long as the kept lap needs it. */
+export function keepRecording(kind: Kind, calibrationId: string, recording: Recording): void {
+  keep(nameOf(kind, calibrationId), recording, () => {
+    const lap = kind === 'calibration' ? lastLap() : undefined;
+    const needed = [calibrationId, lap && idIn(lap)];
+    return shelf.names().filter((name) => name !== REFUSED && !needed.includes(idIn(name)));
+  });
+}
+
+/** It stays beside the others until the next refusal, so that it can still be shared after a good second try. */
+export const keepRefusedCalibration = (recording: Recording): void => keep(REFUSED, recording);
+
 /** The files that sharing would give, each with the name that it is kept under. */
 export function keptRecordings(): { fileName: string; keptAs: string }[] {
   const lap = lastLap();
-  return shelf.names().map((keptAs) => {
-    const isNewer = lap !== undefined && idIn(keptAs) !== idIn(lap);
-    return {
-      keptAs,
-      fileName: `${keptAs === lap ? 'lap' : isNewer ? 'newer-calibration' : 'calibration'}.csv.gz`,
-    };
-  });
+  const sharedAs = (name: string): string => {
+    if (name === REFUSED) return REFUSED;
+    if (name === lap) return 'lap';
+    return lap !== undefined && idIn(name) !== idIn(lap) ? 'newer-calibration' : 'calibration';
+  };
+  return shelf.names().map((keptAs) => ({ keptAs, fileName: `${sharedAs(keptAs)}.csv.gz` }));
 }
 
 /** One archive, since the share sheet takes one file. */
