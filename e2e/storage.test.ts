@@ -52,7 +52,7 @@ test('the user can go on without what cannot be read', async () => {
 });
 
 test('data from a newer version is left alone', async () => {
-  const storage = { ...seed(), settings: '{"version":2}' };
+  const storage = { ...seed(), settings: '{"version":99}' };
   const page = await openApp('/', { storage });
   await see(page, 'Update the app');
   await screenshot(page, 'storage newer');

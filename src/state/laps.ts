@@ -23,6 +23,7 @@ export function beginLap(vehicleId: string, device: Device): string | null {
     simulated: device.simulated,
     confidence: null,
     rimChecked: false,
+    carSince: null,
     reasons: [],
   };
   commit({ alignments: [...data.alignments, alignment] });
@@ -62,6 +63,21 @@ export function completeLap(id: string, measurement: LapMeasurement): void {
 export function cancelLap(id: string): void {
   if (openLap(id)?.state !== 'in_progress') return;
   commit({ alignments: withChanged(useData.getState().alignments, id, { state: 'cancelled' }) });
+}
+
+/** The car is rolled before a rim check starts, whether or not that lap then completes. */
+export function beginRimCheck(id: string): void {
+  commit({ alignments: withChanged(useData.getState().alignments, id, { carSince: 'rolled' }) });
+}
+
+/** Marks each of the vehicle's laps, so that deleting the latest does not make an earlier one current again. */
+export function markAdjusted(vehicleId: string): void {
+  const alignments = useData
+    .getState()
+    .alignments.map((lap): Alignment =>
+      lap.vehicleId === vehicleId && lap.carSince !== 'adjusted' ? { ...lap, carSince: 'adjusted' } : lap,
+    );
+  commit({ alignments });
 }
 
 /** Only a rim check that completes is stored. False when it could not be joined to its first lap. */

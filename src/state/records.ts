@@ -89,6 +89,8 @@ export const alignmentSchema = z.object({
   /** The lowest rating among its values; null unless complete. */
   confidence: z.enum(['High', 'Medium', 'Low']).nullable(),
   rimChecked: z.boolean(),
+  /** What the app knows has been done to the car since: rolled for a rim check, or adjusted. Not in format 1. */
+  carSince: z.enum(['rolled', 'adjusted']).nullable().default(null),
   /** Why it failed. */
   reasons: z.array(z.string()),
 });

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { goBack } from '@/services/go-back';
 import type { LapBlocker } from '@/state/lap-blocker';
 
 import { Button } from '../button';
@@ -14,23 +15,36 @@ const REMEDIES = {
   plans: { title: 'Choose a plan', action: 'See plans', icon: 'unlock' },
 } as const;
 
+interface BlockedPageProps {
+  eyebrow: string;
+  blocker: LapBlocker;
+  /** The way on, where the blocker has no remedy. */
+  action?: ReactElement;
+}
+
 /** Stands in for a screen until its remedy is done. The remedy opens on top, so it comes back here. */
-export function BlockedPage({ eyebrow, blocker }: { eyebrow: string; blocker: LapBlocker }): ReactElement {
-  const { remedy, message } = blocker;
+export function BlockedPage({
+  eyebrow,
+  blocker: { remedy, message },
+  action,
+}: BlockedPageProps): ReactElement {
+  const button = remedy ? (
+    <Button
+      label={REMEDIES[remedy].action}
+      icon={REMEDIES[remedy].icon}
+      onPress={() => router.push(`/${remedy}`)}
+    />
+  ) : (
+    (action ?? <Button label="Go back" icon="arrow-left" onPress={goBack} />)
+  );
   return (
     <Page
       eyebrow={eyebrow}
       title={remedy ? REMEDIES[remedy].title : 'Not available'}
       corner={<SimulatorMark />}
+      footer={button}
     >
       <Notice tone="caution" message={message} />
-      {remedy && (
-        <Button
-          label={REMEDIES[remedy].action}
-          icon={REMEDIES[remedy].icon}
-          onPress={() => router.push(`/${remedy}`)}
-        />
-      )}
     </Page>
   );
 }

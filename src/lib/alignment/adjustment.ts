@@ -24,6 +24,10 @@ interface AdjustPlan {
 
 const withinBand = (deg: number): boolean => shownDeg(deg).abs().lte(LIMITS.adjustBandDeg);
 
+export const TURN_WORDS = 'Turn the front of the tire';
+
+export const wayToTurn = (amountDeg: number): 'in' | 'out' => (amountDeg > 0 ? 'out' : 'in');
+
 export function instructionFor(
   toeDeg: number,
   targetToeDeg: number,
@@ -31,7 +35,7 @@ export function instructionFor(
 ): Instruction {
   const amountDeg = difference(toeDeg, targetToeDeg);
   const onTarget = withinBand(amountDeg);
-  const turn = `Turn the front of the tire ${amountDeg > 0 ? 'out' : 'in'} ${formatSize(amountDeg, display)}`;
+  const turn = `${TURN_WORDS} ${wayToTurn(amountDeg)} ${formatSize(amountDeg, display)}`;
   return { amountDeg, onTarget, text: onTarget ? 'On target: leave it as it is' : turn };
 }
 

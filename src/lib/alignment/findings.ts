@@ -84,11 +84,11 @@ function camberFinding({ wheels }: AlignmentResults): Finding {
 
 export function thrustText({ thrust, offendingWheel }: AlignmentResults): string {
   if (!offendingWheel) return 'The rear axle points straight ahead.';
-  const effect =
-    thrust.state === 'in'
-      ? 'which is within the target'
-      : 'so it steers the car and the car runs slightly sideways';
-  return `The rear axle ${directionOf('heading', thrust.deg)} by ${formatSize(thrust.deg)}, ${effect}. The ${WHEEL_NAMES[offendingWheel]} wheel (${offendingWheel}) is the one most responsible.`;
+  const points = `The rear axle ${directionOf('heading', thrust.deg)} by ${formatSize(thrust.deg)}`;
+  const wheel = `${WHEEL_NAMES[offendingWheel]} wheel (${offendingWheel})`;
+  return thrust.state === 'in'
+    ? `${points}, mostly from the ${wheel}. That is within the target.`
+    : `${points}, so it steers the car and the car runs slightly sideways. The ${wheel} is the one most responsible.`;
 }
 
 /** "centered" or "1.5° left". */

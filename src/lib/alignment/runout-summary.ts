@@ -6,7 +6,7 @@ import { wheelTitle, WHEELS_AS_READ } from './values';
 export function rimCheckText(rimCheck: RimCheck): string {
   switch (rimCheck.state) {
     case 'none':
-      return `Rim runout has not been removed. A slightly bent rim can add about ${formatSize(USUAL_RUNOUT_DEG)} to a wheel, and the ± does not include it.`;
+      return `Rim runout (wobble) has not been removed. A slightly bent rim can add about ${formatSize(USUAL_RUNOUT_DEG)} to a wheel, and the ± does not include it.`;
     case 'removed':
       return 'Rim runout has been removed: each value is the mean of two laps, with the car rolled half a wheel turn in between.';
     case 'refused':

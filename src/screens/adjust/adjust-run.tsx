@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 
 import { Button } from '@/components/button';
 import { HoldGauges } from '@/components/measuring/hold-gauges';
@@ -17,8 +17,9 @@ import { LiveLine } from './live-line';
 
 interface AdjustRunProps {
   setup: ConstructorParameters<typeof AdjustSession>[0];
-  /** `wasLive`: the line was shown, so the tie rod may have been turned. */
-  onLeave: (wasLive: boolean) => void;
+  /** The line is on the screen for the first time, so the tie rod may be turned from now on. */
+  onLive: () => void;
+  onLeave: () => void;
 }
 
 /** Where the bracket is wanted, while there is no live line. */
@@ -26,7 +27,7 @@ function PlacingGuide({ view }: { view: AdjustView }): ReactElement {
   const title = `${WHEEL_NAMES[view.wheel]} wheel`;
   const detail =
     view.stage === 'reference'
-      ? (view.referenceReason ?? 'First the reference: prongs on the lip, at the top.')
+      ? (view.referenceReason ?? 'The rear comes first, as a reference. Prongs on the lip, at the top.')
       : 'Go straight there, and keep the prongs on the lip.';
   useSpoken(`${title}. ${detail}`);
   return (
@@ -43,7 +44,7 @@ function PlacingGuide({ view }: { view: AdjustView }): ReactElement {
   );
 }
 
-export function AdjustRun({ setup, onLeave }: AdjustRunProps): ReactElement {
+export function AdjustRun({ setup, onLive, onLeave }: AdjustRunProps): ReactElement {
   const { view, interruption } = useRun<AdjustSession, AdjustView>(
     (onCue) => new AdjustSession(setup, onCue),
     {
@@ -53,10 +54,13 @@ export function AdjustRun({ setup, onLeave }: AdjustRunProps): ReactElement {
   );
   const [wasLive, setWasLive] = useState(false);
   if (view.live && !wasLive) setWasLive(true);
-  const leave = (): void => onLeave(wasLive);
+  const reportLive = useEffectEvent(onLive);
+  useEffect(() => {
+    if (wasLive) reportLive();
+  }, [wasLive]);
 
   const stop = interruption ? INTERRUPTIONS[interruption] : view.failure;
-  if (stop) return <StoppedPage eyebrow="Adjust" title="Adjust stopped" reasons={[stop]} onAgain={leave} />;
+  if (stop) return <StoppedPage eyebrow="Adjust" title="Adjust stopped" reasons={[stop]} onAgain={onLeave} />;
   return (
     <LivePage back="Results">
       {view.live ? (
@@ -68,7 +72,7 @@ export function AdjustRun({ setup, onLeave }: AdjustRunProps): ReactElement {
         <Button
           label="Done with this wheel"
           kind={view.live?.green ? 'primary' : 'outline'}
-          onPress={leave}
+          onPress={onLeave}
         />
       )}
     </LivePage>

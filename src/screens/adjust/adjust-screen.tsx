@@ -1,9 +1,11 @@
-import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 
 import { AlignmentGate } from '@/components/alignment-gate';
 import { Button } from '@/components/button';
 import { ChoiceCard } from '@/components/choice-card';
+import { askToConfirm } from '@/components/confirm-dialog';
+import { LinkRow } from '@/components/link-row';
 import { BlockedPage } from '@/components/measuring/blocked-page';
 import { type ListPoint, PointList } from '@/components/measuring/point-list';
 import { SimulatorMark } from '@/components/measuring/simulator-controls';
@@ -23,9 +25,11 @@ import {
 import { WHEEL_NAMES } from '@/lib/alignment/wheels';
 import { formatMoment } from '@/lib/dates';
 import { useDevice } from '@/services/device';
+import { measureAgain, openFromVehicle, openRimCheck } from '@/services/vehicle-routes';
 import { useLatestAlignments } from '@/state/alignments';
-import { CALIBRATION_MESSAGES, calibrationState } from '@/state/gauge';
-import { type LapBlocker, phoneBlocker } from '@/state/lap-blocker';
+import { adjustBlocker } from '@/state/lap-blocker';
+import { markAdjusted } from '@/state/laps';
+import { referenceDoubt, rimCheckRefusal } from '@/state/since-lap';
 import { useData } from '@/state/store';
 import { vehicleTitle } from '@/state/vehicles';
 
@@ -35,7 +39,7 @@ const preparation = (measuredAt: string): ListPoint[] => [
   {
     icon: 'anchor',
     title: 'The car as it was measured',
-    detail: `The rear wheels of ${formatMoment(measuredAt)} are the reference. If the car has moved since, measure again.`,
+    detail: `You start at a rear wheel, as measured on ${formatMoment(measuredAt)}. If the car has moved since, measure again.`,
   },
   {
     icon: 'life-buoy',
@@ -45,27 +49,39 @@ const preparation = (measuredAt: string): ListPoint[] => [
   { icon: 'tool', title: 'Lock nut loosened', detail: 'Tighten it to the maker’s torque when you are done.' },
 ];
 
-function useGaugeBlocker(): LapBlocker | null {
-  const device = useDevice();
-  const phone = phoneBlocker(
-    useData((data) => data.phoneCheck),
-    device,
-  );
-  const state = calibrationState(
-    useData((data) => data.calibration),
-    device,
-  );
-  return phone ?? (state === 'valid' ? null : { remedy: 'calibrate', message: CALIBRATION_MESSAGES[state] });
-}
+const UNMOVED_QUESTION = {
+  title: 'Is the car as it was measured?',
+  confirmLabel: 'It stands as it did',
+  cancelLabel: 'Not sure',
+};
+
+const WORKED_ON = 'Worked on since the lap. Tighten the lock nut, then check with a new lap.';
+const MAYBE_WORKED_ON = 'The lap’s figure may be out of date. The live line shows where it is now.';
 
 function AdjustPage({ alignment, vehicle, detail, results }: MeasuredAlignment): ReactElement {
+  const device = useDevice();
   const calibration = useData((data) => data.calibration);
   const display = useData((data) => data.settings.toeDisplay);
-  const isLatest = useLatestAlignments().get(vehicle.id)?.id === alignment.id;
-  const blocker = useGaugeBlocker();
+  const latestId = useLatestAlignments().get(vehicle.id)?.id;
+  const blocker = useData(useShallow((data) => adjustBlocker(data, { vehicleId: vehicle.id, device })));
+  const offersRimCheck = useData((data) => rimCheckRefusal(data, alignment.id) === null);
+  const isAdjusted = alignment.carSince === 'adjusted';
+  const [wasAdjusted] = useState(isAdjusted);
   const [onThrustLine, setOnThrustLine] = useState(false);
   const [wheel, setWheel] = useState<FrontWheel | null>(null);
   const [visited, setVisited] = useState<FrontWheel[]>([]);
+
+  async function choose(chosen: FrontWheel): Promise<void> {
+    const message = visited.length > 0 ? null : referenceDoubt(useData.getState(), alignment);
+    if (message === null || (await askToConfirm({ ...UNMOVED_QUESTION, message }))) setWheel(chosen);
+  }
+
+  function whatToTurn(each: FrontWheel): string {
+    if (visited.includes(each)) return WORKED_ON;
+    if (wasAdjusted) return MAYBE_WORKED_ON;
+    const { targetToeDeg } = adjustPlan(results, each, onThrustLine);
+    return instructionFor(results.wheels[each].toe.deg, targetToeDeg, display).text;
+  }
 
   if (wheel && calibration) {
     const { rimTargetToeDeg: targetToeDeg } = adjustPlan(results, wheel, onThrustLine);
@@ -73,45 +89,50 @@ function AdjustPage({ alignment, vehicle, detail, results }: MeasuredAlignment):
     return (
       <AdjustRun
         setup={{ calibration, measurement, wheel, targetToeDeg }}
-        onLeave={(wasLive) => {
-          if (wasLive) setVisited([...visited, wheel]);
-          setWheel(null);
+        onLive={() => {
+          markAdjusted(vehicle.id);
+          setVisited([...visited, wheel]);
         }}
+        onLeave={() => setWheel(null)}
       />
     );
   }
-  if (!isLatest) {
+  if (latestId !== alignment.id) {
     const message = 'This vehicle has been measured since. Adjust from its latest results.';
-    return <BlockedPage eyebrow="Adjust" blocker={{ remedy: null, message }} />;
+    const openLatest = (): void => openFromVehicle(vehicle.id, `/alignment/${latestId}`);
+    const action = <Button label="Open the latest results" icon="arrow-right" onPress={openLatest} />;
+    return <BlockedPage eyebrow="Adjust" blocker={{ remedy: null, message }} action={action} />;
   }
   if (blocker) return <BlockedPage eyebrow="Adjust" blocker={blocker} />;
 
-  const measureAgain = (): void => router.replace(`/vehicle/${vehicle.id}/lap`);
+  const inDoubt = referenceDoubt(useData.getState(), alignment) !== null;
   return (
     <Page
       corner={<SimulatorMark />}
       eyebrow={vehicleTitle(vehicle)}
       title="Adjust"
-      intro="Choose a front wheel, and turn its tie rod until the line is green."
+      intro="Choose a front wheel, and turn its tie rod until the screen is green."
       footer={
-        visited.length > 0 && <Button label="Check with a new lap" icon="refresh-cw" onPress={measureAgain} />
+        (isAdjusted || inDoubt) && (
+          <Button label="Check with a new lap" icon="refresh-cw" onPress={() => measureAgain(vehicle.id)} />
+        )
       }
     >
       {rearNeedsWork(results) && <Notice tone="caution" message={REAR_FIRST_ADVICE} />}
+      {offersRimCheck && (
+        <LinkRow
+          icon="disc"
+          title="Check the rims first?"
+          detail="It cannot be done after adjusting."
+          onPress={() => openRimCheck(alignment)}
+        />
+      )}
       {FRONT_WHEELS.map((each) => (
         <ChoiceCard
           key={each}
           title={WHEEL_NAMES[each]}
-          detail={
-            visited.includes(each)
-              ? 'Worked on since the lap. Tighten the lock nut, then check with a new lap.'
-              : instructionFor(
-                  results.wheels[each].toe.deg,
-                  adjustPlan(results, each, onThrustLine).targetToeDeg,
-                  display,
-                ).text
-          }
-          onPress={() => setWheel(each)}
+          detail={whatToTurn(each)}
+          onPress={() => void choose(each)}
         />
       ))}
       {offersThrustLine(results) && (

@@ -9,13 +9,15 @@ import { Notice } from '@/components/notice';
 import { palette, tones } from '@/constants/tokens';
 import { useSpoken } from '@/hooks/use-spoken';
 import type { AdjustView, LiveToe } from '@/lib/adjust/view';
-import { type FrontWheel, instructionFor } from '@/lib/alignment/adjustment';
+import { type FrontWheel, instructionFor, TURN_WORDS, wayToTurn } from '@/lib/alignment/adjustment';
 import { diameterNote, formatInterval, formatSigned, formatSize } from '@/lib/alignment/format';
 import { WHEEL_NAMES } from '@/lib/alignment/wheels';
 import { useData } from '@/state/store';
 
 /** The amount is spoken once it has stood this long, which is when the wrench rests. */
 const SPOKEN_AFTER_MS = 900;
+
+const WAYS = { in: 'Toward the middle of the car', out: 'Away from the middle of the car' };
 
 interface LiveLineProps {
   view: AdjustView;
@@ -28,7 +30,7 @@ export function LiveLine({ view, live, wheel }: LiveLineProps): ReactElement {
   const { text, onTarget } = instructionFor(live.amountDeg, 0, display);
   const line = live.green ? 'On target' : onTarget ? 'Close, but not yet sure' : text;
   const amount = formatSize(live.amountDeg, display);
-  const words = line.replace(amount, '');
+  const way = onTarget || live.green ? null : wayToTurn(live.amountDeg);
   const again = view.stage === 'reference' ? `Go back to the ${WHEEL_NAMES[view.wheel]} wheel` : null;
   useSpoken(again ?? view.nudge ?? line, SPOKEN_AFTER_MS);
 
@@ -44,14 +46,20 @@ export function LiveLine({ view, live, wheel }: LiveLineProps): ReactElement {
         {live.green && <Icon name="check-circle" size={72} color={palette.text} />}
         <View accessible>
           <AppText variant="title" centered>
-            {words}
+            {way ? `${TURN_WORDS} ` : line}
+            {way && <AppText variant="title" tone="accent">{`${way} `}</AppText>}
           </AppText>
-          {words !== line && (
+          {way && (
             <AppText variant="reading" tone="accent" centered>
               {amount}
             </AppText>
           )}
         </View>
+        {way && (
+          <AppText variant="lead" centered>
+            {WAYS[way]}
+          </AppText>
+        )}
         <AppText centered digits>
           Toe {formatSigned(live.toeDeg, display)} {formatInterval(live.intervalDeg, display)}
         </AppText>

@@ -1,3 +1,4 @@
+import { differenceInHours } from 'date-fns';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -13,6 +14,7 @@ import { Page } from '@/components/page';
 import { ProngMarkRow } from '@/components/prong-mark-row';
 import { Row } from '@/components/row';
 import { voidCalibration } from '@/state/gauge';
+import { useData } from '@/state/store';
 
 const STEERING: ListPoint = {
   icon: 'life-buoy',
@@ -50,7 +52,7 @@ const RIM_CHECK: ListPoint[] = [
   {
     icon: 'rotate-cw',
     title: 'Roll forward half a wheel turn',
-    detail: 'Chocks out, straight ahead, until the mark is at the bottom. Once only, even for a second try.',
+    detail: 'Chocks out, straight ahead, until the mark is at the bottom. For a second try, leave it there.',
   },
   { icon: 'disc', title: 'Clean the lips again', detail: 'The prongs now touch the other half of each rim.' },
   STEERING,
@@ -62,6 +64,18 @@ function recalibrate(): void {
   router.push('/calibrate');
 }
 
+function StillInBracket(): ReactElement {
+  return (
+    <Notice
+      icon="smartphone"
+      title="Has the phone stayed in the bracket?"
+      message="If it came out or shifted after calibrating, camber will be wrong."
+    >
+      <Button label="No: calibrate again" kind="outline" onPress={recalibrate} />
+    </Notice>
+  );
+}
+
 interface LapPreparationProps {
   vehicleName: string;
   rimCheck: boolean;
@@ -69,6 +83,10 @@ interface LapPreparationProps {
 }
 
 export function LapPreparation({ vehicleName, rimCheck, onStart }: LapPreparationProps): ReactElement {
+  // An hour on, a phone has most likely been taken out to be used, so that question comes first.
+  const justCalibrated = useData(
+    ({ calibration }) => calibration !== null && differenceInHours(new Date(), calibration.takenAt) < 1,
+  );
   return (
     <Page
       corner={<SimulatorMark />}
@@ -83,19 +101,8 @@ export function LapPreparation({ vehicleName, rimCheck, onStart }: LapPreparatio
         <Button label={rimCheck ? 'Start the rim check' : 'Start the lap'} icon="play" onPress={onStart} />
       }
     >
+      {!justCalibrated && <StillInBracket />}
       <PointList points={rimCheck ? RIM_CHECK : FIRST_LAP} />
-      <Notice
-        icon="smartphone"
-        title="Phone still in the bracket?"
-        message="It must not have left the bracket, or shifted in it, since the calibration."
-      >
-        <Button label="It has: recalibrate" kind="outline" onPress={recalibrate} />
-      </Notice>
-      <ProngMarkRow />
-      <Notice
-        icon="fast-forward"
-        message="Walk briskly between holds: time in the hand costs accuracy. To pause, lay the bracket on the floor."
-      />
       <Card>
         <Row>
           <CarDiagram lit="FL" height={150} />
@@ -111,6 +118,12 @@ export function LapPreparation({ vehicleName, rimCheck, onStart }: LapPreparatio
           </View>
         </Row>
       </Card>
+      <Notice
+        icon="fast-forward"
+        message="Walk briskly between holds: time in the hand costs accuracy. To pause, lay the bracket on the floor."
+      />
+      <ProngMarkRow />
+      {justCalibrated && <StillInBracket />}
       <SimulatorControls />
     </Page>
   );

@@ -2,17 +2,27 @@ import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
+import { askToConfirm } from '@/components/confirm-dialog';
 import { BlockedPage } from '@/components/measuring/blocked-page';
 import { MissingPage } from '@/components/missing-page';
 import { useDevice } from '@/services/device';
 import { showToast } from '@/services/toast';
 import { lapBlocker } from '@/state/lap-blocker';
-import { beginLap } from '@/state/laps';
+import { beginLap, beginRimCheck } from '@/state/laps';
 import { useData } from '@/state/store';
 import { useVehicle, vehicleTitle } from '@/state/vehicles';
 
 import { LapPreparation } from './lap-preparation';
 import { LapRun, type StartedLap } from './lap-run';
+
+/** The app knows of its own Adjust, but not of a tie rod turned by the figures on the results. */
+const UNTOUCHED_QUESTION = {
+  title: 'Nothing adjusted yet?',
+  message:
+    'A tie rod turned since the first lap would be taken for a bent rim, and the results would be wrong.',
+  confirmLabel: 'Nothing was adjusted',
+  cancelLabel: 'Do not start',
+};
 
 export function LapScreen(): ReactElement {
   const { vehicleId, rimCheckOf } = useLocalSearchParams<{ vehicleId: string; rimCheckOf?: string }>();
@@ -23,11 +33,13 @@ export function LapScreen(): ReactElement {
   const [lap, setLap] = useState<StartedLap | null>(null);
   const rimCheck = rimCheckOf !== undefined;
 
-  function start(): void {
+  async function start(): Promise<void> {
+    if (rimCheck && !(await askToConfirm(UNTOUCHED_QUESTION))) return;
     const data = useData.getState();
     // Time may have run out on the calibration or the rim check while the list was open.
     const lateBlocker = lapBlocker(data, request);
     if (lateBlocker) return showToast('error', lateBlocker.message);
+    if (rimCheck) beginRimCheck(rimCheckOf);
     const alignmentId = rimCheckOf ?? beginLap(vehicleId, device);
     if (alignmentId && data.calibration) setLap({ alignmentId, rimCheck, calibration: data.calibration });
   }

@@ -1,8 +1,7 @@
 import type { Spot } from '@/lib/alignment/car-drawing';
+import { wheelTitle } from '@/lib/alignment/values';
 import { WHEEL_NAMES } from '@/lib/alignment/wheels';
 import type { LapStep, LapView } from '@/lib/lap/view';
-
-const capitalised = (words: string): string => words[0].toUpperCase() + words.slice(1);
 
 /** What to do on arriving at a wheel. The walk always turns the same way, with the car on the user's left. */
 function arrival({ round, wheel }: LapStep): string {
@@ -23,7 +22,7 @@ interface LapPrompt {
 }
 
 export function promptFor(step: LapStep): LapPrompt {
-  const name = capitalised(WHEEL_NAMES[step.wheel]);
+  const name = wheelTitle(step.wheel);
   const stage = `Round ${step.round} · ${name}`;
   switch (step.kind) {
     case 'A':
@@ -40,7 +39,7 @@ export function promptFor(step: LapStep): LapPrompt {
         stage,
         spot: 'sill',
         title: 'Now the sill',
-        detail: 'Ahead of this wheel, both outer prongs on a vertical face.',
+        detail: 'The body below the door. Both outer prongs on a vertical face.',
       };
     case 'floor':
       return {

@@ -29,12 +29,7 @@ export function InstructionsSection({ results, toeDisplay }: ShownResults): Reac
       {rearNeedsWork(results) && <Notice tone="caution" message={REAR_FIRST_ADVICE} />}
       <DividedCard>
         {FRONT_WHEELS.map((wheel) => {
-          const { amountDeg, onTarget, text } = lapInstruction(
-            results,
-            wheel,
-
-            toeDisplay,
-          );
+          const { amountDeg, onTarget, text } = lapInstruction(results, wheel, toeDisplay);
           const arrow = amountDeg > 0 === isLeft(wheel) ? 'corner-up-left' : 'corner-up-right';
           return (
             <Row key={wheel}>

@@ -11,11 +11,13 @@ import { SimulatedTag } from '@/components/simulated-tag';
 import type { MeasuredAlignment } from '@/hooks/use-alignment-results';
 import { headline, SHOP_CHECK_ADVICE } from '@/lib/alignment/findings';
 import { formatMoment } from '@/lib/dates';
+import { useLatestAlignments } from '@/state/alignments';
 import { useData } from '@/state/store';
 import { vehicleTitle } from '@/state/vehicles';
 
 import { CamberSection, ThrustSection, ToeSection } from './angle-sections';
 import { InstructionsSection } from './instructions-section';
+import { OutOfDateNotice } from './out-of-date-notice';
 import { RecordSection } from './record-section';
 import { ResultNotices } from './result-notices';
 import { RimCheckSection } from './rim-check-section';
@@ -24,6 +26,8 @@ import { ToeOverview } from './toe-overview';
 function ResultsPage(measured: MeasuredAlignment): ReactElement {
   const { alignment, vehicle, results } = measured;
   const toeDisplay = useData(({ settings }) => settings.toeDisplay);
+  const latestId = useLatestAlignments().get(alignment.vehicleId)?.id;
+  const isCurrent = alignment.id === latestId && alignment.carSince !== 'adjusted';
   const shown = { results, toeDisplay };
   const { title, detail } = headline(results);
   const { level } = results.confidence;
@@ -49,13 +53,15 @@ function ResultsPage(measured: MeasuredAlignment): ReactElement {
         </Row>
       }
     >
+      {!isCurrent && <OutOfDateNotice alignment={alignment} latestId={latestId} />}
       <ToeOverview {...shown} />
       <ResultNotices {...measured} />
+      {/* Turning by the figures of a car that has since changed would undo the work. */}
+      {isCurrent && <InstructionsSection {...shown} />}
+      <RimCheckSection alignment={alignment} {...shown} />
       <ToeSection {...shown} />
       <CamberSection {...shown} />
       <ThrustSection {...shown} />
-      <InstructionsSection {...shown} />
-      <RimCheckSection alignment={alignment} {...shown} />
       <RecordSection {...measured} />
       <Notice icon="life-buoy" message={SHOP_CHECK_ADVICE} />
     </Page>

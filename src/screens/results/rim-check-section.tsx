@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { AppText } from '@/components/app-text';
@@ -9,8 +8,9 @@ import { Row } from '@/components/row';
 import { Section } from '@/components/section';
 import { Tag } from '@/components/tag';
 import { FRONT_PAIR_NOTE, rimCheckText, runoutRows } from '@/lib/alignment/runout-summary';
-import { rimCheckRefusal } from '@/state/lap-blocker';
+import { openRimCheck } from '@/services/vehicle-routes';
 import type { Alignment } from '@/state/records';
+import { rimCheckRefusal } from '@/state/since-lap';
 import { useData } from '@/state/store';
 
 import type { ShownResults } from './shown-results';
@@ -26,12 +26,7 @@ function RimCheckOffer({ alignment }: { alignment: Alignment }): ReactElement {
           'To remove it, roll the car forward half a wheel turn and walk one more lap, before you adjust anything. It counts as part of this alignment.'}
       </AppText>
       {!refusal && (
-        <Button
-          label="Check the rims"
-          icon="disc"
-          kind="outline"
-          onPress={() => router.push(`/vehicle/${alignment.vehicleId}/lap?rimCheckOf=${alignment.id}`)}
-        />
+        <Button label="Check the rims" icon="disc" kind="outline" onPress={() => openRimCheck(alignment)} />
       )}
     </>
   );
@@ -49,6 +44,9 @@ export function RimCheckSection({
       {rimCheck.state === 'removed' && (
         <>
           <DividedCard>
+            <AppText variant="label" tone="muted">
+              What each rim added, and has been taken out
+            </AppText>
             {runoutRows(rimCheck.runout, toeDisplay).map(({ label, toe, camber, bent }) => (
               <Row key={label} spread wrap>
                 <AppText variant="strong">{label}</AppText>

@@ -82,7 +82,7 @@ describe.each(LAUNCH_KEYS)('%s', (key) => {
   });
 
   test('from a newer version stops the launch, and nothing is written', async () => {
-    const newer = { ...values, settings: 'damaged too', [key]: '{"version":2,"shape":"unknown"}' };
+    const newer = { ...values, settings: 'damaged too', [key]: '{"version":99,"shape":"unknown"}' };
     const phone = await launch(newer);
     await loadData(phone, { withoutUnread: true });
     expect(data().status).toBe('newer');
@@ -167,7 +167,7 @@ test('an unread plan is not taken for Free, sells nothing, and can be restored',
 test.each([
   ['unreadable', (text) => text],
   ['too large for Android to read', (text) => text + ' '.repeat(2.1 * 2 ** 20)],
-  ['from a newer version', (text) => text.replace('"version":1', '"version":2')],
+  ['from a newer version', (text) => text.replace(/"version":\d+/, '"version":99')],
   ['missing a wheel', (text) => text.replace('"FL":{', '"XX":{')],
   ...Object.entries(DAMAGE),
 ])('a lap whose detail is %s shows no numbers and is not overwritten', async (kind, damage) => {

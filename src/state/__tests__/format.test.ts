@@ -2,14 +2,19 @@ import { expect, test } from 'vitest';
 import { deriveResults } from '@/lib/alignment/results';
 import { planRights } from '@/lib/plans/rights';
 import { loadDetail } from '../alignment-detail';
+import { markAdjusted } from '../laps';
 import { FORMAT_VERSION } from '../persistence/format';
 import formatOne from './format-1.json';
-import { data, launch } from './phone';
+import formatTwo from './format-2.json';
+import { data, launch, relaunch, visibleRecords } from './phone';
 
-// format-1.json is what the first release stored for a simulated car. Every later release must open it as it is.
+// Each sample is what a release stored for one simulated car. Every later release must open them as they are.
 
-test('data in format 1 opens whole, and gives the results that it gave', async () => {
-  await launch(formatOne);
+test.each([
+  [1, formatOne, null],
+  [2, formatTwo, 'adjusted'],
+])('data in format %i opens whole, and gives the results that it gave', async (_, sample, carSince) => {
+  await launch(sample);
   expect(data()).toMatchObject({
     status: 'ready',
     setAsideFrom: [],
@@ -19,7 +24,11 @@ test('data in format 1 opens whole, and gives the results that it gave', async (
     calibration: { voidedBy: null },
     customers: [{ name: 'Customer A' }],
     vehicles: [{ make: 'Mazda' }, { make: 'Škoda', customerId: data().customers[0].id }],
-    alignments: [{ state: 'cancelled' }, { state: 'failed' }, { state: 'complete', label: 'before' }],
+    alignments: [
+      { state: 'cancelled' },
+      { state: 'failed' },
+      { state: 'complete', label: 'before', carSince },
+    ],
   });
   expect(planRights(data().entitlement, new Date('2040-01-01'))).toMatchObject({
     plan: 'garage',
@@ -34,9 +43,18 @@ test('data in format 1 opens whole, and gives the results that it gave', async (
   expect(results.thrust.deg).toBeCloseTo(0.1, 1);
 });
 
+test('a change to data in format 1 is saved beside it, and nothing is lost', async () => {
+  const phone = await launch(formatOne);
+  markAdjusted(data().alignments[2].vehicleId);
+  const records = await visibleRecords();
+  await relaunch(phone);
+  expect(await visibleRecords()).toEqual(records);
+  expect(data().alignments[2].carSince).toBe('adjusted');
+});
+
 test('no field has been added, dropped or changed without a new format version', async () => {
-  await launch(formatOne);
-  for (const [key, text] of Object.entries(formatOne)) {
+  await launch(formatTwo);
+  for (const [key, text] of Object.entries(formatTwo)) {
     const [name, id] = key.split('/');
     const held = name === 'lap' ? await loadDetail(id) : data()[name];
     expect({ version: FORMAT_VERSION, data: held }).toEqual(JSON.parse(text));

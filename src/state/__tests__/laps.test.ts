@@ -5,8 +5,10 @@ import { deleteAlignment, latestByVehicle } from '../alignments';
 import { SAMPLE_PHONE_CHECK, SAMPLE_SENSOR_CALIBRATION, sampleMeasurement } from '../dev/sample-data';
 import { SAMPLE_PHONE } from '../dev/shop-data';
 import { saveCalibration, savePhoneCheck, setProngMark, voidCalibration } from '../gauge';
-import { lapBlocker } from '../lap-blocker';
-import { addRimCheck, beginLap, cancelLap, completeLap, failLap } from '../laps';
+import { adjustBlocker, lapBlocker } from '../lap-blocker';
+import { addRimCheck, beginLap, beginRimCheck, cancelLap, completeLap, failLap, markAdjusted } from '../laps';
+import { referenceDoubt } from '../since-lap';
+import { useData } from '../store';
 import { addVehicle, deleteVehicle } from '../vehicles';
 import { CAR, data, launch, measure, readyPhone, relaunch } from './phone';
 
@@ -151,5 +153,51 @@ describe('a rim check', () => {
     expect(blocker({ rimCheckOf: first })).toEqual(blocked(null, 'latest lap'));
     expect(blocker({ rimCheckOf: second }, addHours(new Date(), 3))).toEqual(blocked(null, '2 hours'));
     expect(blocker({ rimCheckOf: ofOther })).toEqual(blocked(null, 'complete lap'));
+    failLap(beginLap(vehicleId, SAMPLE_PHONE), ['The bracket slipped.']);
+    expect(blocker({ rimCheckOf: second })).toEqual(blocked(null, 'latest lap'));
+  });
+
+  test('cannot follow an adjustment, after a restart or with the adjusted lap deleted either', async () => {
+    const { phone, vehicleId } = await readyPhone('garage');
+    const [first, second] = [measure(vehicleId), measure(vehicleId)];
+    const other = addVehicle(CAR);
+    const ofOther = measure(other);
+    markAdjusted(vehicleId);
+    await relaunch(phone);
+    expect(blocker({ rimCheckOf: second })).toEqual(blocked(null, 'adjusted since'));
+    deleteAlignment(second);
+    expect(blocker({ rimCheckOf: first })).toEqual(blocked(null, 'adjusted since'));
+    expect(blocker({ vehicleId: other, rimCheckOf: ofOther })).toBeNull();
+    expect(blocker({ rimCheckOf: measure(vehicleId) })).toBeNull();
+  });
+});
+
+describe('Adjust', () => {
+  const doubt = (now = new Date()) => referenceDoubt(data(), data().alignments[0], now);
+
+  test('doubts its reference once the car may have been rolled', async () => {
+    const { vehicleId } = await readyPhone('diyer');
+    const id = measure(vehicleId);
+    expect(doubt()).toBeNull();
+    expect(doubt(addHours(new Date(), 3))).toMatch(/driven or rolled/);
+    beginRimCheck(id);
+    expect(doubt()).toMatch(/not finished/);
+    await addRimCheck(id, sampleMeasurement());
+    expect(doubt()).toBeNull();
+    cancelLap(beginLap(vehicleId, SAMPLE_PHONE));
+    expect(doubt()).toMatch(/driven or rolled/);
+  });
+
+  test('is part of the free alignment, but not open to a view-only vehicle', async () => {
+    const { vehicleId } = await readyPhone('mech_yearly');
+    const second = addVehicle(CAR);
+    measure(vehicleId);
+    useData.setState({
+      entitlement: { ...data().entitlement, expiresAt: addDays(new Date(), -1).toISOString() },
+    });
+    expect(adjustBlocker(data(), { vehicleId, device: SAMPLE_PHONE })).toBeNull();
+    expect(adjustBlocker(data(), { vehicleId: second, device: SAMPLE_PHONE })).toEqual(
+      blocked('plans', 'yearly plan has ended'),
+    );
   });
 });

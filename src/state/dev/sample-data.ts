@@ -109,6 +109,7 @@ export function sampleLap(
     simulated: false,
     confidence: null,
     rimChecked: false,
+    carSince: null,
     reasons: [],
     ...rest,
   };
