@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { sampleMeasurement } from '@/state/dev/sample-data';
 
 import { screenshot, see, shown, tap } from './support/actions';
-import { expectToFit, inspect, LAP, measureLap, openGauge, RUN_MS } from './support/measuring';
+import { expectToFit, inspect, LAP, measureLap, openGauge, RUN_MS, startRimCheck } from './support/measuring';
 
 const ADJUST = '/alignment/alignment-1/adjust';
 
@@ -22,9 +22,18 @@ test('Acceptance 8: with FL at 0.25° and a target of 0.05°, the live line says
   await see(page, /^On target$/, RUN_MS);
   await inspect(page, 'adjust green');
   await tap(page, 'Done with this wheel');
-  await tap(page, 'Check with a new lap');
-  await measureLap(page);
-  expect(await shown(page, /Turn the front of the tire out 0\.[12]/).count()).toBe(0);
+  expect(await shown(page, 'Check the rims first').count()).toBe(0);
+
+  await tap(page, 'Back');
+  await page.reload();
+  await see(page, 'Adjusted since this lap');
+  await see(page, 'a rim check would take that for a bent rim');
+  expect(await shown(page, /^Check the rims$|Turn the front of the tire/).count()).toBe(0);
+  await inspect(page, 'results after adjusting');
+  await page.goto(`${LAP}?rimCheckOf=${page.url().split('/').pop()}`);
+  await see(page, 'Not available');
+  await tap(page, 'Go back');
+  await see(page, 'Your vehicles');
 });
 
 test('with the rear out, Adjust says to fix it first and can aim along the thrust line', async () => {
@@ -40,9 +49,31 @@ test('with the rear out, Adjust says to fix it first and can aim along the thrus
   await inspect(page, 'adjust reference');
 });
 
-test.each([
-  ['a lap that a later one has replaced', { alignments: [{}, {}] }, 'measured since'],
-  ['an overdue calibration', { alignments: [{}], calibration: { ageDays: 31 } }, 'Calibrate first'],
-])('Adjust refuses %s', async (_, stored, words) => {
-  await see(await openGauge(ADJUST, {}, stored), words);
+test('after a rim check that was not finished, Adjust asks where the car stands', async () => {
+  const page = await openGauge(ADJUST, { speed: '1' }, { alignments: [{}] });
+  await tap(page, /Check the rims first/);
+  await startRimCheck(page);
+  await tap(page, 'Cancel');
+  await tap(page, 'Discard the lap');
+  await tap(page, /^front left/i);
+  await see(page, 'rolled for a rim check that was not finished');
+  await tap(page, 'Not sure');
+  await tap(page, /^front left/i);
+  await tap(page, 'It stands as it did');
+  await see(page, 'rear left wheel');
+});
+
+test('Adjust refuses a lap that a later one has replaced, and leads to that one', async () => {
+  const page = await openGauge(ADJUST, {}, { alignments: [{}, {}] });
+  await see(page, 'measured since');
+  await inspect(page, 'adjust not available');
+  await tap(page, 'Open the latest results');
+  await page.waitForURL('**/alignment/alignment-2');
+});
+
+test('Adjust refuses an overdue calibration', async () => {
+  await see(
+    await openGauge(ADJUST, {}, { alignments: [{}], calibration: { ageDays: 31 } }),
+    'Calibrate first',
+  );
 });

@@ -43,15 +43,10 @@ test('a hold with a prong off the wall is asked for again, alone', async () => {
     tap: (push) => recording.recordInto(push),
   });
   expect(holdsTaken).toBe(10);
-  const buffer = Buffer.from(await writeRecording(recording));
 
   const page = await openGauge('/calibrate', { speed: '4' }, { calibration: null });
   await tap(page, /^Simulator/);
-  await loadRecording(page, 'calibration', {
-    name: 'calibration.csv.gz',
-    mimeType: 'application/gzip',
-    buffer,
-  });
+  await loadRecording(page, 'calibration', await writeRecording(recording));
   await tap(page, 'Start calibration');
   await follow(page, [/^Wedge off.*top of the phone to your right/]);
   await see(page, /Quality: (good|fair)/, RUN_MS);
@@ -72,7 +67,7 @@ test('stopping a calibration asks first, and leaves the last one in place', asyn
 
 test('a phone that has left the bracket needs a new calibration', async () => {
   const page = await openGauge(LAP);
-  await tap(page, 'It has: recalibrate');
+  await tap(page, 'No: calibrate again');
   await tap(page, 'Back');
   await see(page, 'has been out of the bracket');
 });

@@ -36,7 +36,7 @@ test.each([SMALL_PHONE, LARGE_PHONE])(
     expect(await spoken(page, 'Steer-ahead')).toContain('+0.04°');
     expect(await page.getByRole('button', { name: /±.*(range|outside) High confidence/ }).count()).toBe(12);
     for (const words of [
-      'The rear left wheel (RL) is the one most responsible',
+      'mostly from the rear left wheel (RL). That is within the target',
       'about 0.5° left of center',
       'Turn the front of the tire out 0.20°',
       'Turn the front of the tire in 0.07°',
@@ -94,7 +94,7 @@ test('Results shows toe in minutes, mm and inches at a stated diameter, and reme
 
 test('Results offers the rim check only soon after the lap', async () => {
   const page = await openResults({});
-  await see(page, 'Rim runout has not been removed');
+  await see(page, 'Rim runout (wobble) has not been removed');
   await tap(page, 'Check the rims');
   await page.waitForURL('**/vehicle/vehicle-1/lap?rimCheckOf=alignment-1');
 

@@ -1,24 +1,30 @@
+import { execFileSync } from 'node:child_process';
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
 import type { Page } from 'playwright-core';
-import { expect } from 'vitest';
+import { expect, onTestFinished } from 'vitest';
 
 import { driveCalibration } from '@/lib/simulation/drive';
 import { demoWorld } from '@/lib/simulation/presets';
+import { decode, detailKey } from '@/state/persistence/format';
 
 import { expectAccessible } from './access';
-import { screenshot, see, tap } from './actions';
+import { screenshot, see, sharedFile, tap } from './actions';
 import { LARGE_PHONE, openApp, SMALL_PHONE } from './browser';
 import { type Seed, seed } from './seed';
 
 export const LAP = '/vehicle/vehicle-1/lap';
 export const RUN_MS = 90_000;
 
-const calibrate = (phone) => driveCalibration(demoWorld(phone, 'in-spec')).outcome.calibration;
+const calibrationOf = (phone) => driveCalibration(demoWorld(phone, 'in-spec')).outcome.calibration;
 
 /** The app on a checked and calibrated simulated phone. `simulator` holds the demo's choices. */
 export function openGauge(path: string, simulator = {}, stored: Seed = {}, options = {}) {
   const choices = { speed: '30', phone: 'typical', ...simulator };
   const calibration =
-    stored.calibration === null ? null : { sensor: calibrate(choices.phone), ...stored.calibration };
+    stored.calibration === null ? null : { sensor: calibrationOf(choices.phone), ...stored.calibration };
   const device = { deviceModel: `Simulator (${choices.phone})`, simulated: true };
   const storage = {
     ...seed({ device, ...stored, calibration }),
@@ -35,13 +41,50 @@ export async function measureLap(page: Page) {
   await seeResults(page);
 }
 
+export async function startRimCheck(page: Page) {
+  await tap(page, 'Start the rim check');
+  await tap(page, 'Nothing was adjusted');
+}
+
+export async function calibrate(page: Page) {
+  await tap(page, 'Start calibration');
+  await see(page, /Quality:/, RUN_MS);
+  await tap(page, 'Continue');
+}
+
+/** Of the alignment whose results are open. */
+export async function storedWheels(page: Page) {
+  const text = await page.waitForFunction(
+    (key) => localStorage.getItem(key),
+    detailKey(page.url().split('/').pop()),
+  );
+  return decode(await text.jsonValue()).data.measurement.wheels;
+}
+
+export const shareRecording = (page: Page) => sharedFile(page, () => tap(page, 'Share the recording'));
+
+/** What the replay command makes of the zip, just as it was shared. */
+export async function shareAndReplay(page: Page) {
+  const { name, bytes } = await shareRecording(page);
+  const folder = mkdtempSync(join(tmpdir(), 'recording-'));
+  onTestFinished(() => rmSync(folder, { recursive: true }));
+  writeFileSync(join(folder, name), bytes);
+  return JSON.parse(
+    execFileSync('npm', ['run', '-s', 'replay', '--', '--json', join(folder, name)], { encoding: 'utf8' }),
+  );
+}
+
 /** With the Simulator card open. */
-export async function loadRecording(page: Page, kind: 'calibration' | 'lap', file) {
+export async function loadRecording(page: Page, kind: 'calibration' | 'lap', bytes: Uint8Array) {
   const [chooser] = await Promise.all([
     page.waitForEvent('filechooser'),
     tap(page, `Load a recorded ${kind}`),
   ]);
-  await chooser.setFiles(file);
+  await chooser.setFiles({
+    name: `${kind}.csv.gz`,
+    mimeType: 'application/gzip',
+    buffer: Buffer.from(bytes),
+  });
   await see(page, `The next ${kind} plays your file`);
 }
 

@@ -25,19 +25,23 @@ export function FailedLapPanel({
     <>
       <PageHeading
         eyebrow="Results"
-        title="Lap inconsistent — no results"
-        intro="The readings did not pass the lap’s checks, so any number from them could be wrong."
+        title="Lap inconsistent — no&nbsp;results"
+        intro="Any number from it could be wrong."
       />
-      <Notice tone="bad" title="What went wrong">
-        {reasons.map((reason) => (
-          <AppText key={reason}>{reason}</AppText>
+      {/* The last reason is the likely cause, with what to do; those before it are the checks that failed. */}
+      <Notice tone="bad" title={reasons.at(-1)}>
+        {reasons.slice(0, -1).map((reason) => (
+          <AppText key={reason} variant="small">
+            {reason}
+          </AppText>
         ))}
       </Notice>
       {onOneMoreRound && (
         <>
           <Button label="One more round" icon="rotate-ccw" onPress={onOneMoreRound} />
           <AppText variant="small" tone="muted">
-            Keep the phone in the bracket and walk on round the car. The last two rounds then make the lap.
+            If the steering wheel is still centered, walk on around the car. The last two rounds then make the
+            lap.
           </AppText>
         </>
       )}

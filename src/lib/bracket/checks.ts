@@ -30,7 +30,7 @@ export const BRACKET_CHECKS: readonly BracketCheck[] = [
   },
   {
     title: 'Face down',
-    question: 'Is the glass clear face down?',
+    question: 'Is the screen clear of the floor?',
     how: 'Lay the bracket face down. It rests on three posts, and a sheet of paper slides under the screen.',
     remedy: 'The phone is off its pads or too thick. Take off its case and seat it again.',
   },

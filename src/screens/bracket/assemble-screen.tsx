@@ -21,10 +21,10 @@ const STEPS: PicturedStep[] = [
   },
   {
     title: 'Build the clamp',
-    text: `Lock the ${BOLT_LENGTH_MM.clamp} mm bolt in the knob with a nut. Drop the last nut in the wall and screw the bolt through it. Slide the jaw into its rails, and loop the band through the notches on jaw and wall.`,
+    text: `Lock the ${BOLT_LENGTH_MM.clamp} mm bolt in the knob with a nut. Drop the last nut in the slotted block at the end of the rails, and screw the bolt through it. Slide the jaw into the rails, and loop the band through the notches on jaw and block.`,
     picture: {
       name: 'stepClamp',
-      alt: 'The jaw left of its rails, a nut above the wall, and the bolt and knob at the right',
+      alt: 'The jaw left of its rails, a nut above the slotted block, and the bolt and knob at the right',
     },
   },
   SET_PRONG_STEP,

@@ -34,7 +34,7 @@ export function CheckScreen(): ReactElement {
     setProngMark(mark);
     // The phone has just been clamped afresh, perhaps in another bracket.
     voidCalibration();
-    router.dismissTo('/bracket');
+    router.dismissTo('/');
     router.push('/calibrate');
   }
 

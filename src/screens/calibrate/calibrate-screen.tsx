@@ -1,6 +1,8 @@
+import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 
 import { Button } from '@/components/button';
+import { LinkRow } from '@/components/link-row';
 import { BlockedPage } from '@/components/measuring/blocked-page';
 import { type ListPoint, PointList } from '@/components/measuring/point-list';
 import { SimulatorControls, SimulatorMark } from '@/components/measuring/simulator-controls';
@@ -37,6 +39,7 @@ export function CalibrateScreen(): ReactElement {
     useData((data) => data.phoneCheck),
     device,
   );
+  const isFirst = useData((data) => data.calibration === null);
   const [running, setRunning] = useState(false);
 
   if (running) return <CalibrationRun onAgain={() => setRunning(false)} />;
@@ -49,8 +52,16 @@ export function CalibrateScreen(): ReactElement {
       intro="Nine holds in about two minutes: three on the floor, five on the wall and one with the wedge."
       footer={<Button label="Start calibration" icon="play" onPress={() => setRunning(true)} />}
     >
-      <ProngMarkRow />
       <PointList points={NEEDS} />
+      <ProngMarkRow />
+      {isFirst && (
+        <LinkRow
+          icon="tool"
+          title="No bracket yet?"
+          detail="Print, make or buy one."
+          onPress={() => router.dismissTo('/bracket')}
+        />
+      )}
       <SimulatorControls />
     </Page>
   );

@@ -38,7 +38,7 @@ export function CalibrationVerdict({ calibration, onAgain }: CalibrationVerdictP
     >
       <Notice {...QUALITIES[calibration.quality]} />
       <Card>
-        <ValueRow label="Camber zero" value={formatInterval(calibration.camberZeroIntervalDeg)} />
+        <ValueRow label="Camber accuracy" value={formatInterval(calibration.camberZeroIntervalDeg)} />
         <ValueRow label="Good for" value={`${LIMITS.calibrationDays} days`} />
       </Card>
       {calibration.quality === 'fair' && (

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { LinkRow } from '@/components/link-row';
@@ -16,6 +16,8 @@ const WARNING = { icon: 'alert-triangle', iconColor: palette.caution } as const;
 
 /** The one thing that the gauge needs next, or how old its calibration is. */
 export function GaugeStatus(): ReactElement {
+  // Home stays mounted for days, so the age is worked out again whenever it comes into view.
+  useIsFocused();
   const device = useDevice();
   const phoneCheck = useData((data) => data.phoneCheck);
   const calibration = useData((data) => data.calibration);

@@ -17,12 +17,17 @@ import { useHasRoomForVehicle, vehicleDescription } from '@/state/vehicles';
 
 import { GaugeStatus } from './gauge-status';
 
+function PlanTag(): ReactElement {
+  const { plan, name, yearlyExpired } = usePlanRights();
+  if (yearlyExpired) return <Tag label="Yearly plan ended" tone="caution" />;
+  return <Tag label={plan ? `${name} plan` : name} />;
+}
+
 export function HomeScreen(): ReactElement {
   const vehicles = useData((data) => data.vehicles);
   const customers = useData((data) => data.customers);
   const latest = useLatestAlignments();
   const hasRoom = useHasRoomForVehicle();
-  const rights = usePlanRights();
 
   const customerNames = useMemo(() => new Map(customers.map(({ id, name }) => [id, name])), [customers]);
   const customerOf = (vehicle: Vehicle): string | undefined => customerNames.get(vehicle.customerId ?? '');
@@ -39,7 +44,7 @@ export function HomeScreen(): ReactElement {
     <ListPage
       eyebrow="Home"
       title="Your vehicles"
-      corner={<Tag label={rights.plan ? `${rights.name} plan` : rights.name} />}
+      corner={<PlanTag />}
       items={found}
       renderItem={(vehicle) => (
         <VehicleRow vehicle={vehicle} latest={latest.get(vehicle.id)} customerName={customerOf(vehicle)} />

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { type ReactElement, useCallback, useState } from 'react';
 
 import { Button } from '@/components/button';
@@ -51,6 +52,7 @@ export function PhoneCheckScreen(): ReactElement {
   if (stage === 'ready') {
     return (
       <Page
+        back={router.canGoBack() ? 'Back' : 'Later'}
         corner={<SimulatorMark />}
         eyebrow="Free, two minutes"
         title="Phone Check"

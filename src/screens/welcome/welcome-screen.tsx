@@ -41,7 +41,7 @@ export function WelcomeScreen(): ReactElement {
       corner={<SimulatorMark />}
       eyebrow={firstRun ? 'Welcome' : 'Safety'}
       title="Safety first"
-      intro="With your phone in its bracket, one walk around the car measures toe, camber and thrust angle."
+      intro="With your phone in its bracket, two walks around the car measure toe, camber and thrust angle."
       footer={firstRun && <Button label="I understand" icon="arrow-right" onPress={accept} />}
     >
       <PointList points={SAFETY} />

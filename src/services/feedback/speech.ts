@@ -6,5 +6,6 @@ export function hush(): Promise<void> {
 
 /** Cuts off what is being said: the system would queue it, and a late prompt is a wrong one. */
 export function say(words: string): void {
-  void hush().then(() => speak(words, { language: 'en-US' }));
+  // Android takes the whole tag for a language's code, so it has no region.
+  void hush().then(() => speak(words, { language: 'en' }));
 }

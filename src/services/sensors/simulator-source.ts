@@ -12,6 +12,9 @@ import type { Activity, SensorSource } from './source';
 /** At the front wheel, the simulated user reads the line for this long before turning the tie rod. */
 const READS_THE_LINE_S = 4;
 
+/** The live line of Adjust is there to be watched, so it runs this much slower than the rest. */
+const LIVE_LINE_SLOWER = 10;
+
 let kept: { id: string; world: World; laps: number } | undefined;
 
 /** One world for as long as the phone and car stay chosen, so that a new lap sees what Adjust changed. */
@@ -56,9 +59,12 @@ export const simulatorSource: SensorSource = {
   isRealTime: () => useDemo.getState().speed === 1,
   start(subscriber) {
     const { activity } = subscriber;
-    // The live line of Adjust is there to be watched, so it is never sped up.
-    const speed = (): number =>
-      activity.kind === 'adjust' && activity.view().live ? 1 : useDemo.getState().speed;
+    const speed = (): number => {
+      const chosen = useDemo.getState().speed;
+      return activity.kind === 'adjust' && activity.view().live
+        ? Math.ceil(chosen / LIVE_LINE_SLOWER)
+        : chosen;
+    };
     return pace(streamFor(activity), speed, subscriber);
   },
 };

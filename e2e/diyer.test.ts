@@ -1,0 +1,152 @@
+import { expect, test } from 'vitest';
+
+import { BRACKET_CHECKS } from '@/lib/bracket/checks';
+
+import { field, printedPdf, see, sharedFile, shown, tap } from './support/actions';
+import { openApp } from './support/browser';
+import {
+  calibrate,
+  inspect,
+  measureLap,
+  RUN_MS,
+  seeResults,
+  shareAndReplay,
+  startRimCheck,
+  storedWheels,
+} from './support/measuring';
+import { pdfPages } from './support/pdf';
+
+const JOURNEY_MS = 480_000;
+
+async function simulate(page, ...choices) {
+  await tap(page, /^Simulator/);
+  for (const choice of choices) await tap(page, choice, 'radio');
+}
+
+async function checkThePhone(page) {
+  await see(page, 'Chock the wheels');
+  await inspect(page, 'welcome');
+  await tap(page, 'I understand');
+  await see(page, 'Leave it for two minutes');
+  await simulate(page, 'Near-perfect phone', 'After a pothole', '30×');
+  await tap(page, 'Start Phone Check');
+  await see(page, /^[01]:\d\d$/);
+  await see(page, 'This phone passed', RUN_MS);
+  await see(page, /Expect total toe within ±0\.0\d°/);
+  await see(page, /^\d+ Hz$/);
+  expect(await shown(page, /^Pass$/).count()).toBe(5);
+  await inspect(page, 'phone check passed');
+  await tap(page, 'Continue');
+  await see(page, 'Add your first vehicle');
+}
+
+async function getABracket(page) {
+  await tap(page, /Calibration needed/);
+  await tap(page, /No bracket yet/);
+  for (const [route, button, fileName] of [
+    [/Make your own/, 'Share or save the template', 'bracket-template-17in-letter.pdf'],
+    [/Least work/, 'Share the order pack', 'bracket-order-pack.zip'],
+    [/Free files/, 'Share or save the 3MF', 'bracket.3mf'],
+  ]) {
+    if (await shown(page, /^Back$/).count()) await tap(page, 'Back');
+    await tap(page, route);
+    expect((await sharedFile(page, () => tap(page, button))).name).toBe(fileName);
+  }
+  await tap(page, 'Next: assemble');
+  await tap(page, 'Next: check the bracket');
+  for (const { question } of BRACKET_CHECKS)
+    await page.getByRole('radiogroup', { name: question }).getByRole('radio', { name: 'Yes' }).click();
+  await tap(page, 'Calibrate');
+  await calibrate(page);
+  await see(page, 'Calibrated less than a day ago');
+}
+
+async function addTheCar(page) {
+  await tap(page, 'Add vehicle');
+  await field(page, 'Make').fill('Mazda');
+  await field(page, 'Model').fill('MX-5');
+  await tap(page, 'Save');
+  await see(page, 'No result yet');
+}
+
+async function slipThenCancel(page) {
+  await tap(page, 'Measure');
+  await simulate(page, 'Bracket slips 0.2° once', '4×');
+  await tap(page, 'Start the lap');
+  await see(page, '2 tries left');
+  await tap(page, 'Cancel');
+  await tap(page, 'Keep measuring');
+  await tap(page, 'Retry');
+  await see(page, 'Now the floor');
+  await tap(page, 'Cancel');
+  await tap(page, 'Discard the lap');
+  await tap(page, /History/);
+  await see(page, 'Cancelled');
+  await tap(page, 'Back');
+}
+
+async function failThenWalkOn(page) {
+  await tap(page, 'Measure');
+  await simulate(page, 'Lap misses closure by 0.2°', '30×');
+  await tap(page, 'Start the lap');
+  await see(page, 'Lap inconsistent', RUN_MS);
+  await tap(page, 'One more round');
+  await seeResults(page);
+  await see(page, 'Needs attention');
+  await see(page, /Turn the front of the tire in 0\.4\d°/);
+}
+
+async function setBothWheels(page) {
+  for (const wheel of [/^front left/i, /^front right/i]) {
+    await tap(page, wheel);
+    await see(page, /^On target$/, RUN_MS);
+    await tap(page, 'Done with this wheel');
+  }
+  expect(await shown(page, 'Worked on since the lap').count()).toBe(2);
+}
+
+test(
+  'Acceptance 1, and on from that fresh install: a DIYer gets a bracket, sets the toe and proves it',
+  async () => {
+    const page = await openApp('/');
+    await checkThePhone(page);
+    await getABracket(page);
+    await addTheCar(page);
+    await slipThenCancel(page);
+    await failThenWalkOn(page);
+
+    await tap(page, 'Adjust');
+    await tap(page, /Check the rims first/);
+    await startRimCheck(page);
+    await see(page, 'Rim runout has been removed', RUN_MS);
+    await tap(page, 'Adjust');
+    await setBothWheels(page);
+
+    await tap(page, 'Check with a new lap');
+    await see(page, 'You have used the free alignment');
+    await tap(page, 'See plans');
+    await tap(page, 'Buy DIYer');
+    await see(page, 'Your plan is DIYer');
+    await tap(page, 'Back');
+    await measureLap(page);
+    const wheels = await storedWheels(page);
+    expect(Math.abs(wheels.FL.toeDeg + wheels.FR.toeDeg - 0.1)).toBeLessThan(0.08);
+
+    await tap(page, 'Report');
+    const pages = pdfPages(await printedPdf(page, () => tap(page, 'Share PDF')));
+    expect(pages).toHaveLength(3);
+    expect(pages[0]).toMatch(/Mazda MX-5/i);
+    await tap(page, 'Back');
+    await tap(page, 'Back');
+    await see(page, '3 laps');
+    await tap(page, 'Back');
+
+    await tap(page, /Gauge/, 'tab');
+    const replayed = await shareAndReplay(page);
+    for (const wheel of ['FL', 'FR', 'RL', 'RR']) {
+      expect(replayed.toe[wheel]).toBeCloseTo(wheels[wheel].toeDeg, 8);
+      expect(replayed.camber[wheel]).toBeCloseTo(wheels[wheel].camberDeg, 8);
+    }
+  },
+  JOURNEY_MS,
+);
