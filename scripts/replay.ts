@@ -1,17 +1,23 @@
 import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
-import { lapJson, phoneCheckJson, printLap, printPhoneCheck } from './replay/output';
-import { replayLap, replayPhoneCheck } from './replay/run';
+import { lapJson, phoneCheckJson, printCalibration, printLap, printPhoneCheck } from './replay/output';
+import { replayCalibration, replayLap, replayPhoneCheck } from './replay/run';
 
 const USAGE = `Usage: npm run -s replay -- [--json] FOLDER...
        npm run -s replay -- [--json] --phone-check FILE...
+       npm run -s replay -- [--json] --calibration FILE...
 
 A FOLDER, or the zip that the app shares, holds calibration.csv.gz and lap.csv.gz (or .csv).`;
 
 function main(): void {
   const { values, positionals } = parseArgs({
     allowPositionals: true,
-    options: { json: { type: 'boolean' }, 'phone-check': { type: 'boolean' }, help: { type: 'boolean' } },
+    options: {
+      json: { type: 'boolean' },
+      'phone-check': { type: 'boolean' },
+      calibration: { type: 'boolean' },
+      help: { type: 'boolean' },
+    },
   });
   if (values.help) return console.log(USAGE);
   if (positionals.length === 0) throw new Error('Name at least one recording.');
@@ -22,6 +28,10 @@ function main(): void {
       const result = replayPhoneCheck(path);
       if (values.json) console.log(JSON.stringify(phoneCheckJson(result)));
       else printPhoneCheck(name, result);
+    } else if (values.calibration) {
+      const outcome = replayCalibration(path);
+      if (values.json) console.log(JSON.stringify(outcome));
+      else printCalibration(name, outcome);
     } else {
       const outcome = replayLap(path);
       if (values.json) console.log(JSON.stringify(lapJson(outcome)));

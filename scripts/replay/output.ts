@@ -2,6 +2,7 @@ import { formatInterval, formatSigned } from '@/lib/alignment/format';
 import { deriveResults, type AlignmentResults, type RatedAngle } from '@/lib/alignment/results';
 import { GENERIC_SPEC, SPEC_STATE_WORDS } from '@/lib/alignment/spec';
 import { AXLES, perAxle, perWheel, WHEELS } from '@/lib/alignment/wheels';
+import type { CalibrationOutcome } from '@/lib/calibration/view';
 import type { LapMeasurement, LapOutcome } from '@/lib/lap/measurement';
 import { printTable, type Row } from '../bench/table';
 import type { replayPhoneCheck } from './run';
@@ -45,6 +46,11 @@ export function printLap(title: string, outcome: LapOutcome): void {
     row(offendingWheel ? `thrust, from ${offendingWheel}` : 'thrust', thrust),
     row('steer-ahead', steerAhead),
   ]);
+}
+
+export function printCalibration(title: string, outcome: CalibrationOutcome): void {
+  if (outcome.state === 'failed') printReasons(`${title}: refused`, outcome.reasons);
+  else printReasons(`${title}: calibrated, quality ${outcome.calibration.quality}`, []);
 }
 
 export const phoneCheckJson = (result: PhoneCheck): object => ({

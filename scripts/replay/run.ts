@@ -2,6 +2,7 @@ import { existsSync, readFileSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 import { unzipSync } from 'fflate';
 import { CalibrationSession } from '@/lib/calibration/session';
+import type { CalibrationOutcome } from '@/lib/calibration/view';
 import type { Session } from '@/lib/capture/view';
 import type { LapOutcome } from '@/lib/lap/measurement';
 import { LapSession } from '@/lib/lap/session';
@@ -43,17 +44,28 @@ export function replayLap(source: string): LapOutcome {
   return { state: 'failed', reasons: ['The calibration was refused.', ...calibrated.reasons] };
 }
 
-export function replayPhoneCheck(
+/** Plays one file through a session; `unread` gives the outcome for a file that is no recording. */
+function replayFile<Outcome>(
   file: string,
-): Pick<PhoneCheckResult, 'verdict' | 'reasons'> & Partial<PhoneCheckResult> {
+  session: Session<{ outcome: Outcome | null }>,
+  unread: (reasons: string[]) => Outcome,
+): Outcome {
   let recording: Recording;
   try {
     recording = readRecording(readFileSync(file));
   } catch (error) {
-    return { verdict: 'retry', reasons: [unreadable(file, error, 'a recording')] };
+    return unread([unreadable(file, error, 'a recording')]);
   }
-  return play(recording, new PhoneCheckSession());
+  return play(recording, session);
 }
+
+export const replayCalibration = (file: string): CalibrationOutcome =>
+  replayFile<CalibrationOutcome>(file, new CalibrationSession(), (reasons) => ({ state: 'failed', reasons }));
+
+type PhoneCheckOutcome = Pick<PhoneCheckResult, 'verdict' | 'reasons'> & Partial<PhoneCheckResult>;
+
+export const replayPhoneCheck = (file: string): PhoneCheckOutcome =>
+  replayFile<PhoneCheckOutcome>(file, new PhoneCheckSession(), (reasons) => ({ verdict: 'retry', reasons }));
 
 function unreadable(path: string, error: unknown, wanted: string): string {
   const { message } = error as Error;

@@ -9,7 +9,7 @@ import { driveCalibration, driveLap } from '@/lib/simulation/drive';
 import { lapStream } from '@/lib/simulation/lap-stream';
 import { createWorld } from '@/lib/simulation/world';
 import { lapJson } from '../output';
-import { replayLap } from '../run';
+import { replayCalibration, replayLap } from '../run';
 
 const folder = mkdtempSync(join(tmpdir(), 'replay-'));
 afterAll(() => rmSync(folder, { recursive: true }));
@@ -34,4 +34,17 @@ it('gives the result that the recorded lap gave live', async () => {
   const printed = lapJson(replayLap(folder));
   expect(printed).toEqual(lapJson(live));
   expect(Math.abs(printed.totalToe.front - stream.truths[0].totalToeDeg.front)).toBeLessThan(0.05);
+});
+
+it('refuses a calibration for the reasons that it was refused live', async () => {
+  const recording = new Recording();
+  const fault = { kind: 'gap', at: 0.5, size: 1 };
+  const { outcome } = driveCalibration(createWorld({ seed: 8 }), {
+    fault,
+    tap: (push) => recording.recordInto(push),
+  });
+  const file = join(folder, 'refused-calibration.csv.gz');
+  writeFileSync(file, await writeRecording(recording));
+  expect(outcome.state).toBe('failed');
+  expect(replayCalibration(file)).toEqual(outcome);
 });
