@@ -12,14 +12,15 @@ const APPLICATIONS = [
   'C:\\Program Files\\Google\\Chrome\\Application\\chrome.exe',
 ];
 
+/** The system's package comes first: Playwright's download lacks the libraries that a bare Linux needs. */
 const INSTALLERS = [
+  (): unknown => installSystemPackages(['chromium']),
   (): unknown =>
     spawnSync(
       process.execPath,
       ['node_modules/playwright-core/cli.js', 'install', '--no-shell', 'chromium'],
       { stdio: 'inherit' },
     ),
-  (): unknown => installSystemPackages(['chromium']),
 ];
 
 function findChromium(): string | undefined {
@@ -38,11 +39,12 @@ export function getChromium(): string {
   let path = process.env.CHROMIUM_PATH || findChromium();
   for (const install of INSTALLERS) {
     if (path) break;
-    console.error('No Chromium found; installing one...');
     install();
     path = findChromium();
   }
   if (!path)
-    throw new Error('No Chromium could be installed. Install Chromium or Chrome, or set CHROMIUM_PATH.');
+    throw new Error(
+      'No Chromium could be installed. Install Chromium or Chrome, or set CHROMIUM_PATH. `npm test -- --project unit` needs no browser.',
+    );
   return path;
 }
