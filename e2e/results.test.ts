@@ -56,6 +56,7 @@ test('Results judges against the vehicle’s own spec, and marks only simulated 
   const vehicles = [{ spec: { ...GENERIC_SPEC, mode: 'custom', front } }];
   const page = await openResults({ measurement: pothole(), simulated: false }, { vehicles });
   expect(await spoken(page, 'Front total toe')).toContain('Vehicle’s spec +0.20° to +0.40° In range');
+  expect(await spoken(page, 'Rear total toe')).toContain('Generic target 0.00° to +0.30°');
   expect(await shown(page, /These are generic|Simulated/).count()).toBe(0);
 });
 

@@ -1,4 +1,4 @@
-import { execFileSync } from 'node:child_process';
+import { execSync } from 'node:child_process';
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -69,9 +69,7 @@ export async function shareAndReplay(page: Page) {
   const folder = mkdtempSync(join(tmpdir(), 'recording-'));
   onTestFinished(() => rmSync(folder, { recursive: true }));
   writeFileSync(join(folder, name), bytes);
-  return JSON.parse(
-    execFileSync('npm', ['run', '-s', 'replay', '--', '--json', join(folder, name)], { encoding: 'utf8' }),
-  );
+  return JSON.parse(execSync(`npm run -s replay -- --json "${join(folder, name)}"`, { encoding: 'utf8' }));
 }
 
 /** With the Simulator card open. */

@@ -1,6 +1,7 @@
 import { DEFAULT_TOE_DISPLAY, type AngleKind, type ToeDisplay } from './format';
 import type { AlignmentResults, RatedAngle } from './results';
-import { AXLE_WHEELS, AXLES, WHEEL_NAMES, type Axle, type Wheel } from './wheels';
+import { eitherSide, GENERIC_SPEC, perWheelRange, type Range } from './spec';
+import { AXLE_WHEELS, axleOf, AXLES, WHEEL_NAMES, type Axle, type Wheel } from './wheels';
 
 /** A rated angle with what it takes to show it. */
 export interface NamedValue extends RatedAngle {
@@ -22,8 +23,8 @@ export const wheelsOf = (axle: Axle): Wheel[] => [AXLE_WHEELS[axle].left, AXLE_W
 export const WHEELS_AS_READ = AXLES.flatMap(wheelsOf);
 
 const named = (
-  results: AlignmentResults,
   angle: RatedAngle,
+  genericRange: Range,
   kind: AngleKind,
   label: string,
   shortLabel: string,
@@ -32,27 +33,35 @@ const named = (
   label,
   shortLabel,
   kind,
-  generic: results.spec.mode === 'generic',
+  // A custom spec takes the generic range for a line that the manual lacks.
+  generic: angle.range.minDeg === genericRange.minDeg && angle.range.maxDeg === genericRange.maxDeg,
 });
 
 /** The axle's total, then its left and right wheel. */
-export const toeValues = (results: AlignmentResults, axle: Axle): NamedValue[] => [
-  named(results, results.totalToe[axle], 'toe', `${capitalized(axle)} total toe`, capitalized(axle)),
-  ...wheelsOf(axle).map((wheel) =>
-    named(results, results.wheels[wheel].toe, 'toe', `${wheelTitle(wheel)} toe`, wheel),
-  ),
-];
+export function toeValues({ totalToe, wheels }: AlignmentResults, axle: Axle): NamedValue[] {
+  const total = GENERIC_SPEC[axle].totalToe;
+  return [
+    named(totalToe[axle], total, 'toe', `${capitalized(axle)} total toe`, capitalized(axle)),
+    ...wheelsOf(axle).map((wheel) =>
+      named(wheels[wheel].toe, perWheelRange(total), 'toe', `${wheelTitle(wheel)} toe`, wheel),
+    ),
+  ];
+}
 
-export const camberValue = (results: AlignmentResults, wheel: Wheel): NamedValue =>
-  named(results, results.wheels[wheel].camber, 'camber', `${wheelTitle(wheel)} camber`, wheel);
+export const camberValue = ({ wheels }: AlignmentResults, wheel: Wheel): NamedValue =>
+  named(
+    wheels[wheel].camber,
+    GENERIC_SPEC[axleOf(wheel)].camber,
+    'camber',
+    `${wheelTitle(wheel)} camber`,
+    wheel,
+  );
 
-export const thrustValue = (results: AlignmentResults): NamedValue =>
-  named(results, results.thrust, 'heading', 'Thrust angle', 'Thrust');
+export const thrustValue = ({ thrust }: AlignmentResults): NamedValue =>
+  named(thrust, eitherSide(GENERIC_SPEC.thrustMaxDeg), 'heading', 'Thrust angle', 'Thrust');
 
-export const steerAheadValue = (results: AlignmentResults): NamedValue => ({
-  ...named(results, results.steerAhead, 'heading', 'Steer-ahead', 'Steer'),
-  generic: true,
-});
+export const steerAheadValue = ({ steerAhead }: AlignmentResults): NamedValue =>
+  named(steerAhead, steerAhead.range, 'heading', 'Steer-ahead', 'Steer');
 
 /** All twelve, in the order in which they are shown. */
 export const allValues = (results: AlignmentResults): NamedValue[] => [

@@ -52,8 +52,6 @@ export function CalibrateScreen(): ReactElement {
       intro="Nine holds in about two minutes: three on the floor, five on the wall and one with the wedge."
       footer={<Button label="Start calibration" icon="play" onPress={() => setRunning(true)} />}
     >
-      <PointList points={NEEDS} />
-      <ProngMarkRow />
       {isFirst && (
         <LinkRow
           icon="tool"
@@ -62,6 +60,8 @@ export function CalibrateScreen(): ReactElement {
           onPress={() => router.dismissTo('/bracket')}
         />
       )}
+      <ProngMarkRow />
+      <PointList points={NEEDS} />
       <SimulatorControls />
     </Page>
   );

@@ -87,7 +87,7 @@ export function CalibrationRun({ onAgain }: { onAgain: () => void }): ReactEleme
       reasons={interruption ? [INTERRUPTIONS[interruption]] : (refusal ?? [])}
       onAgain={onAgain}
     >
-      <AppText tone="muted">An earlier calibration stays as it is.</AppText>
+      <AppText tone="muted">Any earlier calibration stays as it is.</AppText>
       {refusal && <ShareRecordingButton />}
     </StoppedPage>
   );

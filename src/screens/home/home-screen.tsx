@@ -71,7 +71,7 @@ export function HomeScreen(): ReactElement {
         <Button
           label="Add vehicle"
           icon="plus"
-          onPress={() => router.push(hasRoom ? '/vehicle/new' : '/plans')}
+          onPress={() => router.push(hasRoom ? '/vehicle/new' : '/plans?for=vehicle')}
         />
       }
     >

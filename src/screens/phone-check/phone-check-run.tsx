@@ -77,6 +77,7 @@ export function PhoneCheckRun({ onResult, onAgain }: PhoneCheckRunProps): ReactE
   }
   return (
     <Page
+      live
       back="Cancel"
       corner={<SimulatorMark />}
       eyebrow="Phone Check"

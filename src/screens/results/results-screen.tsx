@@ -8,12 +8,10 @@ import { Notice } from '@/components/notice';
 import { Page } from '@/components/page';
 import { Row } from '@/components/row';
 import { SimulatedTag } from '@/components/simulated-tag';
-import type { MeasuredAlignment } from '@/hooks/use-alignment-results';
+import { lapCaption, type MeasuredAlignment } from '@/hooks/use-alignment-results';
 import { headline, SHOP_CHECK_ADVICE } from '@/lib/alignment/findings';
-import { formatMoment } from '@/lib/dates';
 import { useLatestAlignments } from '@/state/alignments';
 import { useData } from '@/state/store';
-import { vehicleTitle } from '@/state/vehicles';
 
 import { CamberSection, ThrustSection, ToeSection } from './angle-sections';
 import { InstructionsSection } from './instructions-section';
@@ -24,7 +22,7 @@ import { RimCheckSection } from './rim-check-section';
 import { ToeOverview } from './toe-overview';
 
 function ResultsPage(measured: MeasuredAlignment): ReactElement {
-  const { alignment, vehicle, results } = measured;
+  const { alignment, results } = measured;
   const toeDisplay = useData(({ settings }) => settings.toeDisplay);
   const latestId = useLatestAlignments().get(alignment.vehicleId)?.id;
   const isCurrent = alignment.id === latestId && alignment.carSince !== 'adjusted';
@@ -36,7 +34,7 @@ function ResultsPage(measured: MeasuredAlignment): ReactElement {
 
   return (
     <Page
-      eyebrow={`${vehicleTitle(vehicle)} · ${formatMoment(alignment.startedAt)}`}
+      eyebrow={lapCaption(measured)}
       title={title}
       intro={level === 'High' ? detail : `${detail} Confidence is ${level}.`}
       corner={alignment.simulated && <SimulatedTag />}
