@@ -27,12 +27,26 @@ test('Acceptance 3: a calibration 31 days old must be renewed before a lap, whic
   await see(page, 'Start the lap');
 });
 
-test('a missing wedge is nudged, and the calibration then completes', async () => {
-  const page = await openGauge('/calibrate', { speed: '4', mistake: 'missing-wedge' }, { calibration: null });
+/** Counts in `window.wakeLocks` the locks that hold the screen on. */
+const countWakeLocks = (page) =>
+  page.addInitScript(() => {
+    window.wakeLocks = 0;
+    navigator.wakeLock.request = async () => {
+      window.wakeLocks += 1;
+      return { release: async () => (window.wakeLocks -= 1) };
+    };
+  });
+
+test('a missing wedge is nudged, and the screen stays awake until the calibration completes', async () => {
+  const simulator = { speed: '4', mistake: 'missing-wedge' };
+  const page = await openGauge('/calibrate', simulator, { calibration: null }, { prepare: countWakeLocks });
+  const wakeLocks = () => page.evaluate(() => window.wakeLocks);
   await tap(page, 'Start calibration');
   await follow(page, ['Put the wedge on the center prong.']);
+  expect(await wakeLocks()).toBe(1);
   await see(page, '9 of 9');
   await see(page, /Quality: (good|fair)/, RUN_MS);
+  await expect.poll(wakeLocks).toBe(0);
 });
 
 test('a hold with a prong off the wall is asked for again, alone', async () => {

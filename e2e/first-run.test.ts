@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { test } from 'vitest';
 
 import { see, tap } from './support/actions';
 import { openApp } from './support/browser';

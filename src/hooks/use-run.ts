@@ -1,5 +1,5 @@
-import { useKeepAwake } from 'expo-keep-awake';
-import { useEffect, useState } from 'react';
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { useEffect, useId, useState } from 'react';
 import { AppState } from 'react-native';
 
 import type { Cue, Session } from '@/lib/capture/view';
@@ -17,7 +17,16 @@ export function useRun<S extends Session<View>, View>(
 ): RunState<View> & Pick<Run<S, View>, 'session' | 'recording'> {
   const [run] = useState(() => new Run(create(giveCue), plan));
   const [state, setState] = useState(() => run.state());
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+
+  // The screen may sleep again on the page that tells how the run ended.
+  const isRunning = state.interruption === null && !plan.isOver(state.view);
+  const tag = useId();
+  useEffect(() => {
+    if (!isRunning) return;
+    // Android rejects both calls while the app has no activity, and then there is no screen to hold.
+    activateKeepAwakeAsync(tag).catch(() => {});
+    return () => void deactivateKeepAwake(tag).catch(() => {});
+  }, [isRunning, tag]);
 
   useEffect(() => {
     prepareCues();

@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
+import { type ReactElement, useEffect } from 'react';
 
 import { Button } from '@/components/button';
 import { HoldGauges } from '@/components/measuring/hold-gauges';
@@ -17,7 +17,8 @@ import { LiveLine } from './live-line';
 
 interface AdjustRunProps {
   setup: ConstructorParameters<typeof AdjustSession>[0];
-  /** The line is on the screen for the first time, so the tie rod may be turned from now on. */
+  /** This wheel's line has been on the screen, so its tie rod may have been turned. */
+  wasLive: boolean;
   onLive: () => void;
   onLeave: () => void;
 }
@@ -44,7 +45,7 @@ function PlacingGuide({ view }: { view: AdjustView }): ReactElement {
   );
 }
 
-export function AdjustRun({ setup, onLive, onLeave }: AdjustRunProps): ReactElement {
+export function AdjustRun({ setup, wasLive, onLive, onLeave }: AdjustRunProps): ReactElement {
   const { view, interruption } = useRun<AdjustSession, AdjustView>(
     (onCue) => new AdjustSession(setup, onCue),
     {
@@ -52,12 +53,10 @@ export function AdjustRun({ setup, onLive, onLeave }: AdjustRunProps): ReactElem
       isOver: ({ failure }) => failure !== null,
     },
   );
-  const [wasLive, setWasLive] = useState(false);
-  if (view.live && !wasLive) setWasLive(true);
-  const reportLive = useEffectEvent(onLive);
+  const isLive = view.live !== null;
   useEffect(() => {
-    if (wasLive) reportLive();
-  }, [wasLive]);
+    if (isLive && !wasLive) onLive();
+  }, [isLive, wasLive, onLive]);
 
   const stop = interruption ? INTERRUPTIONS[interruption] : view.failure;
   if (stop) return <StoppedPage eyebrow="Adjust" title="Adjust stopped" reasons={[stop]} onAgain={onLeave} />;

@@ -89,6 +89,7 @@ function AdjustPage({ alignment, vehicle, detail, results }: MeasuredAlignment):
     return (
       <AdjustRun
         setup={{ calibration, measurement, wheel, targetToeDeg }}
+        wasLive={visited.includes(wheel)}
         onLive={() => {
           markAdjusted(vehicle.id);
           setVisited([...visited, wheel]);

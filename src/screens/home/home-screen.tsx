@@ -71,6 +71,7 @@ export function HomeScreen(): ReactElement {
         <Button
           label="Add vehicle"
           icon="plus"
+          kind={hasRoom ? 'primary' : 'outline'}
           onPress={() => router.push(hasRoom ? '/vehicle/new' : '/plans?for=vehicle')}
         />
       }
