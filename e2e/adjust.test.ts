@@ -19,6 +19,7 @@ test('Acceptance 8: with FL at 0.25° and a target of 0.05°, the live line says
   await screenshot(page, 'adjust line');
   await expectToFit(page);
 
+  await tap(page, /^Simulated 10×/);
   await see(page, /^On target$/, RUN_MS);
   await inspect(page, 'adjust green');
   await tap(page, 'Done with this wheel');

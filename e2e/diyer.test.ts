@@ -135,7 +135,7 @@ test(
     expect(pdf.toString('latin1').match(/\/Type \/Page\b/g)).toHaveLength(3);
     await tap(page, 'Back');
     await tap(page, 'Back');
-    await see(page, '3 laps');
+    await see(page, '3 alignments');
     await tap(page, 'Back');
 
     await tap(page, /Gauge/, 'tab');

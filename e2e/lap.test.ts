@@ -53,6 +53,8 @@ test('Acceptance 5: a shift of 0.2° between the two readings flags the wheel an
   await inspect(page, 'lap retry');
   await tap(page, 'Retry');
   await follow(page, ['Now the floor', 'Rear left wheel', 'Now the sill', 'Rear right wheel']);
+  await tap(page, /^Simulated 4×/);
+  await tap(page, /^Simulated 10×/);
   await seeResults(page);
 });
 

@@ -7,6 +7,7 @@ import { Recording } from '@/lib/recording/recording';
 import { writeRecording } from '@/lib/recording/write-csv';
 import { driveCalibration, driveLap } from '@/lib/simulation/drive';
 import { lapStream } from '@/lib/simulation/lap-stream';
+import { DEMO_MISTAKES } from '@/lib/simulation/presets';
 import { createWorld } from '@/lib/simulation/world';
 import { lapJson } from '../output';
 import { replayCalibration, replayLap } from '../run';
@@ -21,18 +22,22 @@ it('names a recording that is missing', () => {
   });
 });
 
-it('gives the result that the recorded lap gave live', async () => {
+it.each([
+  ['lap', undefined],
+  ['lap with one more round', DEMO_MISTAKES.closure.lap],
+])('gives the result that a recorded %s gave live', async (_, fault) => {
   const world = createWorld({ seed: 8, user: { lapS: 140 } });
   const [calibration, lap] = [new Recording(), new Recording()];
   const { outcome } = driveCalibration(world, { tap: (push) => calibration.recordInto(push) });
   const session = new LapSession(outcome.calibration);
-  const stream = lapStream(world, () => session.view());
-  const [live] = driveLap(stream, session, 0, { tap: (push) => lap.recordInto(push) });
+  const stream = lapStream(world, () => session.view(), { fault });
+  const outcomes = driveLap(stream, session, 1, { tap: (push) => lap.recordInto(push) });
+  expect(outcomes.map(({ state }) => state)).toEqual(fault ? ['failed', 'complete'] : ['complete']);
   writeFileSync(join(folder, 'calibration.csv.gz'), await writeRecording(calibration));
   writeFileSync(join(folder, 'lap.csv.gz'), await writeRecording(lap));
 
   const printed = lapJson(replayLap(folder));
-  expect(printed).toEqual(lapJson(live));
+  expect(printed).toEqual(lapJson(outcomes.at(-1)));
   expect(Math.abs(printed.totalToe.front - stream.truths[0].totalToeDeg.front)).toBeLessThan(0.05);
 });
 
