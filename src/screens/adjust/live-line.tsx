@@ -55,7 +55,8 @@ export function LiveLine({ view, live, wheel }: LiveLineProps): ReactElement {
             </AppText>
           )}
         </View>
-        {way && (
+        {/* On a small phone a notice needs this line's room. */}
+        {way && !again && !view.nudge && (
           <AppText variant="lead" centered>
             {WAYS[way]}
           </AppText>
@@ -63,7 +64,11 @@ export function LiveLine({ view, live, wheel }: LiveLineProps): ReactElement {
         <AppText centered digits>
           Toe {formatSigned(live.toeDeg, display)} {formatInterval(live.intervalDeg, display)}
         </AppText>
-        {diameterNote(display) && <AppText variant="small">{diameterNote(display)}</AppText>}
+        {diameterNote(display) && (
+          <AppText variant="small" centered>
+            {diameterNote(display)}
+          </AppText>
+        )}
       </View>
       {again && <Notice tone="caution" title={again} message={view.referenceReason ?? undefined} />}
       {!again && view.nudge && <Notice tone="caution" title={view.nudge} />}

@@ -98,6 +98,7 @@ function Fact({ label, state, text }: { label: string; state: SpecState; text: s
 /** The car from above, with each wheel's toe beside it and each axle's total at its end. */
 export function ToeOverview({ results, toeDisplay }: ShownResults): ReactElement {
   const { thrust, offendingWheel, steerAhead } = results;
+  const blame = thrust.state === 'in' ? '' : ` · ${offendingWheel}`;
   const { width } = useWindowDimensions();
   const total = (axle: Axle): ReactElement => (
     <Readout
@@ -139,7 +140,7 @@ export function ToeOverview({ results, toeDisplay }: ShownResults): ReactElement
           state={thrust.state}
           text={
             offendingWheel
-              ? `${formatSize(thrust.deg)} ${thrust.deg > 0 ? 'right' : 'left'} · ${offendingWheel}`
+              ? `${formatSize(thrust.deg)} ${thrust.deg > 0 ? 'right' : 'left'}${blame}`
               : 'straight'
           }
         />
