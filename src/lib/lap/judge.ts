@@ -87,16 +87,14 @@ export class LapJudge {
     // Measuring the roughness is slow, so it waits until the usual one would end the lap.
     if (!sensorsAgree(fit)) fit = this.fitAtOwnRoughness(run);
     const holds = fittedHolds(taken, fit, this.phoneFromBracket);
-    const trouble = cradleTrouble(
-      fit,
-      holds,
-      holdEquations(holds, fit.belief, roughCar(holds)),
-      SLIP_ODDS.ended,
-    );
+    const readings = holds.length > HOLDS_PER_ROUND ? takeReadings(fit, holds).readings : null;
+    // One wheel that leans differently may be another wheel read in its place; the next visit will tell.
+    const odds = readings && revisitReasons(readings).length === 1 ? Infinity : SLIP_ODDS.ended;
+    const trouble = cradleTrouble(fit, holds, holdEquations(holds, fit.belief, roughCar(holds)), odds);
     const mountTurn = fromRotationVector(vectorAt(fit.belief.mean, STATE.mount));
     return {
       fatal: sensorsAgree(fit) ? trouble : SENSORS_DISAGREE,
-      warning: holds.length > HOLDS_PER_ROUND ? earlyWarning(takeReadings(fit, holds).readings) : null,
+      warning: readings && earlyWarning(readings),
       phoneFromBracket: multiply(this.phoneFromBracket, mountTurn),
     };
   }
@@ -110,14 +108,15 @@ export class LapJudge {
     const worldFromCar = roughCar(holds);
     const equations = holdEquations(holds, fit.belief, worldFromCar);
     const trouble = cradleTrouble(fit, holds, equations, SLIP_ODDS.failed);
-    if (trouble) return refuse([trouble]);
-
     const { readings, turnSurprise, changeCovariance } = takeReadings(fit, holds);
     const { residualsDeg, ...drift } = measureDrift(readings);
     const [broken, causes] = [driftReasons(drift), revisitReasons(readings)];
+    if (trouble) return refuse(causes.length === 1 ? [...causes, trouble] : [trouble]);
     if (broken.length || causes.length) {
       const mishap = likelyMishap(residualsDeg, changeCovariance);
-      if (mishap && !mishap.mendable) return refuse([...broken, ...causes, mishap.reason]);
+      // Steering that moved far enough to change a wheel's lean changes both front wheels'.
+      if (mishap?.mendable === false && causes.length !== 1)
+        return refuse([...broken, ...causes, mishap.reason]);
       if (causes.length) return refuse([...broken, ...causes], true);
       const cause = mishap?.reason ?? sensorReason(since(taken[0], run), this.roughness) ?? NOISE_REASON;
       return refuse([...broken, cause], true);

@@ -20,6 +20,10 @@ export class LapPoses {
     return apply(transpose(this.phoneFromBracket), pose.up);
   }
 
+  isUpright(pose: Pose): boolean {
+    return !isOtherPose(levelOf(this.up(pose), 'wheel'));
+  }
+
   /** `last` is the last hold on a wheel. */
   nudge(pose: Pose, step: LapStep, last: LapHold | undefined): string | null {
     return this.misplaced(pose, step, last) ?? levelNudge(this.up(pose), stanceOf(step.kind));

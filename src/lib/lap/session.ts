@@ -39,7 +39,7 @@ export class LapSession implements Session<LapView> {
   private misplaced = 0;
   /** The last whole hold was in the right place but not level. */
   private offLevel = false;
-  /** The first sign that the holds were not where the lap asked for them. */
+  /** The first sign in this visit that the holds were not where the lap asked for them. */
   private suspicion: string | null = null;
   private failedRepeat: LapView['failedRepeat'] = null;
   private warning: string | null = null;
@@ -140,6 +140,7 @@ export class LapSession implements Session<LapView> {
 
   private endVisit(): void {
     this.failedTries = 0;
+    this.suspicion = null;
     const lap = this.holds.slice((this.rounds - 2) * HOLDS_PER_ROUND);
     if (lap.length < 2 * HOLDS_PER_ROUND) {
       const { fatal, warning, phoneFromBracket } = this.judge.soFar(this.capture, lap);
@@ -163,7 +164,8 @@ export class LapSession implements Session<LapView> {
 
   private refuse(pose: Pose): void {
     const { step, lastOnWheel } = this;
-    if (this.outcome) return;
+    // Laying the bracket down between two wheels is a pause.
+    if (this.outcome || (step.kind === 'A' && !this.poses.isUpright(pose))) return;
     this.offLevel = !this.poses.misplaced(pose, step, lastOnWheel);
     if (this.offLevel || !lastOnWheel) return;
     const cause = {
