@@ -32,6 +32,20 @@ test('the vehicle form finds a customer, and a typed name that is known adds no 
   await see(page, 'Car A');
 });
 
+test('a typed name that two customers share links neither until one is chosen', async () => {
+  const customers = ['555-0101', '555-0102'].map((phone) => ({ name: 'Customer A', phone }));
+  const page = await openApp('/vehicle/vehicle-1', { storage: seed({ plan: 'mech_pro', customers }) });
+  await tap(page, 'Edit vehicle');
+  await field(page, 'Find or add a customer').fill('Customer A');
+  await tap(page, 'Save');
+  await see(page, /Several customers have this name/);
+  await screenshot(page, 'shared name');
+  await tap(page, 'Customer A · 555-0101');
+  await tap(page, 'Save');
+  await tap(page, 'Customer A Customer');
+  await page.waitForURL('**/customers/customer-1');
+});
+
 test('without a Mechanic plan, Customers and Shop Profile lead to Plans', async () => {
   const page = await openApp('/', { storage: seed({ plan: 'garage' }) });
   for (const path of ['/customers', '/customers/new', '/shop-profile']) {

@@ -176,3 +176,15 @@ test.each([
   await tap(page, new RegExp(words));
   await expect.poll(() => pathOf(page)).toBe(remedy);
 });
+
+test('the edit form deletes a vehicle and its alignments, without asking about typed text', async () => {
+  const page = await openApp('/', { storage: seed({ alignments: [{}, {}] }) });
+  await tap(page, /^Car A/);
+  await tap(page, 'Edit vehicle');
+  await field(page, 'Model').fill('Half typed');
+  await tap(page, 'Delete vehicle');
+  await see(page, /Car A and its 2 alignments/);
+  await tap(page, 'Delete');
+  await see(page, 'Add your first vehicle');
+  await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).not.toMatch(/Car A|"lap\//);
+});

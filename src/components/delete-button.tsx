@@ -9,11 +9,18 @@ interface DeleteButtonProps {
   what: string;
   /** Says what goes and what stays. */
   consequence: string;
+  /** Back, unless another way off the screen is given. */
+  leave?: () => void;
   onDelete: () => void;
 }
 
 /** Asks, then leaves the screen and deletes the record that it showed. */
-export function DeleteButton({ what, consequence, onDelete }: DeleteButtonProps): ReactElement {
+export function DeleteButton({
+  what,
+  consequence,
+  leave = goBack,
+  onDelete,
+}: DeleteButtonProps): ReactElement {
   async function confirmAndDelete(): Promise<void> {
     const question = {
       title: `Delete this ${what}?`,
@@ -22,7 +29,7 @@ export function DeleteButton({ what, consequence, onDelete }: DeleteButtonProps)
       destructive: true,
     };
     if (!(await askToConfirm(question))) return;
-    goBack();
+    leave();
     onDelete();
   }
 

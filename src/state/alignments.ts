@@ -35,6 +35,9 @@ export function alignmentsRemoved(isRemoved: (alignment: Alignment) => boolean):
   };
 }
 
+export const alignmentCount = ({ length }: readonly Alignment[]): string =>
+  length === 1 ? '1 alignment' : `${length} alignments`;
+
 /** Labels laps before or after, by id. It does nothing without a Mechanic plan. */
 export function labelAlignments(labels: Record<string, Alignment['label']>): void {
   if (!hasMechanicTools()) return;

@@ -21,11 +21,13 @@ export function addCustomer(fields: CustomerFields): string | null {
   return id;
 }
 
-export const customerNamed = (customers: Customer[], name: string): Customer | undefined =>
-  customers.findLast((customer) => customer.name.toLowerCase() === name.trim().toLowerCase());
+export const customersNamed = (name: string): Customer[] =>
+  useData
+    .getState()
+    .customers.filter((customer) => customer.name.toLowerCase() === name.trim().toLowerCase());
 
 export const findOrAddCustomer = (name: string): string | null =>
-  customerNamed(useData.getState().customers, name)?.id ?? addCustomer({ ...BLANK_CUSTOMER, name });
+  customersNamed(name)[0]?.id ?? addCustomer({ ...BLANK_CUSTOMER, name });
 
 /** False without a Mechanic plan. */
 export function updateCustomer(id: string, fields: CustomerFields): boolean {

@@ -8,14 +8,16 @@ import { IconButton } from '@/components/icon-button';
 import { Row } from '@/components/row';
 import { NAME_KEYBOARD, TextBox } from '@/components/text-box';
 import { search } from '@/lib/search';
-import { customerNamed, useCustomer } from '@/state/customers';
+import { customersNamed, useCustomer } from '@/state/customers';
 import { FIELD_LIMITS } from '@/state/field-limits';
 import { useData } from '@/state/store';
 
-import type { VehicleFormControl } from './schema';
+import { SHARED_NAME, type VehicleFormControl } from './schema';
 
 /** As many as fit between the field and a small phone's keyboard. */
 const MOST_SHOWN = 2;
+/** By how many customers have the typed name. */
+const HINTS = ['Save adds a new customer with this name.', 'Save links your customer of this name.'];
 
 export function CustomerPicker({ control }: { control: VehicleFormControl }): ReactElement {
   const { field: customerId } = useController({ control, name: 'customerId' });
@@ -45,12 +47,11 @@ export function CustomerPicker({ control }: { control: VehicleFormControl }): Re
   const newestMatches = search(customers, name, (customer) => `${customer.name} ${customer.phone}`)
     .slice(-MOST_SHOWN)
     .reverse();
-  const outcome = customerNamed(customers, name) ? 'links your customer of' : 'adds a new customer with';
   return (
     <TextBox
       label="Find or add a customer"
       limit={FIELD_LIMITS.customerName}
-      hint={name.trim() && `Save ${outcome} this name.`}
+      hint={name.trim() && (HINTS[customersNamed(name).length] ?? SHARED_NAME)}
       ref={ref}
       error={error?.message}
       value={name}

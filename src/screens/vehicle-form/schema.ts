@@ -4,11 +4,14 @@ import { z } from 'zod';
 import { DEFAULT_STEERING_RATIO, GENERIC_SPEC } from '@/lib/alignment/spec';
 import { NEEDS_DIAMETER } from '@/lib/specs/read-spec';
 import { readSheet, SPEC_LINES, type SpecLine, type SpecSheet, specSheetSchema } from '@/lib/specs/sheet';
+import { customersNamed } from '@/state/customers';
 import { limitedText } from '@/state/field-limits';
 import type { Vehicle, VehicleFields } from '@/state/records';
 
 const EARLIEST_YEAR = 1900;
 const STEERING_RATIO = { min: 5, max: 40 };
+
+export const SHARED_NAME = 'Several customers have this name. Choose one, or type their phone number.';
 
 export type SheetField = SpecLine | 'diameter';
 const SHEET_FIELDS: SheetField[] = [...SPEC_LINES, 'diameter'];
@@ -47,7 +50,7 @@ export const vehicleFormSchema = z
     name: limitedText('nickname'),
     customerId: z.string().nullable(),
     /** A name that was typed in place of choosing a customer. */
-    typedCustomer: limitedText('customerName'),
+    typedCustomer: limitedText('customerName').refine((name) => customersNamed(name).length < 2, SHARED_NAME),
     specMode: z.enum(['generic', 'custom']),
     sheet: z.custom<SpecSheet>(),
     steeringRatio: z

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 
 import { Button } from '@/components/button';
+import { DeleteVehicleButton } from '@/components/delete-vehicle-button';
 import { FormField } from '@/components/form-field';
 import { MissingPage } from '@/components/missing-page';
 import { Notice } from '@/components/notice';
@@ -120,6 +121,7 @@ export function VehicleFormScreen(): ReactElement {
           inputMode="decimal"
         />
       </Section>
+      {vehicle && <DeleteVehicleButton vehicle={vehicle} leave={() => close(() => router.dismissTo('/'))} />}
     </Page>
   );
 }

@@ -2,7 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/button';
-import { DeleteButton } from '@/components/delete-button';
+import { DeleteVehicleButton } from '@/components/delete-vehicle-button';
 import { LinkRow } from '@/components/link-row';
 import { MissingPage } from '@/components/missing-page';
 import { Notice } from '@/components/notice';
@@ -11,10 +11,10 @@ import { Section } from '@/components/section';
 import { ViewOnlyNotice } from '@/components/view-only-notice';
 import { SpecCard } from '@/components/spec-card';
 import { useCompleteAlignments } from '@/hooks/use-complete-alignments';
-import { useVehicleAlignments } from '@/state/alignments';
+import { alignmentCount, useVehicleAlignments } from '@/state/alignments';
 import { useCustomer } from '@/state/customers';
 import { usePlanRights } from '@/state/plan';
-import { deleteVehicle, useIsViewOnly, useVehicle, vehicleDescription, vehicleTitle } from '@/state/vehicles';
+import { useIsViewOnly, useVehicle, vehicleDescription, vehicleTitle } from '@/state/vehicles';
 
 import { LastResult } from './last-result';
 
@@ -29,7 +29,6 @@ export function VehicleScreen(): ReactElement {
   if (!vehicle) return <MissingPage what="vehicle" />;
 
   const [latest] = complete;
-  const lapCount = alignments.length === 1 ? '1 alignment' : `${alignments.length} alignments`;
   return (
     <Page
       eyebrow="Vehicle"
@@ -53,7 +52,7 @@ export function VehicleScreen(): ReactElement {
         <LinkRow
           icon="clock"
           title="History"
-          detail={lapCount}
+          detail={alignmentCount(alignments)}
           onPress={() => router.push(`/vehicle/${vehicleId}/history`)}
         />
       )}
@@ -84,11 +83,7 @@ export function VehicleScreen(): ReactElement {
           onPress={() => router.push(`/vehicle/${vehicleId}/edit`)}
         />
       )}
-      <DeleteButton
-        what="vehicle"
-        consequence={`${vehicleTitle(vehicle)}${alignments.length > 0 ? ` and its ${lapCount}` : ''} will be deleted. This cannot be undone.`}
-        onDelete={() => deleteVehicle(vehicleId)}
-      />
+      <DeleteVehicleButton vehicle={vehicle} />
     </Page>
   );
 }
