@@ -163,7 +163,7 @@ function earlyWarning(readings: readonly Reading[]): string | null {
   const { wheel } = readings[readings.length - 1];
   const doomed = measureDrift(readings).spreadDeg > SURE_SPREAD_DEG || revisitReasons(readings).length > 0;
   return doomed
-    ? `The rounds disagree by the ${WHEEL_NAMES[wheel]} wheel. If the steering moved, start again. If not, finish this round and go one more.`
+    ? `The rounds disagree at the ${WHEEL_NAMES[wheel]} wheel. If the steering moved, start again. If not, finish this round and go one more.`
     : null;
 }
 

@@ -11,7 +11,7 @@ import type { Vehicle, VehicleFields } from '@/state/records';
 const EARLIEST_YEAR = 1900;
 const STEERING_RATIO = { min: 5, max: 40 };
 
-export const SHARED_NAME = 'Several customers have this name. Choose one, or type their phone number.';
+export const SHARED_NAME = 'Several customers have this name. Tap the one that you mean.';
 
 export type SheetField = SpecLine | 'diameter';
 const SHEET_FIELDS: SheetField[] = [...SPEC_LINES, 'diameter'];
