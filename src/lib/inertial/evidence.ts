@@ -36,8 +36,6 @@ function instantOf(plateau: Plateau): Plateau {
 
 /** A run's rests and moves, each summarised once. */
 export class Evidence {
-  /** The gyroscope's Allan deviation at 1 s over the rests that have ended, rad/s. */
-  private noise: number = TUNING.leastNoiseRadPerS;
   private readonly plateaus: Plateau[] = [];
   private readonly scatters: Scatter[] = [];
   private readonly moves = new WeakMap<SensorModel, Map<string, Move>>();
@@ -47,8 +45,7 @@ export class Evidence {
   addRest(rest: Span): void {
     if (this.ticks.spanS(rest) < TUNING.shortestRestS) return;
     this.scatters.push(scatterOf(this.ticks, interiorOf(this.ticks, rest)));
-    this.noise = pooledNoise(this.scatters);
-    this.plateaus.push(...findPlateaus(this.ticks, rest, this.noise));
+    this.plateaus.push(...findPlateaus(this.ticks, rest, pooledNoise(this.scatters)));
   }
 
   /**
@@ -64,9 +61,10 @@ export class Evidence {
   ): Segments {
     const { ticks } = this;
     const ongoing = open && ticks.spanS(open) >= TUNING.shortestRestS ? open : null;
-    const noise = ongoing
-      ? pooledNoise([...this.scatters, scatterOf(ticks, interiorOf(ticks, ongoing))])
-      : this.noise;
+    const noise = pooledNoise([
+      ...this.scatters,
+      ...(ongoing ? [scatterOf(ticks, interiorOf(ticks, ongoing))] : []),
+    ]);
     const all = [...this.plateaus, ...(ongoing ? findPlateaus(ticks, ongoing, noise) : [])];
     const plateaus = all.slice(Math.max(0, all.findIndex(({ to }) => to > holds[0]?.from) - recent));
     const { steps, turning } = trackBias(plateaus, model, noise, poseDoubt);
