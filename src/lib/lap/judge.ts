@@ -88,13 +88,14 @@ export class LapJudge {
     if (!sensorsAgree(fit)) fit = this.fitAtOwnRoughness(run);
     const holds = fittedHolds(taken, fit, this.phoneFromBracket);
     const readings = holds.length > HOLDS_PER_ROUND ? takeReadings(fit, holds).readings : null;
+    const causes = readings ? revisitReasons(readings) : [];
     // One wheel that leans differently may be another wheel read in its place; the next visit will tell.
-    const odds = readings && revisitReasons(readings).length === 1 ? Infinity : SLIP_ODDS.ended;
+    const odds = causes.length === 1 ? Infinity : SLIP_ODDS.ended;
     const trouble = cradleTrouble(fit, holds, holdEquations(holds, fit.belief, roughCar(holds)), odds);
     const mountTurn = fromRotationVector(vectorAt(fit.belief.mean, STATE.mount));
     return {
       fatal: sensorsAgree(fit) ? trouble : SENSORS_DISAGREE,
-      warning: readings && earlyWarning(readings),
+      warning: readings && earlyWarning(readings, causes),
       phoneFromBracket: multiply(this.phoneFromBracket, mountTurn),
     };
   }
@@ -159,9 +160,9 @@ const since = (hold: LapHold, { segments }: Segments): Segment[] =>
   segments.filter(({ plateau }) => plateau.from >= hold.to);
 
 /** In the second round, when the wheels so far are enough to fail the lap. */
-function earlyWarning(readings: readonly Reading[]): string | null {
+function earlyWarning(readings: readonly Reading[], causes: readonly string[]): string | null {
   const { wheel } = readings[readings.length - 1];
-  const doomed = measureDrift(readings).spreadDeg > SURE_SPREAD_DEG || revisitReasons(readings).length > 0;
+  const doomed = measureDrift(readings).spreadDeg > SURE_SPREAD_DEG || causes.length > 0;
   return doomed
     ? `The rounds disagree at the ${WHEEL_NAMES[wheel]} wheel. If the steering moved, start again. If not, finish this round and go one more.`
     : null;
