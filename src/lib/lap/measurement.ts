@@ -6,7 +6,7 @@ export type HoldKind = (typeof HOLD_KINDS)[number];
 
 const readingSchema = z.object({
   wheel: z.enum(WHEELS),
-  visit: z.literal([1, 2]),
+  visit: z.literal([1, 2, 3]),
   kind: z.enum(HOLD_KINDS),
   /** Seconds from the lap's first sample. */
   t: z.number(),
@@ -39,6 +39,14 @@ export const lapMeasurementSchema = z.object({
   totalToeIntervalDeg: z.record(z.enum(AXLES), z.number()),
   thrustIntervalDeg: z.number(),
   steerAheadIntervalDeg: z.number(),
+  /** Of left less right camber, in which the phone's seat cancels. Absent before format 3. */
+  crossCamberIntervalDeg: z.record(z.enum(AXLES), z.number()).optional(),
+  /** Of each front wheel's toe to the thrust line, in which the sills cancel. Absent before format 3. */
+  thrustLineToeIntervalDeg: z.object({ FL: z.number(), FR: z.number() }).optional(),
+  /** No sill was read, so there is no centerline: toe is from the thrust line, and thrust is not known. */
+  withoutSills: z.boolean().optional(),
+  /** Whether the lap began with a seat check, which narrows camber's interval. Absent before format 3. */
+  seatChecked: z.boolean().optional(),
   closureResidualDeg: z.number(),
   spreadDeg: z.number(),
   driftRateDegPerS: z.number(),

@@ -11,6 +11,8 @@ export interface LapStep {
 
 export interface LapView extends CaptureView {
   step: LapStep;
+  /** The seat check's hold that is on offer. Taking the first wheel instead skips the check. */
+  seatCheck?: 'first' | 'half-turn';
   /** Rises by one with every hold taken, refused ones included. */
   holdsTaken: number;
   holdsDone: number;

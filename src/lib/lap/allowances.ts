@@ -1,0 +1,12 @@
+/**
+ * What no lap can see, as half-widths at 95%. The ± that users see is the root sum of squares of the fit's own
+ * interval and each allowance that bears on the value.
+ */
+export const ALLOWANCES_DEG = {
+  /** One rim's lateral runout, in its own toe. Rims are independent. A rim check removes it. */
+  runoutToe: 0.05,
+  /** The same in camber, which is read over the shorter rise of the center prong. */
+  runoutCamber: 0.06,
+  /** The centerline's direction, from sills that are not mirror images. */
+  centerline: 0.14,
+} as const;

@@ -1,0 +1,6 @@
+export * from './alignment';
+export * from './customer';
+export * from './gauge';
+export * from './settings';
+export * from './shop-profile';
+export * from './vehicle';
