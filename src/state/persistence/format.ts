@@ -12,7 +12,7 @@ import {
 import type { Collections, Singles } from '../store';
 
 /** Raise it with any change that this release would misread or drop, a new field included. */
-export const FORMAT_VERSION = 2;
+export const FORMAT_VERSION = 3;
 
 /** With every field at its limit, a page of any collection stays under 1 MB. */
 export const RECORDS_PER_PAGE = 100;
