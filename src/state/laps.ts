@@ -30,10 +30,9 @@ export function beginLap(vehicleId: string, device: Device): string | null {
   return alignment.id;
 }
 
-/** A failed lap is still open, because one more round can mend it. */
 function openLap(id: string): Alignment | undefined {
   const alignment = findById(useData.getState().alignments, id);
-  return alignment?.state === 'in_progress' || alignment?.state === 'failed' ? alignment : undefined;
+  return alignment?.state === 'in_progress' ? alignment : undefined;
 }
 
 /** The detail is written first, so that no stored summary claims numbers that were never saved. */
@@ -59,10 +58,10 @@ export function completeLap(id: string, measurement: LapMeasurement): void {
   else failLap(id, ['The readings gave no usable result. Measure again.']);
 }
 
-/** Does nothing to a lap that has already completed or failed, so it is safe to call on leaving the screen. */
-export function cancelLap(id: string): void {
-  if (openLap(id)?.state !== 'in_progress') return;
-  commit({ alignments: withChanged(useData.getState().alignments, id, { state: 'cancelled' }) });
+/** Does nothing to a lap that has already ended, so it is safe to call on leaving the screen. */
+export function cancelLap(id: string, reasons: string[] = []): void {
+  if (!openLap(id)) return;
+  commit({ alignments: withChanged(useData.getState().alignments, id, { state: 'cancelled', reasons }) });
 }
 
 /** The car is rolled before a rim check starts, whether or not that lap then completes. */
