@@ -84,8 +84,9 @@ export function readSheet(sheet: SpecSheet): SheetReading {
   const range = (line: SpecLine): Range => lines[line].value!.range;
   const spec: VehicleSpec = {
     mode: 'custom',
-    front: { totalToe: range('frontToe'), camber: range('frontCamber') },
-    rear: { totalToe: range('rearToe'), camber: range('rearCamber') },
+    genericLines: ['frontCrossCamber', 'rearCrossCamber'],
+    front: { ...GENERIC_SPEC.front, totalToe: range('frontToe'), camber: range('frontCamber') },
+    rear: { ...GENERIC_SPEC.rear, totalToe: range('rearToe'), camber: range('rearCamber') },
     thrustMaxDeg: range('thrust').maxDeg,
   };
   return { lines, diameterMm, spec };

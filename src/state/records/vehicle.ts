@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { toeDisplaySchema } from '@/lib/alignment/format';
 import { DEFAULT_STEERING_RATIO, GENERIC_SPEC, vehicleSpecSchema } from '@/lib/alignment/spec';
 import { limitedText } from '../field-limits';
 import { id, moment } from './fields';
@@ -9,11 +10,19 @@ export const vehicleFieldsSchema = z.object({
   make: limitedText('make'),
   model: limitedText('model'),
   year: z.int().nullable().default(null),
+  plate: limitedText('plate').default(''),
+  vin: limitedText('vin').default(''),
+  /** As it was typed, with its unit if it was given one. */
+  odometer: limitedText('odometer').default(''),
   customerId: id.nullable().default(null),
   spec: vehicleSpecSchema.default(GENERIC_SPEC),
   /** The custom spec's form as it was typed, by field name. */
   specText: z.record(z.string(), z.union([limitedText('specText'), z.boolean()])).default({}),
+  /** How its toe is shown, where that is not the app's setting. A spec typed in lengths or minutes sets it. */
+  toeDisplay: toeDisplaySchema.nullable().default(null),
   steeringRatio: z.number().positive().default(DEFAULT_STEERING_RATIO),
+  /** It has no sill that the bracket can rest against, as with running boards. */
+  withoutSills: z.boolean().default(false),
 });
 export type VehicleFields = z.input<typeof vehicleFieldsSchema>;
 
