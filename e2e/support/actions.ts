@@ -15,11 +15,48 @@ export const shown = (page: Page, words: Words) => page.getByText(words).filter(
 export const see = (page: Page, words: Words, timeout?: number) =>
   shown(page, words).first().waitFor({ timeout });
 
-/** Taps the control with exactly this name, or the one that the pattern matches. An open dialog comes first. */
-export async function tap(page: Page, name: Words, role: Role = 'button') {
+/** The control with exactly this name, or the one that the pattern matches. An open dialog comes first. */
+async function control(page: Page, name: Words, role: Role) {
   const dialog = page.locator('[aria-modal=true]');
   const scope = (await dialog.count()) > 0 ? dialog : page;
-  await scope.getByRole(role, { name, exact: true }).click();
+  return scope.getByRole(role, { name, exact: true });
+}
+
+export const tap = async (page: Page, name: Words, role: Role = 'button') =>
+  (await control(page, name, role)).click();
+
+/**
+ * An init script. The app ignores a quick second tap on the same spot, so this covers the spot for that long, and
+ * Playwright's next click there waits by itself. An animation times it, since tests may stop the page's clock.
+ */
+export function coverEachTap() {
+  const cover = ({ clientX, clientY }) => {
+    if (window.doubleTapping) return;
+    const spot = document.body.appendChild(document.createElement('div'));
+    spot.style.cssText = `position:fixed; z-index:99999; width:84px; height:84px; left:${clientX - 42}px; top:${clientY - 42}px`;
+    spot.animate([], 450).onfinish = () => spot.remove();
+  };
+  addEventListener('click', cover, true);
+}
+
+/** Two touches on a button's spot, whatever has come under the finger by the second. */
+export async function doubleTap(page: Page, name: Words, apartMs = 130) {
+  const button = await control(page, name, 'button');
+  await button.click({ trial: true });
+  const { x, y, width, height } = (await button.boundingBox())!;
+  const session = await page.context().newCDPSession(page);
+  await page.evaluate('doubleTapping = true');
+  // The touches carry their own times, so that a slow machine cannot pull them apart.
+  const start = Date.now();
+  for (const afterMs of [0, apartMs]) {
+    await page.waitForTimeout(afterMs);
+    const touch = { x: x + width / 2 + afterMs / 40, y: y + height / 2 };
+    const timestamp = (start + afterMs) / 1000;
+    await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [touch], timestamp });
+    await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [], timestamp });
+  }
+  await page.waitForTimeout(450);
+  await page.evaluate('doubleTapping = false');
 }
 
 export const field = (page: Page, name: Words) => page.getByRole('textbox', { name, exact: true });

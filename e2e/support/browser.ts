@@ -1,7 +1,7 @@
 import { type Browser, chromium, type Page } from 'playwright-core';
 import { afterAll, expect, inject, onTestFinished } from 'vitest';
 
-import { screenshot } from './actions';
+import { coverEachTap, screenshot } from './actions';
 
 export const SMALL_PHONE = { width: 360, height: 640 };
 export const LARGE_PHONE = { width: 430, height: 932 };
@@ -68,6 +68,7 @@ export async function openApp(path = '/', options: OpenOptions = {}) {
     expect(stopped, 'requests that left the app').toEqual(outsideRequests);
   });
 
+  await page.addInitScript(coverEachTap);
   await prepare?.(page);
   await page.goto(path);
   return page;

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Modal, ScrollView, StyleSheet } from 'react-native';
+import { Keyboard, Modal, ScrollView, StyleSheet } from 'react-native';
 import { create } from 'zustand';
 
 import { palette, space } from '@/constants/tokens';
@@ -28,6 +28,7 @@ export function withdrawQuestion(): void {
 /** Asks in a dialog, and resolves to whether the user confirmed. */
 export function askToConfirm(question: Question): Promise<boolean> {
   withdrawQuestion();
+  Keyboard.dismiss();
   return new Promise((resolve) => {
     const answer = (confirmed: boolean): void => {
       useOpenQuestion.setState({ open: undefined });
@@ -49,7 +50,11 @@ export function ConfirmDialog(): ReactElement | null {
       aria-label={open.title}
       onRequestClose={withdrawQuestion}
     >
-      <ScrollView style={styles.backdrop} contentContainerStyle={styles.centre}>
+      <ScrollView
+        style={styles.backdrop}
+        contentContainerStyle={styles.centre}
+        keyboardShouldPersistTaps="handled"
+      >
         <Appear style={[cardStyle, styles.dialog]}>
           <AppText variant="heading" role="heading">
             {open.title}

@@ -2,16 +2,18 @@ import type { ReactElement } from 'react';
 import { Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 import { size } from '@/constants/tokens';
+import { isSecondTap } from '@/services/double-tap';
 
 interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
 }
 
-/** Anything that can be tapped: large enough for a thumb, and visibly pressed or disabled. */
-export function Touchable({ style, ...rest }: TouchableProps): ReactElement {
+/** Anything that can be tapped: large enough for a thumb, visibly pressed or disabled, and deaf to a second tap. */
+export function Touchable({ style, onPress, ...rest }: TouchableProps): ReactElement {
   return (
     <Pressable
       role="button"
+      onPress={(event) => isSecondTap(event) || onPress?.(event)}
       style={({ pressed }) => [
         styles.target,
         style,
