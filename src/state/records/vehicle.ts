@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { toeDisplaySchema } from '@/lib/alignment/format';
 import { DEFAULT_STEERING_RATIO, GENERIC_SPEC, vehicleSpecSchema } from '@/lib/alignment/spec';
 import { limitedText } from '../field-limits';
+import { carAccountSchema } from './car-account';
 import { id, moment } from './fields';
 
 export const vehicleFieldsSchema = z.object({
@@ -26,5 +27,9 @@ export const vehicleFieldsSchema = z.object({
 });
 export type VehicleFields = z.input<typeof vehicleFieldsSchema>;
 
-export const vehicleSchema = vehicleFieldsSchema.extend({ id, createdAt: moment });
+export const vehicleSchema = vehicleFieldsSchema.extend({
+  id,
+  createdAt: moment,
+  account: carAccountSchema.optional(),
+});
 export type Vehicle = z.infer<typeof vehicleSchema>;
