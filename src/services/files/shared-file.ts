@@ -1,5 +1,5 @@
 export interface SharedFile {
-  /** With its extension. Pass users' text through `safeFileName` first. */
+  /** With its extension. Pass users' text through `portableFileName` first. */
   name: string;
   mimeType: string;
   content: Uint8Array | string;

@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { deriveResults } from '@/lib/alignment/results';
 import { planRights } from '@/lib/plans/rights';
 import { loadDetail } from '../alignment-detail';
-import { markAdjusted } from '../laps';
+import { deleteAlignment } from '../alignments';
 import formatOne from './format-1.json';
 import formatTwo from './format-2.json';
 import { data, launch, relaunch, visibleRecords } from './phone';
@@ -44,11 +44,11 @@ test.each([
 
 test('a change to data in format 1 is saved beside it, and nothing is lost', async () => {
   const phone = await launch(formatOne);
-  markAdjusted(data().alignments[2].vehicleId);
+  deleteAlignment(data().alignments[0].id);
   const records = await visibleRecords();
   await relaunch(phone);
   expect(await visibleRecords()).toEqual(records);
-  expect(data().alignments[2].carSince).toBe('adjusted');
+  expect(data().alignments).toMatchObject([{ state: 'failed' }, { state: 'complete' }]);
 });
 
 test('no field of format 2 is dropped or changed', async () => {

@@ -2,7 +2,7 @@ import { GENERIC_SPEC } from '@/lib/alignment/spec';
 import { FREE_ENTITLEMENT, withPurchase } from '@/lib/plans/entitlement';
 import { specSheetSchema } from '@/lib/specs/sheet';
 import { FIELD_LIMITS } from '../field-limits';
-import type { Device } from '../records';
+import { vehicleSchema, type Device } from '../records';
 import {
   SAMPLE_PHONE_CHECK,
   sampleCalibration,
@@ -41,20 +41,25 @@ export function shopData(vehicleCount: number, lapCount: number): SampleData {
       email: fullText('email'),
       notes: fullText('customerNotes'),
     })),
-    vehicles: Array.from({ length: vehicleCount }, (_, index) => ({
-      id: idOf('vehicle', index),
-      name: fullText('nickname'),
-      make: fullText('make'),
-      model: fullText('model'),
-      year: 2016,
-      customerId: idOf('customer', index),
-      spec: { ...GENERIC_SPEC, mode: 'custom' },
-      specText: Object.fromEntries(
-        Object.keys(specSheetSchema.shape).map((field) => [field, fullText('specText')]),
-      ),
-      steeringRatio: 15,
-      createdAt: now,
-    })),
+    vehicles: Array.from({ length: vehicleCount }, (_, index) =>
+      vehicleSchema.parse({
+        id: idOf('vehicle', index),
+        name: fullText('nickname'),
+        make: fullText('make'),
+        model: fullText('model'),
+        year: 2016,
+        plate: fullText('plate'),
+        vin: fullText('vin'),
+        odometer: fullText('odometer'),
+        customerId: idOf('customer', index),
+        spec: { ...GENERIC_SPEC, mode: 'custom' },
+        specText: Object.fromEntries(
+          Object.keys(specSheetSchema.shape).map((field) => [field, fullText('specText')]),
+        ),
+        steeringRatio: 15,
+        createdAt: now,
+      }),
+    ),
     laps: Array.from({ length: lapCount }, (_, index) => ({
       detail: lap.detail,
       summary: { ...lap.summary, id: idOf('lap', index), vehicleId: idOf('vehicle', index % vehicleCount) },
