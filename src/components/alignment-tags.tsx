@@ -18,7 +18,7 @@ interface AlignmentTagsProps {
 }
 
 export function AlignmentTags({ alignment, detailed, children }: AlignmentTagsProps): ReactElement {
-  const { state, confidence, label, rimChecked, simulated } = alignment ?? {};
+  const { state, confidence, label, rimChecked, rimCheckRefused, simulated } = alignment ?? {};
   return (
     <Row wrap style={{ columnGap: space.tight, marginTop: 4 }}>
       {detailed && label && <Tag label={capitalized(label)} icon="tag" />}
@@ -26,6 +26,7 @@ export function AlignmentTags({ alignment, detailed, children }: AlignmentTagsPr
       {state === 'failed' && <Tag label="Inconsistent, no results" tone="bad" icon="alert-triangle" />}
       {state === 'cancelled' && <Tag label="Cancelled" icon="slash" />}
       {detailed && rimChecked && <Tag label="Rim check" icon="rotate-cw" />}
+      {detailed && rimCheckRefused && <Tag label="Rim check refused" tone="caution" icon="alert-triangle" />}
       {simulated && <SimulatedTag />}
       {children}
     </Row>

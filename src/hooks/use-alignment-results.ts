@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 
-import { type AlignmentResults, deriveResults } from '@/lib/alignment/results';
+import type { AlignmentResults } from '@/lib/alignment/results';
 import { formatMoment } from '@/lib/dates';
-import { useAlignmentDetail } from '@/state/alignment-detail';
+import { resultsOf, useAlignmentDetail } from '@/state/alignment-detail';
 import { useAlignment } from '@/state/alignments';
 import type { Alignment, AlignmentDetail, Vehicle } from '@/state/records';
 import { useVehicle, vehicleTitle } from '@/state/vehicles';
@@ -27,13 +27,6 @@ export function useAlignmentResults(
   return useMemo(() => {
     if (!alignment || !vehicle) return 'none';
     if (typeof detail === 'string') return detail;
-    const results = deriveResults({
-      measurement: detail.measurement,
-      rimCheck: detail.rimCheck,
-      spec: vehicle.spec,
-      calibrationAgeDays: alignment.calibrationAgeDays,
-      steeringRatio: vehicle.steeringRatio,
-    });
-    return { alignment, vehicle, detail, results };
+    return { alignment, vehicle, detail, results: resultsOf(alignment, detail, vehicle) };
   }, [alignment, vehicle, detail]);
 }

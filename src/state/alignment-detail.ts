@@ -1,21 +1,32 @@
 import { useEffect } from 'react';
-import { deriveResults } from '@/lib/alignment/results';
+import { deriveResults, type AlignmentResults } from '@/lib/alignment/results';
 import { GENERIC_SPEC } from '@/lib/alignment/spec';
 import { findById, withChanged } from './lists';
 import { detailKey } from './persistence/format';
 import { readValue } from './persistence/read';
 import { commit, platform } from './persistence/session';
 import { hasMechanicTools } from './plan';
-import { alignmentDetailSchema, type Alignment, type AlignmentDetail } from './records';
+import { alignmentDetailSchema, type Alignment, type AlignmentDetail, type Vehicle } from './records';
 import { useData } from './store';
+
+/** An alignment judged against its vehicle's present spec. */
+export const resultsOf = (
+  { calibrationAgeDays }: Alignment,
+  { measurement, rimCheck }: AlignmentDetail,
+  { spec, steeringRatio }: Pick<Vehicle, 'spec'> & Partial<Pick<Vehicle, 'steeringRatio'>>,
+): AlignmentResults => deriveResults({ measurement, rimCheck, calibrationAgeDays, spec, steeringRatio });
 
 /** What an alignment's summary repeats of its detail. The rating does not depend on the spec. */
 export function summaryOf(
-  { calibrationAgeDays }: Alignment,
-  { measurement, rimCheck }: AlignmentDetail,
-): Pick<Alignment, 'confidence' | 'rimChecked'> {
-  const results = deriveResults({ measurement, rimCheck, calibrationAgeDays, spec: GENERIC_SPEC });
-  return { confidence: results.confidence.level, rimChecked: rimCheck !== null };
+  alignment: Alignment,
+  detail: AlignmentDetail,
+): Pick<Alignment, 'confidence' | 'rimChecked' | 'rimCheckRefused'> {
+  const { confidence, rimCheck } = resultsOf(alignment, detail, { spec: GENERIC_SPEC });
+  return {
+    confidence: confidence.level,
+    rimChecked: rimCheck.state === 'removed',
+    rimCheckRefused: rimCheck.state === 'refused' || undefined,
+  };
 }
 
 export function completeAlignment(id: string | undefined): Alignment | undefined {
@@ -41,7 +52,7 @@ export async function loadDetail(id: string): Promise<AlignmentDetail | null> {
 
   // The app may have stopped between saving a rim check and saving its summary.
   const summary = summaryOf(alignment, stored.value);
-  if (summary.confidence !== alignment.confidence || summary.rimChecked !== alignment.rimChecked) {
+  if (Object.entries(summary).some(([field, value]) => alignment[field as keyof Alignment] !== value)) {
     commit({ alignments: withChanged(alignments, id, summary) });
   }
   return stored.value;

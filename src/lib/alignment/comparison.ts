@@ -22,7 +22,8 @@ export interface Change {
 }
 
 function trendOf(before: NamedValue, after: NamedValue): Trend {
-  if (Math.abs(after.deg - before.deg) <= Math.hypot(before.intervalDeg, after.intervalDeg)) return 'unclear';
+  if (Math.abs(after.deg - before.deg) <= Math.hypot(before.repeatIntervalDeg, after.repeatIntervalDeg))
+    return 'unclear';
   if (before.state === 'in' && after.state === 'in') return 'in-range';
   const miss = (value: NamedValue): number => Math.abs(value.deg - midpointDeg(after.range));
   return miss(after) <= miss(before) ? 'closer' : 'farther';

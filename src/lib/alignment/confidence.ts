@@ -1,7 +1,7 @@
 import Decimal from 'decimal.js';
 import { LIMITS } from '../limits';
 import { formatInterval } from './format';
-import { WHEEL_NAMES, type Wheel } from './wheels';
+import { WHEEL_NAMES, type Axle, type Wheel } from './wheels';
 
 const LEVELS = ['High', 'Medium', 'Low'] as const;
 export type ConfidenceLevel = (typeof LEVELS)[number];
@@ -21,10 +21,9 @@ export interface Confidence {
 
 /** What stands in for the reasons of a High rating. */
 export const HIGH_CONFIDENCE_REASON =
-  'The readings repeated closely, the floor was level enough, the calibration was recent and the ± on total toe is narrow.';
+  'The readings repeated closely, the floor was level enough, the calibration was recent and the sensors were steady.';
 
-export const INTERVAL_NOTE =
-  'The true value is within the ± about 19 times in 20, on true rims and a symmetric body.';
+export const INTERVAL_NOTE = 'The true value is within the ± about 19 times in 20.';
 
 /** The lowest rating that the doubts allow, with each reason once. */
 export function confidenceFrom(doubts: Doubt[]): Confidence {
@@ -61,11 +60,25 @@ export const calibrationDoubts = (ageDays: number): Doubt[] =>
     remedy: 'Calibrate, then measure again.',
   });
 
-/** `subject` starts the sentence, as in "Total toe on the front axle". */
-export const intervalDoubts = (subject: string, intervalDeg: number): Doubt[] =>
+/** By the fit's own interval on the axle's total toe, without the allowances for rims and sills. */
+export const intervalDoubts = (axle: Axle, intervalDeg: number): Doubt[] =>
   breach(intervalDeg, LIMITS.highIntervalDeg, LIMITS.mediumIntervalDeg, {
-    reason: `${subject} is known only to ${formatInterval(intervalDeg)}; High needs ${formatInterval(LIMITS.highIntervalDeg)}.`,
+    reason: `The sensors alone leave ${formatInterval(intervalDeg)} on ${axle} total toe; High needs ${formatInterval(LIMITS.highIntervalDeg)}.`,
     remedy: 'Let the phone warm up for a few minutes, then walk the lap briskly and without pauses.',
+  });
+
+export const REFUSED_RIM_CHECK_DOUBT: Doubt = {
+  level: 'Low',
+  reason: 'The rim check disagreed with the first lap.',
+  remedy: 'Look over the rim and its joints, center the steering wheel, then measure again.',
+};
+
+/** `steeringDeg` is half the change in where the front wheels pointed, between a lap and its rim check. */
+export const steeringDoubts = (steeringDeg: number): Doubt[] =>
+  breach(Math.abs(steeringDeg), LIMITS.highIntervalDeg, LIMITS.mediumIntervalDeg, {
+    reason:
+      'The steering seems to have shifted as the car was rolled, which widens the ± of each front wheel. Total toe is not affected.',
+    remedy: 'Set the total, then check on a straight road that the steering wheel is centered.',
   });
 
 /** Each remedy once, with the reasons that it answers. */

@@ -50,12 +50,19 @@ function rounded(
   return new Decimal(amount(deg, diameterIn)).toDecimalPlaces(decimals, rounding);
 }
 
+/** One in the last digit shown. */
+const stepOf = ({ unit }: ToeDisplay): Decimal => new Decimal(`1e-${SCALES[unit].decimals}`);
+
 const signed = (amount: Decimal, { unit }: ToeDisplay): string =>
   ['−', '', '+'][amount.comparedTo(0) + 1] + SCALES[unit].write(amount.abs());
 
 /** "0.20°", whatever the sign. */
 export const formatSize = (deg: number, display = DEFAULT_TOE_DISPLAY): string =>
   SCALES[display.unit].write(rounded(deg, display).abs());
+
+/** The size of something to be done. It never shows as zero, however coarse the unit. */
+export const formatAmount = (deg: number, display = DEFAULT_TOE_DISPLAY): string =>
+  SCALES[display.unit].write(Decimal.max(rounded(deg, display).abs(), stepOf(display)));
 
 /** "+0.20°", "−0.20°" or "0.00°". */
 export const formatSigned = (deg: number, display = DEFAULT_TOE_DISPLAY): string =>
@@ -77,6 +84,7 @@ export const formatRange = (range: Range, display = DEFAULT_TOE_DISPLAY): string
 const DIRECTIONS = {
   toe: ['toe-out', 'straight', 'toe-in'],
   camber: ['top leans in', 'upright', 'top leans out'],
+  cross: ['left leans in more', 'even', 'right leans in more'],
   heading: ['points left', 'straight', 'points right'],
 } as const;
 export type AngleKind = keyof typeof DIRECTIONS;

@@ -1,6 +1,6 @@
 import { DEFAULT_TOE_DISPLAY, type AngleKind, type ToeDisplay } from './format';
 import type { AlignmentResults, RatedAngle } from './results';
-import { eitherSide, GENERIC_SPEC, perWheelRange, type Range } from './spec';
+import { isGeneric } from './spec';
 import { AXLE_WHEELS, axleOf, AXLES, WHEEL_NAMES, type Axle, type Wheel } from './wheels';
 
 /** A rated angle with what it takes to show it. */
@@ -24,50 +24,71 @@ export const WHEELS_AS_READ = AXLES.flatMap(wheelsOf);
 
 const named = (
   angle: RatedAngle,
-  genericRange: Range,
+  generic: boolean,
   kind: AngleKind,
   label: string,
   shortLabel: string,
-): NamedValue => ({
-  ...angle,
-  label,
-  shortLabel,
-  kind,
-  // A custom spec takes the generic range for a line that the manual lacks.
-  generic: angle.range.minDeg === genericRange.minDeg && angle.range.maxDeg === genericRange.maxDeg,
-});
+): NamedValue => ({ ...angle, label, shortLabel, kind, generic });
+
+export const totalToeValue = ({ totalToe, spec }: AlignmentResults, axle: Axle): NamedValue =>
+  named(
+    totalToe[axle],
+    isGeneric(spec, `${axle}Toe`),
+    'toe',
+    `${capitalized(axle)} total toe`,
+    capitalized(axle),
+  );
+
+export const wheelToeValue = ({ wheels, spec }: AlignmentResults, wheel: Wheel): NamedValue =>
+  named(wheels[wheel].toe, isGeneric(spec, `${axleOf(wheel)}Toe`), 'toe', `${wheelTitle(wheel)} toe`, wheel);
+
+/** Without sills the rear wheels are equal by construction, so only their total is judged. */
+export const hasOwnToe = ({ withoutSills }: AlignmentResults, wheel: Wheel): boolean =>
+  !withoutSills || axleOf(wheel) === 'front';
 
 /** The axle's total, then its left and right wheel. */
-export function toeValues({ totalToe, wheels }: AlignmentResults, axle: Axle): NamedValue[] {
-  const total = GENERIC_SPEC[axle].totalToe;
-  return [
-    named(totalToe[axle], total, 'toe', `${capitalized(axle)} total toe`, capitalized(axle)),
-    ...wheelsOf(axle).map((wheel) =>
-      named(wheels[wheel].toe, perWheelRange(total), 'toe', `${wheelTitle(wheel)} toe`, wheel),
-    ),
-  ];
-}
+export const toeValues = (results: AlignmentResults, axle: Axle): NamedValue[] => [
+  totalToeValue(results, axle),
+  ...wheelsOf(axle)
+    .filter((wheel) => hasOwnToe(results, wheel))
+    .map((wheel) => wheelToeValue(results, wheel)),
+];
 
-export const camberValue = ({ wheels }: AlignmentResults, wheel: Wheel): NamedValue =>
+export const camberValue = ({ wheels, spec }: AlignmentResults, wheel: Wheel): NamedValue =>
   named(
     wheels[wheel].camber,
-    GENERIC_SPEC[axleOf(wheel)].camber,
+    isGeneric(spec, `${axleOf(wheel)}Camber`),
     'camber',
     `${wheelTitle(wheel)} camber`,
     wheel,
   );
 
-export const thrustValue = ({ thrust }: AlignmentResults): NamedValue =>
-  named(thrust, eitherSide(GENERIC_SPEC.thrustMaxDeg), 'heading', 'Thrust angle', 'Thrust');
+export const crossCamberValue = ({ crossCamber, spec }: AlignmentResults, axle: Axle): NamedValue =>
+  named(
+    crossCamber[axle],
+    isGeneric(spec, `${axle}CrossCamber`),
+    'cross',
+    `${capitalized(axle)} cross camber`,
+    capitalized(axle),
+  );
+
+/** The axle's left and right wheel, then their difference. */
+export const camberValues = (results: AlignmentResults, axle: Axle): NamedValue[] => [
+  ...wheelsOf(axle).map((wheel) => camberValue(results, wheel)),
+  crossCamberValue(results, axle),
+];
+
+export const thrustValue = ({ thrust, spec }: AlignmentResults): NamedValue =>
+  named(thrust, isGeneric(spec, 'thrust'), 'heading', 'Thrust angle', 'Thrust');
 
 export const steerAheadValue = ({ steerAhead }: AlignmentResults): NamedValue =>
-  named(steerAhead, steerAhead.range, 'heading', 'Steer-ahead', 'Steer');
+  named(steerAhead, true, 'heading', 'Steer-ahead', 'Steer');
 
-/** All twelve, in the order in which they are shown. */
+/** All that the lap can judge, in the order in which they are shown: fourteen, or eleven without sills. */
 export const allValues = (results: AlignmentResults): NamedValue[] => [
   ...AXLES.flatMap((axle) => toeValues(results, axle)),
-  ...WHEELS_AS_READ.map((wheel) => camberValue(results, wheel)),
-  thrustValue(results),
+  ...AXLES.flatMap((axle) => camberValues(results, axle)),
+  ...(results.withoutSills ? [] : [thrustValue(results)]),
   steerAheadValue(results),
 ];
 

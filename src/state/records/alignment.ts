@@ -15,9 +15,13 @@ export const alignmentSchema = z.object({
   simulated: z.boolean(),
   /** The lowest rating among its values; null unless complete. */
   confidence: z.enum(['High', 'Medium', 'Low']).nullable(),
+  /** A rim check has removed its runout. Before format 3 a refused one counted too, until the lap is opened. */
   rimChecked: z.boolean(),
-  /** What the app knows has been done to the car since: rolled for a rim check, or adjusted. Not in format 1. */
-  carSince: z.enum(['rolled', 'adjusted']).nullable().default(null),
+  rimCheckRefused: z.boolean().optional(),
+  /** Format 2 only; the vehicle's account has replaced it. */
+  carSince: z.enum(['rolled', 'adjusted']).nullable().optional(),
+  /** The lap that the user chose to print as its "before". Without one, the labels decide. */
+  beforeId: id.optional(),
   /** Why it failed. */
   reasons: z.array(z.string()),
 });

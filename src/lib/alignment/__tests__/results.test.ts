@@ -31,9 +31,9 @@ describe('angles', () => {
     expect(resultsOf(sampleLap({ RL: 0.1, RR: -0.05 })).offendingWheel).toBe('RR');
   });
 
-  it('names no wheel when thrust shows as zero', () => {
-    expect(resultsOf(sampleLap({ RL: 0.309, RR: 0.3 })).offendingWheel).toBeNull();
-    expect(resultsOf(sampleLap({ RL: 0.31, RR: 0.3 })).offendingWheel).toBe('RL');
+  it('names no wheel for a thrust under 0.05°', () => {
+    expect(resultsOf(sampleLap({ RL: 0.399, RR: 0.3 })).offendingWheel).toBeNull();
+    expect(resultsOf(sampleLap({ RL: 0.4, RR: 0.3 })).offendingWheel).toBe('RL');
   });
 
   it('holds the steering wheel left when the front wheels point right', () => {
@@ -118,6 +118,7 @@ describe('confidence', () => {
       'Rear total toe',
       'Rear right toe',
       'Rear right camber',
+      'Rear cross camber',
       'Thrust angle',
       'Steer-ahead',
     ]);
@@ -183,7 +184,7 @@ describe('plain words', () => {
   });
 
   it('says when the targets are generic', () => {
-    expect(headline(resultsOf(sampleLap())).detail).toBe('12 of 12 values are within the generic targets.');
+    expect(headline(resultsOf(sampleLap())).detail).toBe('14 of 14 values are within the generic targets.');
   });
 });
 
@@ -194,7 +195,7 @@ describe('comparison', () => {
       resultsOf(sampleLap({ FL: 0.046, FR: 0.07, RL: 0.2 })),
     );
     const byLabel = Object.fromEntries(changes.map((c) => [c.after.label, [c.deltaDeg, c.trend]]));
-    expect(changes).toHaveLength(12);
+    expect(changes).toHaveLength(14);
     expect(byLabel).toMatchObject({
       'Front left toe': [-0.2, 'closer'],
       'Front right toe': [0.02, 'unclear'],

@@ -32,7 +32,10 @@ it('removes runout from totals, the rear and camber, however the steering shifte
       expect(rimCheck.runout.toeDeg.RR).toBeCloseTo(runout.RR, 9);
       for (const wheel of WHEELS) {
         expect(wheels[wheel].camber.deg).toBeCloseTo(-1, 9);
-        expect(rimCheck.runout.camberDeg[wheel]).toBeCloseTo(camberRunout[wheel], 9);
+        expect(rimCheck.runout.camberDeg[wheel] + rimCheck.runout.seatDeg).toBeCloseTo(
+          camberRunout[wheel],
+          9,
+        );
       }
     }),
     { seed: 3, numRuns: 100 },
@@ -47,8 +50,8 @@ it.each([0, 0.1, 0.2, 0.4])(
       .array(fc.noBias(fc.integer({ min: -51, max: 51 })), { minLength: 3, maxLength: 3 })
       .map(([a, b, c]) => (a + b + c) / 1000);
     const held = fc.sample(fc.record({ FL: rim, FR: rim }), { seed: 5, numRuns: 400 }).filter((runout) => {
-      const { toe } = twoLaps(runout, shiftDeg).wheels.FL;
-      return [TRUE_TOE.FL, TRUE_TOE.FL + shiftDeg].every(
+      const toe = twoLaps(runout, shiftDeg).thrustLineToe.FL;
+      return [TRUE_TOE.FL - 0.065, TRUE_TOE.FL - 0.065 + shiftDeg].every(
         (truth) => Math.abs(toe.deg - truth) <= toe.intervalDeg,
       );
     });
@@ -61,9 +64,14 @@ it('lowers only the values that depend on the steering', () => {
     [wheels.FL.toe, steerAhead, totalToe.front, wheels.FL.camber, thrust].map(
       (value) => value.confidence.level,
     );
-  expect(levels(twoLaps({}))).toEqual(['Medium', 'Medium', 'High', 'High', 'High']);
+  expect(levels(twoLaps({}))).toEqual(['High', 'High', 'High', 'High', 'High']);
+  expect(levels(twoLaps({}, 0.2))).toEqual(['Medium', 'Medium', 'High', 'High', 'High']);
   expect(levels(twoLaps({}, 0.4))).toEqual(['Low', 'Low', 'High', 'High', 'High']);
-  expect([twoLaps({}), twoLaps({}, 0.4)].map(({ confidence }) => confidence.level)).toEqual(['High', 'Low']);
+  expect([0, 0.2, 0.4].map((shiftDeg) => twoLaps({}, shiftDeg).confidence.level)).toEqual([
+    'High',
+    'Medium',
+    'Low',
+  ]);
 });
 
 it.each([
