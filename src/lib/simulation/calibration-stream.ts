@@ -2,7 +2,6 @@ import { WEDGE, wedgeTiltDeg } from '../bracket/dimensions';
 import { CALIBRATION_HOLDS, type CalibrationHold, type CalibrationView } from '../calibration/view';
 import { multiply, type Mat3 } from '../inertial/rotation';
 import type { Vec3 } from '../inertial/vector';
-import { PLACING } from './car-poses';
 import type { CalibrationFault } from './faults';
 import { Hands, MOST_PLACINGS } from './hands';
 import { slide, type Script } from './motion';
@@ -10,7 +9,7 @@ import { startPhoneFault, strikePhoneFault } from './phone-faults';
 import { liftedBy, restingOn, seatedWithin, tilted, turnDeg, type Pose } from './pose';
 import { Rig } from './rig';
 import { SampleStream } from './stream';
-import type { World } from './world';
+import { AS_CALIBRATED, type World } from './world';
 
 /** Lean and spin in degrees, and the usual time to get there. */
 const HOLDS: Record<CalibrationHold, { lean: number; spin: number; moveS: number }> = {
@@ -113,7 +112,8 @@ class Calibrator {
     const { random, world } = this.rig;
     const { lean, spin } = HOLDS[hold];
     const spinDeg = spin * (onWall(hold) ? 1 : this.halfTurnSign) + random.normal(ROOM_DEG.spin);
-    const roughnessMm = (onWall(hold) ? PLACING.wallMm : PLACING.floorMm) * world.user.imprecision;
+    const roughnessMm =
+      (onWall(hold) ? world.placing.smoothMm : world.placing.floorMm) * world.user.imprecision;
     return restingOn(
       onWall(hold) ? this.worldFromWall : this.worldFromFloor,
       [this.headingDeg, lean, spinDeg],
@@ -136,6 +136,6 @@ export function calibrationStream(
   view: () => CalibrationView,
   options: { fault?: CalibrationFault; run?: number } = {},
 ): SampleStream {
-  const rig = new Rig(world, `calibration ${options.run ?? 0}`);
+  const rig = new Rig({ ...world, sinceCalibration: AS_CALIBRATED }, `calibration ${options.run ?? 0}`);
   return new SampleStream(rig, new Calibrator(rig, view, options.fault).script());
 }

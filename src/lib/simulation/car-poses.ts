@@ -1,21 +1,11 @@
 import { isLeft, WHEELS, type Wheel } from '../alignment/wheels';
+import { multiply } from '../inertial/rotation';
 import { toeAsHeadingDeg, worldFromCar, type Car } from './car';
-import { restingOn, seatedWithin, tilted, type Pose } from './pose';
+import { restingOn, seatedWithin, tilted, turnDeg, type Pose } from './pose';
 import type { Rig } from './rig';
 
-/** Standard deviations, new at each placing. */
-export const PLACING = {
-  /** At each prong. */
-  rimMm: 0.02,
-  wallMm: 0.045,
-  sillMm: 0.05,
-  floorMm: 0.09,
-  /** How well the hand follows the bubbles. */
-  levelDeg: 0.2,
-  sillLeanDeg: 0.25,
-  /** How square to the tire the bracket is laid. */
-  floorHeadingDeg: 6,
-} as const;
+/** Standard deviation of how square to the tire the bracket is laid. */
+const FLOOR_HEADING_DEG = 6;
 
 /** Stations count the wheels counter-clockwise round the car from the first FL, on past the fourth and back below 0. */
 export const wheelAt = (station: number): Wheel => WHEELS[((station % 4) + 4) % 4];
@@ -29,7 +19,7 @@ function upright(rig: Rig, car: Car, station: number, toeDeg: number, leanDeg: n
   const { imprecision } = world.user;
   const wheel = wheelAt(station);
   const levelDeg = (isLeft(wheel) ? 1 : -1) * car.slopeAlongDeg;
-  const spinDeg = levelDeg + random.normal(PLACING.levelDeg * imprecision);
+  const spinDeg = levelDeg + random.normal(world.placing.levelDeg * imprecision);
   return restingOn(
     worldFromCar(car),
     [headingAtDeg(station) + toeAsHeadingDeg(wheel, toeDeg), leanDeg, spinDeg],
@@ -45,26 +35,41 @@ export function onWheel(rig: Rig, car: Car, station: number): Pose {
     rig,
     car,
     station,
-    car.toeDeg[wheel] + sign * toe,
-    -car.camberDeg[wheel] - sign * camber,
-    PLACING.rimMm,
+    car.toeDeg[wheel] + sign * toe + car.warpDeg[wheel].toe,
+    -car.camberDeg[wheel] - sign * camber - car.warpDeg[wheel].camber,
+    rig.world.placing.rimMm,
   );
 }
 
-/** Only the outer prongs touch, so the hand sets the lean. */
+/** All three prongs on the face. A rounded face leans differently at each height that the hand finds. */
 export function onSill(rig: Rig, car: Car, station: number): Pose {
-  const faceLeanDeg = car.sillSlantDeg + (isLeft(wheelAt(station)) ? 1 : -1) * car.slopeAcrossDeg;
-  const onFace = upright(rig, car, station, car.sillTaperDeg, car.sillSlantDeg, PLACING.sillMm);
-  const leanDeg = rig.random.normal(PLACING.sillLeanDeg * rig.world.user.imprecision);
-  return tilted(onFace, [faceLeanDeg - leanDeg, 0, 0]);
+  const { placing, user, plumbOnSill } = rig.world;
+  const left = isLeft(wheelAt(station));
+  const toeDeg = car.sillTaperDeg + car.sillOffDeg[left ? 'left' : 'right'];
+  if (plumbOnSill) {
+    const onFace = upright(rig, car, station, toeDeg, car.sillSlantDeg, placing.sillMm);
+    const faceLeanDeg = car.sillSlantDeg + (left ? 1 : -1) * car.slopeAcrossDeg;
+    return tilted(onFace, [faceLeanDeg - rig.random.normal(0.25 * user.imprecision), 0, 0]);
+  }
+  const leanDeg = car.sillSlantDeg + rig.random.normal(placing.sillLeanDeg * user.imprecision);
+  return upright(rig, car, station, toeDeg, leanDeg, placing.sillMm);
 }
 
 /** `spinDeg` is ±90, by which end the user points at the tire. */
-export function onFloor(rig: Rig, car: Car, station: number, spinDeg: number): Pose {
+export function onFloor(
+  rig: Rig,
+  car: Car,
+  station: number,
+  spinDeg: number,
+  seatMm = rig.world.placing.besideTireMm,
+): Pose {
   const { random, world } = rig;
+  const { user } = world;
+  const { away, along } = car.floorDipDeg[wheelAt(station)];
+  const dip = (isLeft(wheelAt(station)) ? -1 : 1) * user.imprecision;
   return restingOn(
-    worldFromCar(car),
-    [headingAtDeg(station) + random.normal(PLACING.floorHeadingDeg), 90, spinDeg],
-    seatedWithin(random, PLACING.floorMm * world.user.imprecision, world.riseMm),
+    multiply(worldFromCar(car), turnDeg(dip * away, dip * along, 0)),
+    [headingAtDeg(station) + random.normal(FLOOR_HEADING_DEG), 90, spinDeg],
+    seatedWithin(random, seatMm * user.imprecision, world.riseMm),
   );
 }

@@ -2,23 +2,30 @@ import { AXLE_WHEELS, isLeft, perAxle, perWheel, type Axle, type Wheel } from '.
 import type { Mat3 } from '../inertial/rotation';
 import { turnDeg } from './pose';
 import type { Random } from './random';
+import { TRUE_RIMS, type LipError } from './rims';
 
 /** A car where it stands. Toe and camber are the hubs', against the centreline and the floor. */
 export interface Car {
   toeDeg: Record<Wheel, number>;
   camberDeg: Record<Wheel, number>;
   /** What each rim's lip adds to its hub. */
-  runoutDeg: Record<Wheel, { toe: number; camber: number }>;
+  runoutDeg: Record<Wheel, LipError>;
+  /** What a lip that is bent like a saddle adds besides, which rolling the car does not change. */
+  warpDeg: Record<Wheel, LipError>;
   /** By half a wheel turn, which changes the sign of the runout. */
   rolled: boolean;
   /** Both sills point in at the front by this much. */
   sillTaperDeg: number;
   /** Both sills' faces lean in at the top by this much. */
   sillSlantDeg: number;
+  /** How much farther each sill points in than its maker meant. */
+  sillOffDeg: Record<'left' | 'right', number>;
   /** Positive when the left side is high. */
   slopeAcrossDeg: number;
   /** Positive when the nose is high. */
   slopeAlongDeg: number;
+  /** The floor beside each tire, against the plane that the car stands on: it falls away from the car, and to the user's right. */
+  floorDipDeg: Record<Wheel, { away: number; along: number }>;
 }
 
 export interface Truth {
@@ -28,8 +35,6 @@ export interface Truth {
   thrustDeg: number;
   steerAheadDeg: number;
 }
-
-export const TRUE_RIMS = perWheel(() => ({ toe: 0, camber: 0 }));
 
 /** Most floors are nearly level; one in six is a driveway of up to 3°. */
 function drawSlope(random: Random): Pick<Car, 'slopeAcrossDeg' | 'slopeAlongDeg'> {
@@ -44,10 +49,13 @@ export function drawCar(random: Random): Car {
     toeDeg: perWheel(() => random.uniform(-0.3, 0.45)),
     camberDeg: perWheel(() => camberDeg + random.uniform(-0.7, 0.7)),
     runoutDeg: TRUE_RIMS,
+    warpDeg: TRUE_RIMS,
     rolled: false,
     sillTaperDeg: random.normal(0.7),
     sillSlantDeg: random.normal(0.7),
+    sillOffDeg: { left: 0, right: 0 },
     ...drawSlope(random),
+    floorDipDeg: perWheel(() => ({ away: 0, along: 0 })),
   };
 }
 

@@ -3,8 +3,10 @@ import type { CalibrationView } from '../calibration/view';
 import type { Session } from '../capture/view';
 import type { SampleListener } from '../inertial/sample';
 import type { LapOutcome } from '../lap/measurement';
-import type { LapSession } from '../lap/session';
+import type { LapView } from '../lap/view';
 import { calibrationStream } from './calibration-stream';
+import type { Truth } from './car';
+import { lapStream, offersRound, type LapOptions } from './lap-stream';
 import type { SampleStream } from './stream';
 import type { World } from './world';
 
@@ -38,8 +40,8 @@ export function drive<View>(
 export function driveCalibration(
   world: World,
   options: Parameters<typeof calibrationStream>[2] & Watcher<CalibrationView> = {},
+  session: Session<CalibrationView> = new CalibrationSession(),
 ): CalibrationView {
-  const session = new CalibrationSession();
   const stream = calibrationStream(world, () => session.view(), options);
   drive(stream, session, options, (view) => view.outcome !== null);
   return session.view();
@@ -48,17 +50,37 @@ export function driveCalibration(
 /** The lap's outcome, followed by that of each further round that was offered, up to `extraRounds`. */
 export function driveLap(
   stream: SampleStream,
-  session: LapSession,
+  session: Session<LapView>,
   extraRounds: number,
-  watcher: Watcher<ReturnType<LapSession['view']>> = {},
+  watcher: Watcher<LapView> = {},
 ): LapOutcome[] {
   const outcomes: LapOutcome[] = [];
   for (;;) {
-    drive(stream, session, watcher, (view) => view.outcome !== null);
-    const { outcome, canGoOn } = session.view();
-    if (!outcome) throw new Error('The lap ended without an outcome.');
-    outcomes.push(outcome);
-    if (!canGoOn || stream.finished || outcomes.length > extraRounds) return outcomes;
-    session.oneMoreRound();
+    drive(stream, session, watcher, ({ outcome }) => outcome !== null && outcome !== outcomes.at(-1));
+    const view = session.view();
+    if (!view.outcome) throw new Error('The lap ended without an outcome.');
+    outcomes.push(view.outcome);
+    if (!offersRound(view) || stream.finished || outcomes.length > extraRounds) return outcomes;
   }
+}
+
+export interface WalkedLap {
+  outcome: LapOutcome;
+  /** The round in which it ended. */
+  rounds: number;
+  elapsedS: number;
+  /** One, unless a fault moved a wheel: then the car before and after, and either is a right answer. */
+  truths: Truth[];
+}
+
+/** A whole lap, with a third round if the session asks for one. */
+export function walkLap(
+  world: World,
+  session: Session<LapView>,
+  options: LapOptions & Watcher<LapView> = {},
+): WalkedLap {
+  const stream = lapStream(world, () => session.view(), options);
+  const outcomes = driveLap(stream, session, 1, options);
+  const rounds = Math.min(3, session.view().step.round);
+  return { outcome: outcomes[outcomes.length - 1], rounds, elapsedS: stream.elapsedS, truths: stream.truths };
 }

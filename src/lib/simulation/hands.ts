@@ -1,6 +1,6 @@
 import type { CaptureView } from '../capture/view';
-import { move, stay, type Motion, type Script } from './motion';
-import { inTheAir, turned, type Pose, type Stance } from './pose';
+import { move, spin, stay, type Motion, type Script } from './motion';
+import { inTheAir, tilted, turned, type Pose, type Stance } from './pose';
 import type { Span } from './random';
 import type { Rig } from './rig';
 
@@ -20,10 +20,16 @@ const LAP_MOVING_S = 90;
 /** The usual time of each kind of move. */
 export const MOVE_S = { lift: 1.9, reach: 2.6, alongCar: 4.6, roundCar: 6.2 } as const;
 
+/** From where it lands to where the bubble is centred. It comes out of the move's time, down to this share of it. */
+const SLIDE = { s: [0.6, 1.8], leastMoveShare: 0.7 } as const;
+/** The hand keeps one rate of creep for this long, and turns back once the bubble is this far off. */
+const CREEP = { s: [2, 8], noticedDeg: 0.4 } as const;
+
 /** The user's handling of the bracket, shared by every kind of run. */
 export class Hands {
   pose: Pose;
   private grip: Motion['grip'] = 'free';
+  private creep = { degPerS: 0, leftS: 0, soFarDeg: 0 };
 
   constructor(
     private readonly rig: Rig,
@@ -44,9 +50,23 @@ export class Hands {
     this.grip = 'free';
   }
 
+  /** A bracket that is pressed on something may land off level, and is then slid to `to`. */
   *place(to: Pose, grip: Motion['grip'], durationS: number, sway = 1): Script {
+    const { random, world } = this.rig;
+    const sigmaDeg = grip === 'pressed' ? world.placing.landsOffDeg * world.user.imprecision : 0;
+    if (sigmaDeg === 0) return yield* this.land(to, grip, durationS, sway);
+    const offDeg = random.normal(sigmaDeg);
+    const slideS = random.uniform(...SLIDE.s);
+    const moveS = Math.max(durationS - slideS, durationS * SLIDE.leastMoveShare);
+    yield* this.land(tilted(to, [0, 0, offDeg]), grip, moveS, sway);
+    yield spin(this.pose, -offDeg, slideS, false);
+    this.pose = to;
+  }
+
+  private *land(to: Pose, grip: Motion['grip'], durationS: number, sway: number): Script {
     yield* this.carry(to, durationS, sway);
     this.grip = grip;
+    this.creep = { degPerS: 0, leftS: 0, soFarDeg: 0 };
     this.rig.knockNow(this.rig.random.uniform(0.5, 1.5));
   }
 
@@ -66,7 +86,30 @@ export class Hands {
   }
 
   *wait(seconds: number): Script {
-    yield stay(this.pose, seconds, this.grip, this.grip === 'free' ? 0.3 : 0);
+    const { placing, user } = this.rig.world;
+    const sigmaDegPerS = this.grip === 'pressed' ? placing.creepDegPerS * user.imprecision : 0;
+    if (sigmaDegPerS > 0) yield* this.creepFor(seconds, sigmaDegPerS);
+    else yield stay(this.pose, seconds, this.grip, this.grip === 'free' ? 0.3 : 0);
+  }
+
+  private *creepFor(seconds: number, sigmaDegPerS: number): Script {
+    const { creep } = this;
+    const { random } = this.rig;
+    for (let leftS = seconds; leftS > 0;) {
+      if (creep.leftS <= 0) {
+        const degPerS = random.normal(sigmaDegPerS);
+        const noticed = Math.abs(creep.soFarDeg) > CREEP.noticedDeg;
+        creep.degPerS = noticed ? -Math.sign(creep.soFarDeg) * Math.abs(degPerS) : degPerS;
+        creep.leftS = random.uniform(...CREEP.s);
+      }
+      const stepS = Math.min(leftS, creep.leftS);
+      const byDeg = creep.degPerS * stepS;
+      yield spin(this.pose, byDeg, stepS, true);
+      this.pose = tilted(this.pose, [0, 0, byDeg]);
+      creep.soFarDeg += byDeg;
+      creep.leftS -= stepS;
+      leftS -= stepS;
+    }
   }
 
   *react(): Script {

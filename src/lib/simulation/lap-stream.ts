@@ -24,14 +24,23 @@ export interface LapOptions {
   rolled?: boolean;
   /** After a failed repeat, wait for Retry to be tapped. */
   waitsForRetry?: boolean;
+  /** Take the seat check when it is offered. Otherwise the user goes straight to the first wheel. */
+  seatCheck?: boolean;
+  /** The bracket is laid on the floor for this long, before the first wheel that is due after so many holds. */
+  pause?: { afterHolds: number; seconds: number };
   /** Another number gives another lap of the same world. */
   run?: number;
 }
+
+/** The lap has failed, but another round is on offer. */
+export const offersRound = ({ outcome, holdsDone, holdsTotal }: LapView): boolean =>
+  outcome?.state === 'failed' && holdsDone >= 28 && holdsTotal - holdsDone === 14;
 
 /** A user who walks the lap by the prompts. */
 class Walker {
   private readonly hands: Hands;
   private readonly floorSpinDeg: number;
+  private plannedPause: LapOptions['pause'];
   private station: number | null = null;
   private lastKind: LapStep['kind'] | null = null;
 
@@ -39,19 +48,36 @@ class Walker {
     private readonly rig: Rig,
     private readonly view: () => LapView,
     private readonly mistakes: LapMistakes,
+    private readonly options: LapOptions,
   ) {
+    this.plannedPause = options.pause;
     this.hands = new Hands(rig, headingAtDeg(mistakes.stationFor(0)));
     this.floorSpinDeg = 90 * rig.random.sign();
   }
 
-  *script(waitsForRetry: boolean): Script {
-    const { hands, view } = this;
+  *script(): Script {
+    const { hands, view, options } = this;
+    if (options.seatCheck) yield* this.checkSeat();
     for (let misses = 0; misses < MOST_PLACINGS;) {
-      const { outcome, canGoOn, failedRepeat } = view();
-      if (outcome && !canGoOn) return;
-      if (outcome) yield* hands.waitInHandWhile(() => view().outcome !== null && view().canGoOn);
-      else if (failedRepeat && waitsForRetry) yield* hands.waitInHandWhile(() => this.awaitsRetry());
+      const { outcome, failedRepeat } = view();
+      if (outcome && !offersRound(view())) return;
+      if (outcome && options.waitsForRetry) yield* hands.waitInHandWhile(() => offersRound(view()));
+      else if (failedRepeat && options.waitsForRetry) yield* hands.waitInHandWhile(() => this.awaitsRetry());
       else misses = (yield* this.takeHold()) ? 0 : misses + 1;
+    }
+  }
+
+  /** On a smooth spot near the first wheel. A user whose holds are not taken goes on without it. */
+  private *checkSeat(): Script {
+    const { rig, hands, view, mistakes } = this;
+    const halfTurnDeg = 180 * rig.random.sign();
+    for (let placings = 0; placings < MOST_PLACINGS; placings++) {
+      const { seatCheck, holdsTaken, outcome } = view();
+      if (!seatCheck || outcome) return;
+      const spinDeg = seatCheck === 'first' ? 0 : halfTurnDeg;
+      const spot = onFloor(rig, mistakes.car, mistakes.stationFor(0), spinDeg, rig.world.placing.smoothMm);
+      yield* hands.place(spot, 'none', hands.timeFor(MOVE_S.reach));
+      yield* hands.holdUntil(() => view().holdsTaken !== holdsTaken || view().seatCheck !== seatCheck, view);
     }
   }
 
@@ -62,15 +88,18 @@ class Walker {
 
   private *takeHold(): Script<boolean> {
     const { rig, hands, view, mistakes } = this;
-    const { step, holdsTaken } = view();
-    const taken = (): boolean => view().holdsTaken !== holdsTaken || view().outcome !== null;
+    const { step, holdsTaken, outcome } = view();
+    const taken = (): boolean => {
+      const now = view();
+      return now.holdsTaken !== holdsTaken || now.outcome !== outcome;
+    };
     const fault = mistakes.strike(view());
     const station = mistakes.stationFor(stationOf(step));
     if (fault?.kind === 'never-lifted') {
       yield* hands.wait(fault.size);
       return true;
     }
-    if (station !== this.station && rig.random.chance(rig.world.user.pauseChance)) yield* this.pause();
+    if (station !== this.station) yield* this.mayPause();
 
     const usualS = this.usualMoveS(station, step);
     const moveS = hands.timeFor(usualS);
@@ -109,15 +138,25 @@ class Walker {
     return tilted(onWheel(rig, car, station), [0, slipDeg, 0]);
   }
 
-  /** With the bracket in the hand, or set down on the floor. */
-  private *pause(): Script {
-    const { rig, hands } = this;
-    yield* hands.pickUp();
-    if (rig.random.chance(0.5)) {
-      const spot = onFloor(rig, this.mistakes.car, this.station ?? 0, rig.random.uniform(-90, 90));
-      yield* hands.place(spot, 'none', MOVE_S.reach);
+  /** On the way to another wheel. */
+  private *mayPause(): Script {
+    const { rig, hands, plannedPause } = this;
+    if (plannedPause && this.view().holdsDone >= plannedPause.afterHolds) {
+      this.plannedPause = undefined;
+      yield* hands.pickUp();
+      yield* this.layDown();
+      yield* hands.wait(plannedPause.seconds);
+    } else if (rig.random.chance(rig.world.user.pauseChance)) {
+      yield* hands.pickUp();
+      if (rig.random.chance(0.5)) yield* this.layDown();
+      yield* hands.wait(rig.random.uniform(...PAUSE_S));
     }
-    yield* hands.wait(rig.random.uniform(...PAUSE_S));
+  }
+
+  private *layDown(): Script {
+    const { rig } = this;
+    const spot = onFloor(rig, this.mistakes.car, this.station ?? 0, rig.random.uniform(-90, 90));
+    yield* this.hands.place(spot, 'none', MOVE_S.reach);
   }
 
   /** Lands off level, then slides along the rim until the bubble is centred. */
@@ -155,12 +194,12 @@ class LapStream extends SampleStream {
   }
 }
 
-/** After a lap that another round can mend, the user waits until the session's outcome is cleared. */
+/** The user walks on for as many rounds as the lap asks for. */
 export function lapStream(world: World, view: () => LapView, options: LapOptions = {}): LapStream {
-  const { fault, rolled = false, waitsForRetry = false, run = 0 } = options;
+  const { fault, rolled = false, run = 0 } = options;
   const rig = new Rig(world, `${rolled ? 'rolled lap' : 'lap'} ${run}`);
   const shiftDeg = rolled ? rig.random.normal(ROLL_STEERING_DEG * world.user.imprecision) : 0;
   world.car = { ...steeredRight(world.car, shiftDeg), rolled };
   const mistakes = new LapMistakes(rig, fault);
-  return new LapStream(rig, new Walker(rig, view, mistakes).script(waitsForRetry), mistakes);
+  return new LapStream(rig, new Walker(rig, view, mistakes, options).script(), mistakes);
 }

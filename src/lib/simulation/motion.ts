@@ -1,5 +1,5 @@
-import type { Mat3 } from '../inertial/rotation';
-import { between, worldFromBracket, type Pose } from './pose';
+import { multiply, type Mat3 } from '../inertial/rotation';
+import { between, turnDeg, worldFromBracket, type Pose } from './pose';
 
 /** A stretch of what the bracket does. It starts where the last one ended. */
 export interface Motion {
@@ -32,6 +32,17 @@ export function slide(from: Pose, to: Pose, durationS: number): Motion {
   return {
     durationS,
     worldFromBracket: (share) => worldFromBracket(between(from, to, share)),
+    grip: 'pressed',
+    sway: 0,
+  };
+}
+
+/** About the normal of the surface that it is pressed on: steadily, or as a hand moves on purpose. */
+export function spin(from: Pose, byDeg: number, durationS: number, steady: boolean): Motion {
+  const start = worldFromBracket(from);
+  return {
+    durationS,
+    worldFromBracket: (share) => multiply(start, turnDeg(0, 0, byDeg * (steady ? share : eased(share)))),
     grip: 'pressed',
     sway: 0,
   };

@@ -1,3 +1,5 @@
+import { ZERO, type Vec3 } from '../inertial/vector';
+
 /** A class of phone. Errors are standard deviations per axis, from which each phone draws its own. */
 export interface PhoneSpec {
   hasGyroscope: boolean;
@@ -25,6 +27,20 @@ export interface PhoneSpec {
   accelStepMS2: number;
   accelBiasMS2: number;
   dailyAccelBiasMS2: number;
+  /** What a kelvin changes. */
+  perKelvin: { gyroScale: number; biasDegPerS: number; accelBiasMS2: number };
+  /** Each axis's white noise, against `gyroNoiseDegPerS`. */
+  noiseByAxis: Vec3;
+  /** The floor that flicker noise sets under the Allan deviation. */
+  flickerDegPerS: number;
+  biasStepsPerMinute: number;
+  biasStepDegPerS: number;
+  /** Single samples that spike, go missing or carry a wrong time. */
+  glitchesPerMinute: number;
+  /** From the point that the bracket turns about to the accelerometer, in the bracket's axes. */
+  leverArmM: Vec3;
+  /** How much older the accelerometer's reading is than the gyroscope's. */
+  accelLagS: number;
 }
 
 const TYPICAL: PhoneSpec = {
@@ -47,6 +63,14 @@ const TYPICAL: PhoneSpec = {
   accelStepMS2: 0.0012,
   accelBiasMS2: 0.1,
   dailyAccelBiasMS2: 0.003,
+  perKelvin: { gyroScale: 0.0001, biasDegPerS: 0.01, accelBiasMS2: 0.00245 },
+  noiseByAxis: [1, 1, 1],
+  flickerDegPerS: 0,
+  biasStepsPerMinute: 0,
+  biasStepDegPerS: 0,
+  glitchesPerMinute: 0,
+  leverArmM: ZERO,
+  accelLagS: 0,
 };
 
 const NOISY: PhoneSpec = {
@@ -62,17 +86,25 @@ const NOISY: PhoneSpec = {
   gyroCrossAxis: 0.008,
 };
 
-/** The noisy phone with another Allan deviation at 1 s, and its bias's wander in proportion. */
-export function phoneWithNoise(gyroNoiseDegPerS: number): PhoneSpec {
-  const ratio = gyroNoiseDegPerS / NOISY.gyroNoiseDegPerS;
+/** The same phone, with a bias that wanders so many times as far. */
+export const withWander = (phone: PhoneSpec, times: number): PhoneSpec => ({
+  ...phone,
+  biasWalkDegPerS: phone.biasWalkDegPerS * times,
+  warmUpDegPerS: phone.warmUpDegPerS * times,
+  flickerDegPerS: phone.flickerDegPerS * times,
+});
+
+/** The same phone with another Allan deviation at 1 s, and its bias's wander in proportion. */
+export function withNoise(phone: PhoneSpec, gyroNoiseDegPerS: number): PhoneSpec {
+  const ratio = gyroNoiseDegPerS / phone.gyroNoiseDegPerS;
   return {
-    ...NOISY,
+    ...withWander(phone, ratio),
     gyroNoiseDegPerS,
-    gyroStepDegPerS: NOISY.gyroStepDegPerS * Math.min(1, ratio),
-    biasWalkDegPerS: NOISY.biasWalkDegPerS * ratio,
-    warmUpDegPerS: NOISY.warmUpDegPerS * ratio,
+    gyroStepDegPerS: phone.gyroStepDegPerS * Math.min(1, ratio),
   };
 }
+
+export const phoneWithNoise = (gyroNoiseDegPerS: number): PhoneSpec => withNoise(NOISY, gyroNoiseDegPerS);
 
 export const PHONES = {
   /** Bias and scale errors for calibration to find, but almost nothing that changes. */
@@ -90,6 +122,7 @@ export const PHONES = {
     accelNoiseMS2: 1e-4,
     accelStepMS2: 1e-4,
     dailyAccelBiasMS2: 0,
+    perKelvin: { gyroScale: 0, biasDegPerS: 0, accelBiasMS2: 0 },
   },
   quiet: {
     ...TYPICAL,

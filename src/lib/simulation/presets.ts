@@ -1,6 +1,7 @@
-import { TRUE_RIMS, type Car } from './car';
+import type { Car } from './car';
 import type { CalibrationFault, LapFault } from './faults';
 import type { PhoneKind } from './phones';
+import { TRUE_RIMS } from './rims';
 import { createWorld, type World } from './world';
 
 /** One seed for the demo, so that a calibration holds for its phone whatever the car. */
@@ -16,16 +17,14 @@ export const DEMO_PHONES = {
   'no-gyroscope': { label: 'No gyroscope' },
 } as const satisfies Record<PhoneKind, { label: string }>;
 
-const IN_SPEC: Car = {
+const IN_SPEC = {
   toeDeg: { FL: 0.05, FR: 0.05, RL: 0.08, RR: 0.08 },
   camberDeg: { FL: -0.6, FR: -0.7, RL: -1.1, RR: -1 },
-  runoutDeg: TRUE_RIMS,
-  rolled: false,
   sillTaperDeg: 0.4,
   sillSlantDeg: 0,
   slopeAcrossDeg: 0.3,
   slopeAlongDeg: 0.2,
-};
+} satisfies Partial<Car>;
 
 export const DEMO_CARS = {
   'in-spec': { label: 'Well aligned', car: IN_SPEC },
@@ -50,7 +49,7 @@ export const DEMO_CARS = {
     car: { ...IN_SPEC, runoutDeg: { ...TRUE_RIMS, RL: { toe: 0.12, camber: 0.05 } } },
   },
   driveway: { label: 'On a sloping driveway', car: { ...IN_SPEC, slopeAcrossDeg: 1.5, slopeAlongDeg: 2 } },
-} as const satisfies Record<string, { label: string; car: Car }>;
+} as const satisfies Record<string, { label: string; car: Partial<Car> }>;
 
 interface Mistake {
   label: string;

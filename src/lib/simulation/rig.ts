@@ -16,8 +16,8 @@ import type { World } from './world';
 
 /** Sized to recordings of hand-carried phones. */
 const HAND = {
-  /** Against a wheel: 0.12°/s RMS, strongest at 8 Hz. */
-  tremor: { knotHz: 29, deg: 0.0035 },
+  /** Strongest at 8 Hz. */
+  tremor: { knotHz: 29 },
   /** Carried: about 10°/s RMS and 0.7 m/s². */
   sway: { knotHz: 5, deg: 2 },
   shake: { knotHz: 18, deg: 0.3 },
@@ -52,6 +52,8 @@ export class Rig {
   private grip = 0;
   private lastWorldFromPhone: Mat3 | null = null;
   private lastTurnRad = ZERO;
+  private lastRateRadPerS = ZERO;
+  private readonly leverArmM: Vec3;
   private readonly wobbles: Record<'tremor' | 'sway' | 'shake' | 'jolt', Wobble>;
 
   constructor(
@@ -61,8 +63,12 @@ export class Rig {
     const wobble = (name: keyof Rig['wobbles']): Wobble =>
       new Wobble(new Random(world.seed, `${run} ${name}`), HAND[name].knotHz);
     this.random = new Random(world.seed, `${run} user`);
-    this.sensor = new Sensor(world.phone, world.seed, new Random(world.seed, `${run} sensor`));
-    this.bracketFromPhone = world.bracketFromPhone;
+    this.sensor = new Sensor(world, run);
+    this.bracketFromPhone = multiply(
+      fromRotationVector(world.sinceCalibration.reseatRad),
+      world.bracketFromPhone,
+    );
+    this.leverArmM = apply(transpose(this.bracketFromPhone), world.phone.leverArmM);
     this.wobbles = {
       tremor: wobble('tremor'),
       sway: wobble('sway'),
@@ -108,14 +114,24 @@ export class Rig {
     const worldFromPhone = multiply(multiply(intended, unsteady), this.mount());
     const phoneFromWorld = transpose(worldFromPhone);
     const jolt = add(this.wobbles.jolt.at(timeS, sway * HAND.jolt.mS2), scale(this.knock.forceMS2, ring));
-    const force = apply(phoneFromWorld, add(jolt, [0, 0, this.world.gravityMS2]));
-    const rate = add(this.meanRate(worldFromPhone, stepS), apply(phoneFromWorld, this.world.earthRadPerS));
+    const turning = this.meanRate(worldFromPhone, stepS);
+    const force = this.felt(apply(phoneFromWorld, add(jolt, [0, 0, this.world.gravityMS2])), turning, stepS);
+    const rate = add(turning, apply(phoneFromWorld, this.world.earthRadPerS));
     if (!this.stopped) this.sensor.report(timeS, rate, force, motion.grip !== 'free', this.deliver(listener));
+  }
+
+  /** The accelerometer reads a little early or late, and is swung round at the end of its lever arm. */
+  private felt(forceMS2: Vec3, rateRadPerS: Vec3, stepS: number): Vec3 {
+    const { leverArmM } = this;
+    const lagged = apply(fromRotationVector(scale(rateRadPerS, this.world.phone.accelLagS)), forceMS2);
+    const tangential = cross(scale(subtract(rateRadPerS, this.lastRateRadPerS), 1 / stepS), leverArmM);
+    this.lastRateRadPerS = rateRadPerS;
+    return add(lagged, add(tangential, cross(rateRadPerS, cross(rateRadPerS, leverArmM))));
   }
 
   private handTurnRad(sway: number): Vec3 {
     const { wobbles, timeS } = this;
-    const tremorDeg = HAND.tremor.deg * this.grip * this.world.user.imprecision;
+    const tremorDeg = this.world.placing.tremorDeg * this.grip * this.world.user.imprecision;
     const tremor = wobbles.tremor.at(timeS, tremorDeg * RAD_PER_DEG);
     if (sway === 0) return tremor;
     const slow = wobbles.sway.at(timeS, sway * HAND.sway.deg * RAD_PER_DEG);

@@ -23,6 +23,9 @@ import { createWorld } from '../world';
 const FLAWLESS = {
   ...Object.fromEntries(Object.keys(PHONES.ideal).map((key) => [key, 0])),
   sampleHz: 100,
+  noiseByAxis: [1, 1, 1],
+  leverArmM: ZERO,
+  perKelvin: PHONES.ideal.perKelvin,
   gyroStepDegPerS: 1e-9,
   accelStepMS2: 1e-9,
 };
