@@ -1,5 +1,6 @@
 import { isLeft, WHEELS, type Wheel } from '../alignment/wheels';
-import { multiply } from '../inertial/rotation';
+import { apply, multiply } from '../inertial/rotation';
+import type { Vec3 } from '../inertial/vector';
 import { toeAsHeadingDeg, worldFromCar, type Car } from './car';
 import { restingOn, seatedWithin, tilted, turnDeg, type Pose } from './pose';
 import type { Rig } from './rig';
@@ -12,6 +13,16 @@ export const wheelAt = (station: number): Wheel => WHEELS[((station % 4) + 4) % 
 
 /** Of a user who faces the car there, with every turn walked so far. */
 export const headingAtDeg = (station: number): number => 180 * (1 + Math.floor(station / 2));
+
+/** Each spot from the end of its axle's line: ahead, out from the centerline, and above the floor. */
+const SPOTS_M = { wheel: [0, 0.88, 0.52], sill: [0.6, 0.86, 0.25], floor: [0, 1.1, 0] } as const;
+
+function placeM(car: Car, station: number, spot: keyof typeof SPOTS_M): Vec3 {
+  const wheel = wheelAt(station);
+  const [aheadM, outM, upM] = SPOTS_M[spot];
+  const axleM = wheel.startsWith('F') ? car.wheelbaseM : 0;
+  return apply(worldFromCar(car), [axleM + aheadM, isLeft(wheel) ? outM : -outM, upM]);
+}
 
 /** Upright against a face of the car, and levelled by the bubble. */
 function upright(rig: Rig, car: Car, station: number, toeDeg: number, leanDeg: number, seatMm: number): Pose {
@@ -31,7 +42,7 @@ export function onWheel(rig: Rig, car: Car, station: number): Pose {
   const wheel = wheelAt(station);
   const { toe, camber } = car.runoutDeg[wheel];
   const sign = car.rolled ? -1 : 1;
-  return upright(
+  const pose = upright(
     rig,
     car,
     station,
@@ -39,6 +50,7 @@ export function onWheel(rig: Rig, car: Car, station: number): Pose {
     -car.camberDeg[wheel] - sign * camber - car.warpDeg[wheel].camber,
     rig.world.placing.rimMm,
   );
+  return { ...pose, placeM: placeM(car, station, 'wheel') };
 }
 
 /** All three prongs on the face. A rounded face leans differently at each height that the hand finds. */
@@ -52,7 +64,10 @@ export function onSill(rig: Rig, car: Car, station: number): Pose {
     return tilted(onFace, [faceLeanDeg - rig.random.normal(0.25 * user.imprecision), 0, 0]);
   }
   const leanDeg = car.sillSlantDeg + rig.random.normal(placing.sillLeanDeg * user.imprecision);
-  return upright(rig, car, station, toeDeg, leanDeg, placing.sillMm);
+  return {
+    ...upright(rig, car, station, toeDeg, leanDeg, placing.sillMm),
+    placeM: placeM(car, station, 'sill'),
+  };
 }
 
 /** `spinDeg` is ±90, by which end the user points at the tire. */
@@ -67,9 +82,10 @@ export function onFloor(
   const { user } = world;
   const { away, along } = car.floorDipDeg[wheelAt(station)];
   const dip = (isLeft(wheelAt(station)) ? -1 : 1) * user.imprecision;
-  return restingOn(
+  const pose = restingOn(
     multiply(worldFromCar(car), turnDeg(dip * away, dip * along, 0)),
     [headingAtDeg(station) + random.normal(FLOOR_HEADING_DEG), 90, spinDeg],
     seatedWithin(random, seatMm * user.imprecision, world.riseMm),
   );
+  return { ...pose, placeM: placeM(car, station, 'floor') };
 }

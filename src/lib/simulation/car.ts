@@ -14,6 +14,7 @@ export interface Car {
   warpDeg: Record<Wheel, LipError>;
   /** By half a wheel turn, which changes the sign of the runout. */
   rolled: boolean;
+  wheelbaseM: number;
   /** Both sills point in at the front by this much. */
   sillTaperDeg: number;
   /** Both sills' faces lean in at the top by this much. */
@@ -51,6 +52,7 @@ export function drawCar(random: Random): Car {
     runoutDeg: TRUE_RIMS,
     warpDeg: TRUE_RIMS,
     rolled: false,
+    wheelbaseM: 2.7,
     sillTaperDeg: random.normal(0.7),
     sillSlantDeg: random.normal(0.7),
     sillOffDeg: { left: 0, right: 0 },

@@ -1,4 +1,5 @@
 import type { CaptureView } from '../capture/view';
+import { subtract, type Vec3 } from '../inertial/vector';
 import { move, spin, stay, type Motion, type Script } from './motion';
 import { inTheAir, tilted, turned, type Pose, type Stance } from './pose';
 import type { Span } from './random';
@@ -29,6 +30,7 @@ const CREEP = { s: [2, 8], noticedDeg: 0.4 } as const;
 export class Hands {
   pose: Pose;
   private grip: Motion['grip'] = 'free';
+  private placeM: Vec3 | undefined;
   private creep = { degPerS: 0, leftS: 0, soFarDeg: 0 };
 
   constructor(
@@ -45,7 +47,9 @@ export class Hands {
   }
 
   *carry(to: Pose, durationS: number, sway = 1): Script {
-    yield move(this.pose, to, durationS, sway);
+    const fromM = this.placeM;
+    if (this.rig.world.user.travels) this.placeM = to.placeM ?? fromM;
+    yield move(this.pose, to, durationS, sway, fromM && this.placeM && subtract(this.placeM, fromM));
     this.pose = to;
     this.grip = 'free';
   }

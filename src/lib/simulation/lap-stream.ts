@@ -1,12 +1,14 @@
+import { toRotationVector } from '../inertial/rotation';
+import { add, DEG_PER_RAD, scale } from '../inertial/vector';
 import type { LapStep, LapView } from '../lap/view';
 import { carTruth, steeredRight, type Truth } from './car';
-import { headingAtDeg, onFloor, onSill, onWheel } from './car-poses';
+import { headingAtDeg, onFloor, onSill, onWheel, wheelAt } from './car-poses';
 import type { LapFault } from './faults';
 import { Hands, MOST_PLACINGS, MOVE_S } from './hands';
 import { LapMistakes, stationOf } from './lap-mistakes';
 import { slide, type Script } from './motion';
 import { strikePhoneFault } from './phone-faults';
-import { tilted, turned, type Pose } from './pose';
+import { liftedBy, tilted, turned, type Pose } from './pose';
 import type { Span } from './random';
 import { Rig } from './rig';
 import { SampleStream } from './stream';
@@ -28,6 +30,8 @@ export interface LapOptions {
   seatCheck?: boolean;
   /** The bracket is laid on the floor for this long, before the first wheel that is due after so many holds. */
   pause?: { afterHolds: number; seconds: number };
+  /** The shim check: at the front left wheel, this much lies under the outer prong nearer the nose. */
+  shimMm?: number;
   /** Another number gives another lap of the same world. */
   run?: number;
 }
@@ -135,7 +139,10 @@ class Walker {
     const { car } = this.mistakes;
     if (step.kind === 'floor') return onFloor(rig, car, station, this.floorSpinDeg);
     if (step.kind === 'sill') return onSill(rig, car, station);
-    return tilted(onWheel(rig, car, station), [0, slipDeg, 0]);
+    const shimMm = wheelAt(station) === 'FL' ? (this.options.shimMm ?? 0) : 0;
+    // Facing the left of the car, the nose is to the user's left.
+    const shimRad = toRotationVector(liftedBy([shimMm, 0, 0], rig.world.riseMm));
+    return tilted(onWheel(rig, car, station), add(scale(shimRad, DEG_PER_RAD), [0, slipDeg, 0]));
   }
 
   /** On the way to another wheel. */

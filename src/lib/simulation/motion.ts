@@ -1,4 +1,5 @@
 import { multiply, type Mat3 } from '../inertial/rotation';
+import { scale, type Vec3 } from '../inertial/vector';
 import { between, turnDeg, worldFromBracket, type Pose } from './pose';
 
 /** A stretch of what the bracket does. It starts where the last one ended. */
@@ -6,6 +7,8 @@ export interface Motion {
   durationS: number;
   /** `share` runs from 0 to 1. */
   worldFromBracket(share: number): Mat3;
+  /** Of its travel, in the world. */
+  accelerationMS2?(share: number): Vec3;
   /** `none`: it lies by itself. `pressed`: held against something. `free`: in the hand. */
   grip: 'none' | 'pressed' | 'free';
   /** 1 while walking; 0 while touching something. */
@@ -18,9 +21,12 @@ export type Script<Result = void> = Generator<Motion, Result, void>;
 /** Minimum jerk, as a hand moves. */
 const eased = (share: number): number => share ** 3 * (10 - 15 * share + 6 * share * share);
 
-export function move(from: Pose, to: Pose, durationS: number, sway: number): Motion {
+const easedCurvature = (share: number): number => 60 * share * (1 - share) * (1 - 2 * share);
+
+export function move(from: Pose, to: Pose, durationS: number, sway: number, travelM?: Vec3): Motion {
   return {
     durationS,
+    accelerationMS2: travelM && ((share) => scale(travelM, easedCurvature(share) / durationS ** 2)),
     worldFromBracket: (share) => worldFromBracket(between(from, to, eased(share))),
     grip: 'free',
     sway,

@@ -41,6 +41,9 @@ export interface PhoneSpec {
   leverArmM: Vec3;
   /** How much older the accelerometer's reading is than the gyroscope's. */
   accelLagS: number;
+  /** The peak rate that the gyroscope senses while the phone taps, and while its speaker plays. */
+  tapDegPerS: number;
+  speakerDegPerS: number;
 }
 
 const TYPICAL: PhoneSpec = {
@@ -71,6 +74,8 @@ const TYPICAL: PhoneSpec = {
   glitchesPerMinute: 0,
   leverArmM: ZERO,
   accelLagS: 0,
+  tapDegPerS: 0,
+  speakerDegPerS: 0,
 };
 
 const NOISY: PhoneSpec = {
@@ -138,6 +143,8 @@ export const PHONES = {
   typical: TYPICAL,
   noisy: NOISY,
   bad: phoneWithNoise(0.024),
+  'hard-tap': { ...TYPICAL, tapDegPerS: 5 },
+  'loud-speaker': { ...TYPICAL, speakerDegPerS: 1 },
   'no-gyroscope': { ...TYPICAL, hasGyroscope: false },
 } as const satisfies Record<string, PhoneSpec>;
 export type PhoneKind = keyof typeof PHONES;

@@ -13,6 +13,8 @@ export type Stance = readonly [headingDeg: number, leanDeg: number, spinDeg: num
 export interface Pose {
   stance: Stance;
   trimRad: Vec3;
+  /** Where it is in the world. Left out, the bracket stays where it was. */
+  placeM?: Vec3;
 }
 
 export const turnDeg = (x: number, y: number, z: number): Mat3 =>

@@ -14,6 +14,8 @@ export const DEMO_PHONES = {
   typical: { label: 'Typical phone' },
   noisy: { label: 'Noisy phone' },
   bad: { label: 'Too noisy to measure' },
+  'hard-tap': { label: 'Shaken by its own tap' },
+  'loud-speaker': { label: 'Shaken by its own speaker' },
   'no-gyroscope': { label: 'No gyroscope' },
 } as const satisfies Record<PhoneKind, { label: string }>;
 
@@ -43,6 +45,14 @@ export const DEMO_CARS = {
   'toe-in': {
     label: 'Front left toed in',
     car: { ...IN_SPEC, toeDeg: { ...IN_SPEC.toeDeg, FL: 0.25 } },
+  },
+  'all-out': {
+    label: 'Front and rear toe out',
+    car: { ...IN_SPEC, toeDeg: { FL: 0.9, FR: -0.6, RL: 0.55, RR: -0.15 } },
+  },
+  'far-out': {
+    label: 'New tie rods, far out',
+    car: { ...IN_SPEC, toeDeg: { ...IN_SPEC.toeDeg, FL: 4.2, FR: -6.5 } },
   },
   'bent-rim': {
     label: 'Bent rear left rim',

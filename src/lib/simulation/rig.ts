@@ -43,6 +43,8 @@ export class Rig {
   timeS = 0;
   /** Faults of delivery wrap the listener. */
   deliver: (listener: SampleListener) => SampleListener = (listener) => listener;
+  /** What the phone's own motor and speaker add to the rate that its gyroscope senses. */
+  shakeRadPerS: (timeS: number) => Vec3 = () => ZERO;
   /** No more samples will come. */
   stopped = false;
   private bracketFromPhone: Mat3;
@@ -110,13 +112,19 @@ export class Rig {
     this.grip += ((motion.grip === 'none' ? 0 : 1) - this.grip) * Math.min(1, stepS / HAND.gripS);
 
     const unsteady = fromRotationVector(add(this.handTurnRad(sway), scale(this.knock.turnRad, ring)));
-    const intended = motion.worldFromBracket(intoS / motion.durationS);
+    const share = intoS / motion.durationS;
+    const intended = motion.worldFromBracket(share);
     const worldFromPhone = multiply(multiply(intended, unsteady), this.mount());
     const phoneFromWorld = transpose(worldFromPhone);
     const jolt = add(this.wobbles.jolt.at(timeS, sway * HAND.jolt.mS2), scale(this.knock.forceMS2, ring));
     const turning = this.meanRate(worldFromPhone, stepS);
-    const force = this.felt(apply(phoneFromWorld, add(jolt, [0, 0, this.world.gravityMS2])), turning, stepS);
-    const rate = add(turning, apply(phoneFromWorld, this.world.earthRadPerS));
+    const carried = add(jolt, motion.accelerationMS2?.(share) ?? ZERO);
+    const force = this.felt(
+      apply(phoneFromWorld, add(carried, [0, 0, this.world.gravityMS2])),
+      turning,
+      stepS,
+    );
+    const rate = add(add(turning, this.shakeRadPerS(timeS)), apply(phoneFromWorld, this.world.earthRadPerS));
     if (!this.stopped) this.sensor.report(timeS, rate, force, motion.grip !== 'free', this.deliver(listener));
   }
 

@@ -1,5 +1,6 @@
 import { Hands } from './hands';
 import type { Script } from './motion';
+import { ownShake, type Playing } from './own-shake';
 import { inTheAir, turned } from './pose';
 import { Rig } from './rig';
 import { SampleStream } from './stream';
@@ -17,7 +18,12 @@ function* lieStill(rig: Rig, bumpAtS: number | undefined): Script {
 }
 
 /** The phone lying on the floor, for Phone Check. It never ends. */
-export function stillStream(world: World, options: { bumpAtS?: number; run?: number } = {}): SampleStream {
+export function stillStream(
+  world: World,
+  options: { bumpAtS?: number; run?: number; view?: () => { playing: Playing } } = {},
+): SampleStream {
+  const { view } = options;
   const rig = new Rig(world, `still ${options.run ?? 0}`);
+  if (view) rig.shakeRadPerS = ownShake(rig, () => view().playing);
   return new SampleStream(rig, lieStill(rig, options.bumpAtS));
 }

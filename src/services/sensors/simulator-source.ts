@@ -35,20 +35,26 @@ function streamFor(activity: Activity): Stream {
   const { world } = current();
   switch (activity.kind) {
     case 'phone-check':
-      return stillStream(world);
+      return stillStream(world, { view: activity.view });
     case 'calibration':
       return calibrationStream(world, activity.view, { fault: takeMistake('calibration') });
     case 'lap':
       return lapStream(world, activity.view, {
         fault: takeMistake('lap'),
         rolled: activity.rimCheck,
+        shimMm: activity.shimMm,
         waitsForRetry: true,
         run: current().laps++,
       });
     case 'adjust': {
       let arrivedS: number | undefined;
       const mayTurn = (): boolean => stream.elapsedS - (arrivedS ??= stream.elapsedS) > READS_THE_LINE_S;
-      const stream = adjustStream(world, activity.wheel, activity.view, { mayTurn });
+      const stream = adjustStream(
+        world,
+        activity.wheel as Parameters<typeof adjustStream>[1],
+        activity.view,
+        { mayTurn },
+      );
       return stream;
     }
   }

@@ -1,15 +1,15 @@
 import type { AdjustView } from '@/lib/adjust/view';
-import type { FrontWheel } from '@/lib/alignment/adjustment';
+import type { Wheel } from '@/lib/alignment/wheels';
 import type { CalibrationView } from '@/lib/calibration/view';
 import type { SampleListener } from '@/lib/inertial/sample';
 import type { LapView } from '@/lib/lap/view';
 
 /** What the user is being asked to do. A phone has no use for it; the simulator's user follows the view. */
 export type Activity =
-  | { kind: 'phone-check' }
+  | { kind: 'phone-check'; view?: () => { playing: 'tap' | 'tones' | 'speech' | null } }
   | { kind: 'calibration'; view: () => CalibrationView }
-  | { kind: 'lap'; view: () => LapView; rimCheck: boolean }
-  | { kind: 'adjust'; view: () => AdjustView; wheel: FrontWheel };
+  | { kind: 'lap'; view: () => LapView; rimCheck: boolean; shimMm?: number }
+  | { kind: 'adjust'; view: () => AdjustView; wheel: Wheel };
 
 export interface Subscriber {
   activity: Activity;

@@ -17,7 +17,7 @@ function walk(world, options = {}, sensorCalibration = calibration) {
 }
 
 describe('the demo', () => {
-  it.each(Object.keys(DEMO_CARS).filter((id) => id !== 'bent-rim'))(
+  it.each(Object.keys(DEMO_CARS).filter((id) => id !== 'bent-rim' && id !== 'far-out'))(
     'measures the car %s to the digits shown, on the near-perfect phone',
     (id) => {
       const world = demoWorld('ideal', id);
