@@ -5,8 +5,10 @@ const LONGEST_STEM = 60;
 const UNSAFE = /[\s"#%*./:<>?[\\\]^`{|}\u0000-\u001f\u007f-\u009f\u200e\u200f\u202a-\u202e\u2066-\u2069-]+/g;
 
 /** A name that every system accepts and that cannot leave its folder. Accents and other scripts stay. */
-export function safeFileName(stem: string, extension: string): string {
+export function portableFileName(stem: string, extension: string): string {
   const characters = Array.from(stem.replace(UNSAFE, ' ').trim());
   const shortened = characters.slice(0, LONGEST_STEM).join('').trim().replaceAll(' ', '-');
   return `${shortened || 'file'}.${extension}`;
 }
+
+export const safeFileName = portableFileName;

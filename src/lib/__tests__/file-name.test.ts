@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { safeFileName } from '../file-name';
+import { portableFileName } from '../file-name';
 
 test.each([
   ['Alignment Škoda Octavia 2027-01-06', 'Alignment-Škoda-Octavia-2027-01-06.pdf'],
@@ -10,13 +10,13 @@ test.each([
   ['プリウス', 'プリウス.pdf'],
   [' ... ', 'file.pdf'],
 ])('the stem %j gives %j', (stem, name) => {
-  expect(safeFileName(stem, 'pdf')).toBe(name);
+  expect(portableFileName(stem, 'pdf')).toBe(name);
 });
 
 test('any text gives one short path segment that survives a URL', () => {
   fc.assert(
     fc.property(fc.string({ unit: 'binary', maxLength: 300, size: 'max' }), (stem) => {
-      const name = safeFileName(stem, 'csv.gz');
+      const name = portableFileName(stem, 'csv.gz');
       expect(Buffer.byteLength(name)).toBeLessThanOrEqual(255);
       expect(decodeURIComponent(new URL(`file:///folder/${name}`).pathname)).toBe(`/folder/${name}`);
     }),
