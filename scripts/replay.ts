@@ -1,13 +1,15 @@
 import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
-import { lapJson, phoneCheckJson, printCalibration, printLap, printPhoneCheck } from './replay/output';
-import { replayCalibration, replayLap, replayPhoneCheck } from './replay/run';
+import { lapJson, printCalibration, printLap } from './replay/output';
+import { phoneCheckJson, printPhoneCheck, replayPhoneCheck } from './replay/phone-check';
+import { replayCalibration, replayLap } from './replay/run';
 
 const USAGE = `Usage: npm run -s replay -- [--json] FOLDER...
-       npm run -s replay -- [--json] --phone-check FILE...
-       npm run -s replay -- [--json] --calibration FILE...
+       npm run -s replay -- [--json] --phone-check RECORDING...
+       npm run -s replay -- [--json] --calibration RECORDING...
 
-A FOLDER, or the zip that the app shares, holds calibration.csv.gz and lap.csv.gz (or .csv).`;
+A RECORDING is a CSV file, gzipped or not, a phyphox export (folder or zip), or the zip that the app shares.
+A FOLDER, or a zip such as the app's, holds two recordings named calibration and lap.`;
 
 function main(): void {
   const { values, positionals } = parseArgs({

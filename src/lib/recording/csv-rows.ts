@@ -1,14 +1,16 @@
 import Papa from 'papaparse';
-import type { SampleListener } from '../inertial/sample';
-import { COLUMNS } from './recording';
+import { LIMITS } from '../limits';
+import { RecordingError } from './recording-error';
+import { forEachTextBlock } from './text-blocks';
 
-/** A file that is not a usable recording. The message is for the user. */
-export class RecordingError extends Error {}
-
-export type Row = Parameters<SampleListener>;
+export interface Column {
+  name: string;
+  /** Matched against the header's cell, trimmed. */
+  heading: RegExp;
+}
 
 /** Where the columns are, and on which line the samples start. */
-export interface Layout {
+interface Layout {
   delimiter: string;
   width: number;
   positions: number[];
@@ -17,66 +19,100 @@ export interface Layout {
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const LINES_SEARCHED_FOR_HEADER = 20;
-const NUMBER = /^([+-]?(\d+\.?\d*|\.\d+)(e[+-]?\d+)?|nan)$/i;
+const LONGEST_LINE = 2000;
+const LONG_LINE = new RegExp(`^[^\\n]{${LONGEST_LINE + 1}}`, 'm');
+/** Beyond one blank line a sample, which is how some programs end their lines. */
+const MOST_BLANK_LINES = 10_000;
+const FASTEST_HZ = 1000;
+const NUMBER = /^([+-]?(\d+(\.\d*)?|\.\d+)(e[+-]?\d+)?|nan)$/i;
 
 const isBlank = (cells: string[]): boolean => cells.every((cell) => cell.trim() === '');
+const namesOf = (columns: readonly Column[], joint: string): string =>
+  columns.map(({ name }) => name).join(joint);
 
-export function findLayout(text: string): Layout {
-  let fewestMissing: readonly string[] = COLUMNS;
+function findLayout(text: string, columns: readonly Column[]): Layout {
+  let fewestMissing = columns;
   for (const delimiter of DELIMITERS) {
     const lines = Papa.parse<string[]>(text, { delimiter, preview: LINES_SEARCHED_FOR_HEADER }).data;
     for (const [index, cells] of lines.entries()) {
-      const names = cells.map((cell) => cell.trim().toLowerCase());
-      const missing = COLUMNS.filter((name) => !names.includes(name));
+      const found = columns.map(({ heading }) =>
+        cells.flatMap((cell, position) => (heading.test(cell.trim()) ? position : [])),
+      );
+      const missing = columns.filter((_, column) => found[column].length === 0);
       if (missing.length < fewestMissing.length) fewestMissing = missing;
       if (missing.length > 0) continue;
-      const repeated = COLUMNS.find((name) => names.indexOf(name) !== names.lastIndexOf(name));
-      if (repeated) throw new RecordingError(`Line ${index + 1}: two columns are named ${repeated}.`);
-      const positions = COLUMNS.map((name) => names.indexOf(name));
-      return { delimiter, width: names.length, positions, headerLine: index + 1 };
+      const repeated = columns.find((_, column) => found[column].length > 1);
+      if (repeated) throw new RecordingError(`Line ${index + 1}: two columns are named ${repeated.name}.`);
+      return { delimiter, width: cells.length, positions: found.flat(), headerLine: index + 1 };
     }
   }
   throw new RecordingError(
-    fewestMissing.length < COLUMNS.length
-      ? `The header has no column named ${fewestMissing.join(' or ')}. It needs ${COLUMNS.join(',')}.`
-      : `No header was found. A recording is UTF-8 text that starts with the line ${COLUMNS.join(',')}.`,
+    fewestMissing.length < columns.length
+      ? `The header has no column named ${namesOf(fewestMissing, ' or ')}. It needs ${namesOf(columns, ',')}.`
+      : `No header was found. The file must be UTF-8 text that starts with the line ${namesOf(columns, ',')}.`,
   );
 }
 
-/** A cell's number, or null when it holds something else. A comma can only be a decimal mark here. */
-export function numberIn(cell: string, { delimiter }: Layout): number | null {
-  const text = (delimiter === ',' ? cell : cell.replace(',', '.')).trim();
-  return NUMBER.test(text) ? Number(text) : null;
-}
-
-function toRow(cells: string[], layout: Layout, line: number): Row {
+/** A line's numbers, or what is wrong with it. A comma in a cell can only be a decimal mark. */
+function numbersIn(cells: string[], layout: Layout, columns: readonly Column[]): number[] | string {
   if (cells.length < layout.width || !isBlank(cells.slice(layout.width))) {
-    throw new RecordingError(`Line ${line} has ${cells.length} values, but the header has ${layout.width}.`);
+    return ` has ${cells.length} values, but the header has ${layout.width}.`;
   }
-  return layout.positions.map((position, column) => {
-    const value = numberIn(cells[position], layout);
-    if (value !== null) return value;
-    const found = cells[position].trim().slice(0, 30);
-    throw new RecordingError(
-      `Line ${line}: ${COLUMNS[column]} is ${found ? `"${found}"` : 'empty'}, not a number such as -0.25.`,
-    );
-  }) as Row;
+  const numbers: number[] = [];
+  for (const position of layout.positions) {
+    const cell = cells[position].trim();
+    const text = layout.delimiter === ',' ? cell : cell.replace(',', '.');
+    if (!NUMBER.test(text)) {
+      const found = cell ? `"${cell.slice(0, 30)}"` : 'empty';
+      return `: ${columns[numbers.length].name} is ${found}, not a number such as -0.25.`;
+    }
+    numbers.push(Number(text));
+  }
+  return numbers;
 }
 
-/** Calls `onRow` for each sample in the first `lines` lines, or in all of them. */
+/**
+ * Calls `onRow` with the numbers in the named columns for each line of a CSV file, gzipped or not, or throws a
+ * RecordingError. A last line that was only half written is left out.
+ */
 export function forEachRow(
-  text: string,
-  layout: Layout,
-  onRow: (row: Row, line: number) => void,
-  lines = Infinity,
+  bytes: Uint8Array,
+  columns: readonly Column[],
+  onRow: (row: number[], line: number) => void,
 ): void {
+  let layout: Layout | undefined;
   let line = 0;
-  Papa.parse<string[]>(text, {
-    delimiter: layout.delimiter,
-    step: ({ data: cells }, parser) => {
+  let rows = 0;
+  forEachTextBlock(bytes, (text) => {
+    layout ??= findLayout(text, columns);
+    const longAt = text.search(LONG_LINE);
+    if (longAt >= 0) {
+      const longLine = line + text.slice(0, longAt).split('\n').length;
+      throw new RecordingError(
+        `Line ${longLine} is over ${LONGEST_LINE} characters long, so it is no sample.`,
+      );
+    }
+    const lines = Papa.parse<string[]>(text, { delimiter: layout.delimiter, newline: '\n' }).data;
+    const unended = lines.pop() ?? [];
+    // An open quote swallows whole lines, which must not pass for half of one.
+    const isWhole = unended.join().includes('\n') || Array.isArray(numbersIn(unended, layout, columns));
+    if (isWhole) lines.push(unended);
+    for (const cells of lines) {
       line += 1;
-      if (line > lines) parser.abort();
-      else if (line > layout.headerLine && !isBlank(cells)) onRow(toRow(cells, layout, line), line);
-    },
+      if (line <= layout.headerLine || isBlank(cells)) continue;
+      const row = numbersIn(cells, layout, columns);
+      if (!Array.isArray(row)) throw new RecordingError(`Line ${line}${row}`);
+      onRow(row, line);
+      rows += 1;
+    }
+    if (line - 2 * rows > MOST_BLANK_LINES) {
+      throw new RecordingError(`By line ${line}, the file holds far more blank lines than samples.`);
+    }
+    if (rows > FASTEST_HZ * LIMITS.longestRunS) {
+      throw new RecordingError(`Line ${line}: the file holds more samples than the longest run can.`);
+    }
   });
+  if (rows === 0) throw new RecordingError('The recording has a header but no samples.');
 }
+
+export { RecordingError };

@@ -12,6 +12,9 @@ const PLATFORMS = {
   ios: { intervalMs: 1, mS2PerUnit: -GRAVITY_M_S2 },
 };
 
+/** The update interval is set asynchronously, so the first readings come at the default, slow rate. */
+const WARM_UP_S = 0.3;
+
 const WATCH_MS = 500;
 /** Counted in turns of the timer, not by the clock, so that a busy JavaScript thread is not taken for silence. */
 const SILENT_TURNS = 4;
@@ -31,7 +34,7 @@ export function phoneSource(
       const merger = new StreamMerger((t, gx, gy, gz, ax, ay, az) => {
         quietTurns = 0;
         onSample(t, gx, gy, gz, ax * mS2PerUnit, ay * mS2PerUnit, az * mS2PerUnit);
-      });
+      }, WARM_UP_S);
       gyroscope.setUpdateInterval(intervalMs);
       accelerometer.setUpdateInterval(intervalMs);
       const subscriptions = [

@@ -5,8 +5,6 @@ import { TimeQueue } from './time-queue';
 const REORDER_S = 0.06;
 /** The accelerometer is not interpolated over a longer gap. It allows Android's slowest rate, 5 Hz. */
 const LONGEST_BRIDGE_S = 0.25;
-/** The update interval is set asynchronously, so the first readings come at the default, slow rate. */
-const WARM_UP_S = 0.3;
 
 /**
  * Makes one stream of two: a sample for each gyroscope reading, in time order, with the accelerometer
@@ -17,10 +15,14 @@ export class StreamMerger {
   private readonly forces = new TimeQueue();
   private passedS = NaN;
 
-  constructor(private readonly listener: SampleListener) {}
+  /** Nothing is passed on from the first `warmUpS`. */
+  constructor(
+    private readonly listener: SampleListener,
+    private readonly warmUpS = 0,
+  ) {}
 
   gyroscope(t: number, x: number, y: number, z: number): void {
-    if (Number.isNaN(this.passedS)) this.passedS = t + WARM_UP_S;
+    if (Number.isNaN(this.passedS)) this.passedS = t + this.warmUpS;
     this.rates.insert(t, x, y, z);
     this.release();
   }
@@ -30,9 +32,14 @@ export class StreamMerger {
     this.release();
   }
 
-  private release(): void {
+  /** No more readings will come, so the last ones need not wait. */
+  end(): void {
+    this.release(0);
+  }
+
+  private release(waitS = REORDER_S): void {
     const { rates, forces } = this;
-    const settledS = Math.min(rates.latestS, forces.latestS) - REORDER_S;
+    const settledS = Math.min(rates.latestS, forces.latestS) - waitS;
     while (rates.length > 0 && rates.at(0, 0) < settledS) {
       const t = rates.at(0, 0);
       while (forces.length > 2 && forces.at(1, 0) <= t) forces.dropFirst();

@@ -62,17 +62,17 @@ describe('the reader', () => {
     [HEADER, /no samples/],
     [CLEAN.replace('gz', 'yaw'), /no column named gz/],
     [CLEAN.replace('az', 'az,t'), /two columns are named t/],
-    [`${CLEAN}0.02,0.1,-0.2`, /Line 4 has 3 values/],
-    [`${CLEAN}0,02,0,0,0,0,0,9.8`, /Line 4 has 8 values/],
-    [`${CLEAN}0.02,0,,0,0,0,9.8`, /Line 4: gy is empty/],
-    [`${CLEAN}0.02,0,0x10,0,0,0,9.8`, /Line 4: gy is "0x10"/],
-    [`${CLEAN}0.02,0,95,0,0,0,9.8`, /Line 4: .*rad\/s/],
+    [`${CLEAN}0.02,0.1,-0.2\n`, /Line 4 has 3 values/],
+    [`${CLEAN}0,02,0,0,0,0,0,9.8\n`, /Line 4 has 8 values/],
+    [`${CLEAN}0.02,0,,0,0,0,9.8\n`, /Line 4: gy is empty/],
+    [`${CLEAN}0.02,0,0x10,0,0,0,9.8\n`, /Line 4: gy is "0x10"/],
+    [`${CLEAN}0.02,0,95,0,0,0,9.8\n`, /Line 4: .*rad\/s/],
     [CLEAN.replace('0.01', '10'), /line 2: .*in seconds/],
     [CLEAN.replace('0.01', '-0.01'), /line 2: t does not rise/],
     [CLEAN.replaceAll('9.8', '1'), /line 2: .*m\/s²/],
     [
       `${CLEAN}0.02,0,0,0,0,0,9.8\n0.03,0,0,0,0,0,9.8\n1801,0,0,0,0,0,9.8\n`,
-      /^The recording is longer than 30 minutes/,
+      /Line 6: The recording is longer than 30 minutes/,
     ],
   ])('refuses %j', (text, message) => {
     expect(() => read(text)).toThrow(message);
