@@ -1,26 +1,47 @@
 import { Gzip, strToU8 } from 'fflate';
 import { COLUMNS, type Recording } from './recording';
 
-const SAMPLES_PER_SLICE = 2000;
+const SAMPLES_PER_STEP = 100;
+/** Work goes on for this long before the screen gets its turn. */
+const SLICE_MS = 25;
 
-/** The recording as a `.csv.gz` file. It works in slices, so that the screen stays alive meanwhile. */
-export async function writeRecording(recording: Recording): Promise<Uint8Array> {
-  const parts: Uint8Array[] = [];
-  const gzip = new Gzip({ level: 1 }, (part) => parts.push(part));
-  gzip.push(strToU8(`${COLUMNS.join(',')}\n`));
-  for (let from = 0; from < recording.sampleCount; from += SAMPLES_PER_SLICE) {
-    const lines: string[] = [];
-    recording.play((...sample) => lines.push(`${sample.join(',')}\n`), from, from + SAMPLES_PER_SLICE);
-    gzip.push(strToU8(lines.join('')));
-    await new Promise((resolve) => setTimeout(resolve));
-  }
-  gzip.push(new Uint8Array(), true);
-
-  const file = new Uint8Array(parts.reduce((length, part) => length + part.length, 0));
+export function joinBytes(parts: readonly Uint8Array[]): Uint8Array {
+  const whole = new Uint8Array(parts.reduce((length, part) => length + part.length, 0));
   let at = 0;
   for (const part of parts) {
-    file.set(part, at);
+    whole.set(part, at);
     at += part.length;
   }
-  return file;
+  return whole;
+}
+
+/**
+ * Gives the recording as a `.csv.gz` file, part by part. It works in slices, and calls `onSlice` after each with
+ * the number of samples written; an error thrown there stops it.
+ */
+export async function streamRecording(
+  recording: Recording,
+  onPart: (part: Uint8Array, isLast: boolean) => void,
+  onSlice?: (samples: number) => void,
+): Promise<void> {
+  const gzip = new Gzip({ level: 1 }, onPart);
+  gzip.push(strToU8(`${COLUMNS.join(',')}\n`));
+  let sliceEndMs = Date.now() + SLICE_MS;
+  for (let from = 0; from < recording.sampleCount; from += SAMPLES_PER_STEP) {
+    let lines = '';
+    recording.play((...sample) => (lines += `${sample.join(',')}\n`), from, from + SAMPLES_PER_STEP);
+    gzip.push(strToU8(lines));
+    if (Date.now() < sliceEndMs) continue;
+    onSlice?.(from);
+    await new Promise((resolve) => setTimeout(resolve));
+    sliceEndMs = Date.now() + SLICE_MS;
+  }
+  gzip.push(new Uint8Array(), true);
+}
+
+/** The recording as a `.csv.gz` file. */
+export async function writeRecording(recording: Recording): Promise<Uint8Array> {
+  const parts: Uint8Array[] = [];
+  await streamRecording(recording, (part) => parts.push(part));
+  return joinBytes(parts);
 }

@@ -1,58 +1,84 @@
-import { zipSync } from 'fflate';
+import { strToU8 } from 'fflate';
 
 import { Recording } from '@/lib/recording/recording';
-import { writeRecording } from '@/lib/recording/write-csv';
+import { RUN_NAMES, type RunName } from '@/lib/recording/run-names';
+import { type SharedRun, writeZip } from '@/lib/recording/write-zip';
 
 import { showToast } from '../toast';
 import { shelf } from './shelf';
 
-type Kind = 'calibration' | 'lap';
+/** Runs that rest on a calibration are kept as `RUN.CALIBRATION_ID`, which is what pairs them with it. */
+type PairedRun = Extract<RunName, 'calibration' | 'lap' | `adjust-${string}`>;
 
-const REFUSED = 'refused-calibration';
+const SETUP = '.json';
 
-/** Both kinds are filed under the calibration's id, which is what pairs a lap with its calibration. */
-const nameOf = (kind: Kind, calibrationId: string): string => `${kind}.${calibrationId}`;
-const idIn = (name: string): string => name.slice(name.indexOf('.') + 1);
-const lastLap = (): string | undefined => shelf.names().find((name) => name.startsWith('lap.'));
+const runOf = (keptAs: string): string => keptAs.split('.')[0];
+const calibrationOf = (keptAs: string): string | undefined => keptAs.split('.')[1];
+const keptNames = (): string[] => shelf.names().filter((name) => !name.endsWith(SETUP));
+const lastLap = (): string | undefined => keptNames().find((name) => runOf(name) === 'lap');
 
-function keep(name: string, recording: Recording, outdated: () => string[] = () => []): void {
+function keep(
+  keptAs: string,
+  recording: Recording,
+  setup?: object,
+  isOutdated?: (other: string) => boolean,
+): void {
   try {
-    outdated().forEach(shelf.remove);
-    shelf.write(name, recording.toBytes());
+    for (const name of shelf.names()) {
+      const run = name.replace(SETUP, '');
+      if (run === keptAs || isOutdated?.(run)) shelf.remove(name);
+    }
+    // The setup goes first: samples without it would replay to another result.
+    if (setup) shelf.write(keptAs + SETUP, strToU8(JSON.stringify(setup)));
+    shelf.write(keptAs, recording.toBytes());
   } catch (error) {
     console.warn(error);
     showToast('error', 'The raw recording could not be kept. The result is not affected.');
   }
 }
 
-/** Keeps it in place of the last one. An older calibration stays for as long as the kept lap needs it. */
-export function keepRecording(kind: Kind, calibrationId: string, recording: Recording): void {
-  keep(nameOf(kind, calibrationId), recording, () => {
-    const lap = kind === 'calibration' ? lastLap() : undefined;
-    const needed = [calibrationId, lap && idIn(lap)];
-    return shelf.names().filter((name) => name !== REFUSED && !needed.includes(idIn(name)));
+/**
+ * Keeps a run, with what its session started from, in place of the last of its kind. A lap also ends the last
+ * one's Adjust runs. An older calibration stays for as long as the kept lap needs it.
+ */
+export function keepRecording(
+  run: PairedRun,
+  calibrationId: string,
+  recording: Recording,
+  setup?: object,
+): void {
+  const lapsCalibration = `calibration.${calibrationOf(lastLap() ?? '')}`;
+  keep(`${run}.${calibrationId}`, recording, setup, (other) => {
+    if (run === 'lap') return calibrationOf(other) !== undefined && other !== `calibration.${calibrationId}`;
+    return runOf(other) === run && other !== lapsCalibration;
   });
 }
 
 /** It stays beside the others until the next refusal, so that it can still be shared after a good second try. */
-export const keepRefusedCalibration = (recording: Recording): void => keep(REFUSED, recording);
+export const keepRefusedCalibration = (recording: Recording, setup?: object): void =>
+  keep('refused-calibration', recording, setup);
 
-/** The files that sharing would give, each with the name that it is kept under. */
-export function keptRecordings(): { fileName: string; keptAs: string }[] {
+export const keepPhoneCheck = (recording: Recording): void => keep('phone-check', recording);
+
+/** The runs that sharing would give, in the order of their names, each with the name that it is kept under. */
+export function keptRuns(): { name: RunName; keptAs: string }[] {
   const lap = lastLap();
-  const sharedAs = (name: string): string => {
-    if (name === REFUSED) return REFUSED;
-    if (name === lap) return 'lap';
-    return lap !== undefined && idIn(name) !== idIn(lap) ? 'newer-calibration' : 'calibration';
-  };
-  return shelf.names().map((keptAs) => ({ keptAs, fileName: `${sharedAs(keptAs)}.csv.gz` }));
+  const sharedAs = (keptAs: string): string =>
+    runOf(keptAs) === 'calibration' && lap && calibrationOf(lap) !== calibrationOf(keptAs)
+      ? 'newer-calibration'
+      : runOf(keptAs);
+  const kept = keptNames();
+  return RUN_NAMES.flatMap((name) =>
+    kept.filter((keptAs) => sharedAs(keptAs) === name).map((keptAs) => ({ name, keptAs })),
+  );
 }
 
 /** One archive, since the share sheet takes one file. */
-export async function zipRecordings(): Promise<Uint8Array> {
-  const files: Record<string, Uint8Array> = {};
-  for (const { fileName, keptAs } of keptRecordings()) {
-    files[fileName] = await writeRecording(Recording.fromBytes(await shelf.read(keptAs)));
+export async function zipRecordings(onProgress?: (fraction: number) => void): Promise<Uint8Array> {
+  const runs: SharedRun[] = [];
+  for (const { name, keptAs } of keptRuns()) {
+    const setup = shelf.names().includes(keptAs + SETUP) ? await shelf.read(keptAs + SETUP) : undefined;
+    runs.push({ name, setup, recording: Recording.fromBytes(await shelf.read(keptAs)) });
   }
-  return zipSync(files, { level: 0 });
+  return writeZip(runs, onProgress);
 }
