@@ -2,8 +2,8 @@ const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
 
-// The web build inlines app.json, and Metro's cache does not notice when that file changes.
-config.cacheVersion = JSON.stringify(require('./app.json'));
+// Both are inlined in the bundle, and Metro's cache does not notice when they change.
+config.cacheVersion = JSON.stringify([require('./app.json'), process.env.EXPO_PUBLIC_FIELD_TEST]);
 
 config.resolver.assetExts.push('stl', '3mf');
 

@@ -54,9 +54,13 @@ test('Android storage holds 5,000 alignments of 6 KB several times over', () => 
   expect(Number(value) * 1024).toBeGreaterThan(4 * 5000 * 6);
 });
 
-test('iOS names only motion and photos, and has no background mode', () => {
+test('iOS names only motion, photos and the camera that the picker links, and has no background mode', () => {
   const uses = Object.keys(ios.infoPlist).filter((key) => key.endsWith('UsageDescription'));
-  expect(uses.sort()).toEqual(['NSMotionUsageDescription', 'NSPhotoLibraryUsageDescription']);
+  expect(uses.sort()).toEqual([
+    'NSCameraUsageDescription',
+    'NSMotionUsageDescription',
+    'NSPhotoLibraryUsageDescription',
+  ]);
   expect(ios.infoPlist.UIBackgroundModes ?? []).toEqual([]);
 });
 

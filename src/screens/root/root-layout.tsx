@@ -16,6 +16,7 @@ import { StorageGate } from '@/components/storage-gate';
 import { ToastHost } from '@/components/toast-host';
 import { useData } from '@/state/store';
 
+import { FieldTestFrame } from './field-test-frame';
 import { navigationTheme, paperTheme } from './themes';
 
 const FONTS = { BebasNeue_400Regular, Inter_400Regular, Inter_500Medium, Inter_700Bold, ...Feather.font };
@@ -36,9 +37,11 @@ export function RootLayout(): ReactElement | null {
     <PaperProvider theme={paperTheme}>
       <ThemeProvider value={navigationTheme}>
         <StatusBar style="light" />
-        <StorageGate>
-          <Stack screenOptions={{ headerShown: false }} />
-        </StorageGate>
+        <FieldTestFrame>
+          <StorageGate>
+            <Stack screenOptions={{ headerShown: false }} />
+          </StorageGate>
+        </FieldTestFrame>
         <ConfirmDialog />
         <ToastHost />
       </ThemeProvider>

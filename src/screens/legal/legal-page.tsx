@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+
+import { AppText } from '@/components/app-text';
+import { Page } from '@/components/page';
+import { Section } from '@/components/section';
+
+interface LegalPageProps {
+  title: string;
+  intro: string;
+  /** Each clause's words, by its heading. */
+  clauses: Record<string, string>;
+}
+
+export function LegalPage({ title, intro, clauses }: LegalPageProps): ReactElement {
+  return (
+    <Page eyebrow="Wheel Alignment" title={title} intro={intro}>
+      {Object.entries(clauses).map(([heading, words]) => (
+        <Section key={heading} title={heading}>
+          <AppText>{words}</AppText>
+        </Section>
+      ))}
+    </Page>
+  );
+}
