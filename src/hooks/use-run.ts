@@ -2,24 +2,47 @@ import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { useEffect, useId, useState } from 'react';
 import { AppState } from 'react-native';
 
+import type { Question } from '@/components/confirm-dialog';
 import type { Cue, Session } from '@/lib/capture/view';
 import { giveCue, prepareCues } from '@/services/feedback/cues';
+import { holdSpeech } from '@/services/feedback/speech';
 import { sensors } from '@/services/sensors';
 import { Run, type RunPlan, type RunState } from '@/services/sensors/run';
 
+import { useDisturbances } from './use-disturbances';
+import { type RunGuard, useRunGuard } from './use-run-guard';
+
+interface ScreenPlan<S, View> extends RunPlan<S, View> {
+  /** A hold is settling or being read, so nothing may be spoken. */
+  isHolding?: (view: View) => boolean;
+  /** Asked before Back or Cancel ends the run. */
+  leaveQuestion?: Question;
+}
+
 /**
- * Feeds the sensors to a session for as long as the component is mounted, with the screen awake. The plan is
- * read once: mount the component anew for another run.
+ * Feeds the sensors to a session for as long as the component is mounted, with the screen awake and guarded
+ * against stray touches. The session is made once: mount the component anew for another run.
  */
 export function useRun<S extends Session<View>, View>(
   create: (onCue: (cue: Cue) => void) => S,
-  plan: RunPlan<S, View>,
-): RunState<View> & Pick<Run<S, View>, 'session' | 'recording'> {
-  const [run] = useState(() => new Run(create(giveCue), plan));
-  const [state, setState] = useState(() => run.state());
+  plan: ScreenPlan<S, View>,
+): RunState<View> & Pick<Run<S, View>, 'session' | 'recording'> & RunGuard {
+  const disturbances = useDisturbances();
+  const [run] = useState(
+    () =>
+      new Run(
+        create((cue) => giveCue(cue, disturbances)),
+        plan,
+      ),
+  );
+  const [{ latest, lastLive }, setFrames] = useState(() => ({ latest: run.state(), lastLive: run.state() }));
 
   // The screen may sleep again on the page that tells how the run ended.
-  const isRunning = state.interruption === null && !plan.isOver(state.view);
+  const isRunning = latest.interruption === null && !plan.isOver(latest.view);
+  const { leaving, ...guard } = useRunGuard(isRunning, plan.leaveQuestion);
+  // An outcome that comes behind the open question waits for the answer, so that Discard still discards it.
+  const state = leaving && latest.interruption === null ? lastLive : latest;
+
   const tag = useId();
   useEffect(() => {
     if (!isRunning) return;
@@ -28,9 +51,14 @@ export function useRun<S extends Session<View>, View>(
     return () => void deactivateKeepAwake(tag).catch(() => {});
   }, [isRunning, tag]);
 
+  const isHolding = isRunning && plan.isHolding?.(state.view);
+  useEffect(() => (isHolding ? holdSpeech() : undefined), [isHolding]);
+
   useEffect(() => {
     prepareCues();
-    run.start(sensors, setState);
+    run.start(sensors, (frame, isLast) =>
+      setFrames((frames) => ({ latest: frame, lastLive: isLast ? frames.lastLive : frame })),
+    );
     const appState = AppState.addEventListener('change', (next) => {
       if (next === 'background') run.interrupt('background');
     });
@@ -40,5 +68,5 @@ export function useRun<S extends Session<View>, View>(
     };
   }, [run]);
 
-  return { ...state, session: run.session, recording: run.recording };
+  return { ...state, ...guard, session: run.session, recording: run.recording };
 }

@@ -2,6 +2,10 @@ import { z } from 'zod';
 
 const figure = z.number().nonnegative().nullable();
 
+/** What the app itself does that may shake the gyroscope. */
+export const FEEDBACKS = ['tap', 'tones', 'speech'] as const;
+export type Feedback = (typeof FEEDBACKS)[number];
+
 /** A figure is null when the phone gave too few samples to work it out. */
 export const phoneCheckResultSchema = z.object({
   /** `retry` says nothing about the phone: it was moved, or the check was cut short. */
@@ -15,6 +19,8 @@ export const phoneCheckResultSchema = z.object({
   /** Allan deviation at 10 s, on the worst axis. */
   biasStabilityDegPerS: figure,
   sampleHz: figure,
+  /** These moved the heading at rest, so runs on this phone leave them out. Absent where none was tried. */
+  disturbances: z.array(z.enum(FEEDBACKS)).optional(),
 });
 export type PhoneCheckResult = z.infer<typeof phoneCheckResultSchema>;
 

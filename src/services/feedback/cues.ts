@@ -1,6 +1,7 @@
 import { createAudioPlayer, setAudioModeAsync } from 'expo-audio';
 
 import type { Cue } from '@/lib/capture/view';
+import type { Feedback } from '@/lib/phone-check/result';
 
 import { tap } from './haptics';
 
@@ -25,12 +26,21 @@ export function prepareCues(): void {
   players = new Map(Object.entries(TONES).map(([cue, tone]) => [cue, createAudioPlayer(tone, options)]));
 }
 
-export function giveCue(cue: Cue): void {
+export function playTone(cue: Cue): void {
   const player = players?.get(cue);
   player
     ?.seekTo(0)
     .then(() => player.play())
     .catch(carryOn);
+}
+
+export function giveTap(): void {
+  tap().catch(carryOn);
+}
+
+/** Sounds a cue, without whatever is known to disturb this phone's gyroscope. */
+export function giveCue(cue: Cue, disturbances: readonly Feedback[]): void {
+  if (cue === 'finished' || !disturbances.includes('tones')) playTone(cue);
   // The motor shakes the sensors, so it runs only once a reading's last sample is in.
-  if (cue === 'done') tap().catch(carryOn);
+  if (cue === 'done' && !disturbances.includes('tap')) giveTap();
 }

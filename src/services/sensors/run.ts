@@ -36,13 +36,13 @@ export class Run<S extends Session<View>, View> {
   }
 
   /** `onFrame` is called only when something has changed. */
-  start(source: SensorSource, onFrame: (state: RunState<View>) => void): void {
+  start(source: SensorSource, onFrame: (state: RunState<View>, isLast: boolean) => void): void {
     let drawn = '';
     const draw = (): void => {
       const state = this.state();
       if (this.plan.isOver(state.view)) this.stop();
       const text = JSON.stringify(state);
-      if (text !== drawn) onFrame(state);
+      if (text !== drawn) onFrame(state, this.live === null);
       drawn = text;
     };
     const frames = setInterval(draw, FRAME_MS);
