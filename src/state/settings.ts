@@ -3,7 +3,7 @@ import { hasMechanicTools } from './plan';
 import { settingsSchema, shopProfileSchema, type Settings, type ShopProfile } from './records';
 import { useData } from './store';
 
-export function updateSettings(fields: Partial<Omit<Settings, 'prongMark'>>): void {
+export function updateSettings(fields: Partial<Settings>): void {
   commit({ settings: settingsSchema.parse({ ...useData.getState().settings, ...fields }) });
 }
 

@@ -35,6 +35,8 @@ export function MoreScreen(): ReactElement {
         detail="Read before you measure"
         onPress={() => router.push('/welcome')}
       />
+      <LinkRow icon="eye-off" title="Privacy" onPress={() => router.push('/privacy')} />
+      <LinkRow icon="file-text" title="Terms" onPress={() => router.push('/terms')} />
       <Notice
         icon="lock"
         message="Readings stay on this phone, with no account and no backup. Removing the app deletes them, so share the reports that you want to keep."

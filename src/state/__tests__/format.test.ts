@@ -10,9 +10,9 @@ import { data, launch, relaunch, visibleRecords } from './phone';
 // Each sample is what a release stored for one simulated car. Every later release must open them as they are.
 
 test.each([
-  [1, formatOne, null],
-  [2, formatTwo, 'adjusted'],
-])('data in format %i opens whole, and gives the results that it gave', async (_, sample, carSince) => {
+  [1, formatOne, {}],
+  [2, formatTwo, { carSince: 'adjusted' }],
+])('data in format %i opens whole, and gives the results that it gave', async (_, sample, since) => {
   await launch(sample);
   expect(data()).toMatchObject({
     status: 'ready',
@@ -26,7 +26,7 @@ test.each([
     alignments: [
       { state: 'cancelled' },
       { state: 'failed' },
-      { state: 'complete', label: 'before', carSince },
+      { state: 'complete', label: 'before', ...since },
     ],
   });
   expect(planRights(data().entitlement, new Date('2040-01-01'))).toMatchObject({
