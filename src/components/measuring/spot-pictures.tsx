@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { space } from '@/constants/tokens';
 import { CAR_VIEW, type Spot } from '@/lib/alignment/car-drawing';
 import type { Wheel } from '@/lib/alignment/wheels';
+import { SEAT_CHECK_POSES } from '@/lib/poses/calibration-poses';
 import { LAP_POSES } from '@/lib/poses/lap-poses';
 
 import { CarDiagram } from '../car-diagram';
@@ -11,7 +12,7 @@ import { PosePicture } from './pose-picture';
 
 const SPOT_DESCRIPTIONS: Record<Spot, string> = {
   wheel: 'The bracket upright at the top of the wheel, its three prongs on the metal lip',
-  sill: 'The bracket upright with both outer prongs on the sill’s vertical face or seam, not on a slant',
+  sill: 'The bracket with all three prongs on the sill’s outer face, leaning as the face does, whether it is flat, slanted, rounded or a skirt',
   floor: 'The bracket flat on its prongs beside the tire, its long side pointing away from the tire',
 };
 
@@ -42,6 +43,16 @@ export function SpotPictures({ wheel, spot, done }: SpotPicturesProps): ReactEle
       </View>
     </View>
   );
+}
+
+const SEAT_CHECK_DESCRIPTIONS: Record<keyof typeof SEAT_CHECK_POSES, string> = {
+  first: 'The bracket flat on its three prongs, on a smooth and clean spot of the floor',
+  'half-turn': 'The bracket on the same spot, turned half way round',
+};
+
+/** It takes the height that the screen has left. */
+export function SeatCheckPicture({ hold }: { hold: keyof typeof SEAT_CHECK_POSES }): ReactElement {
+  return <PosePicture draw={SEAT_CHECK_POSES[hold]} label={SEAT_CHECK_DESCRIPTIONS[hold]} />;
 }
 
 const styles = StyleSheet.create({

@@ -98,3 +98,15 @@ export const CALIBRATION_POSES: Record<CalibrationHold, () => Sketch> = {
   'wall-upside-down': () => onWall(180, [-20, -85]),
   'wall-upside-down-wedge': onWedge,
 };
+
+function seatCheck(turnDeg: number, words: string): Sketch {
+  const sketch = onProngs(turnDeg);
+  sketch.caption(words, [130, 22], 'mark');
+  return sketch;
+}
+
+/** The seat check repeats the calibration's first two holds. */
+export const SEAT_CHECK_POSES = {
+  first: () => seatCheck(0, 'A smooth, clean spot'),
+  'half-turn': () => seatCheck(180, 'Same spot, half a turn'),
+};

@@ -12,7 +12,7 @@ import { UNIT_X, type Vec3 } from '../inertial/vector';
 import { arc, box, lay, place, type Placement, type Point, type Sketch, turn, UNMOVED } from './sketch';
 
 export const RISE_MM = riseAtMarkMm(USUAL_MARK);
-export const TIPS_MM = prongTipsMm(RISE_MM);
+const TIPS_MM = prongTipsMm(RISE_MM);
 export const OUTLINE_MM = [...FRONT_OUTLINE_MM].reverse();
 
 /** A part's x and y lie in the floor, its y pointing away from the user. */
@@ -80,6 +80,14 @@ export function drawBracket(sketch: Sketch, at: Placement): void {
     drawPost(nearPost);
   };
   for (const draw of facing > 0 ? [prongs, plate, front] : [front, plate, prongs]) draw();
+}
+
+/** The tips, as if they showed through the body. */
+export function drawTips(sketch: Sketch, at: Placement): void {
+  for (const tip of TIPS_MM) {
+    sketch.patch(lay(arc(tip, 14), 0, at), 'screen');
+    sketch.patch(lay(arc(tip, 10), 0, at), 'right');
+  }
 }
 
 /** The bracket's shadow and a ring round each tip, on the surface that the prongs touch. */

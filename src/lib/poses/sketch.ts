@@ -61,6 +61,8 @@ interface Camera {
   pitchDeg: number;
   pointsPerMm: number;
   lookAt: Vec3;
+  /** Where in the picture `lookAt` appears. Its middle when left out. */
+  centre?: Point;
 }
 
 const TO_LIGHT = unit([-0.25, 0.65, 0.7]);
@@ -149,6 +151,11 @@ export class Sketch {
     this.strokes.push({ d: `${pathOf(head)}Z`, ink: 'mark', light: 1 });
   }
 
+  /** Lays another camera's drawing over this one. */
+  include(other: Sketch): void {
+    this.strokes.push(...other.strokes);
+  }
+
   /** Words centred at a point of the picture, with a line to the thing that they name. */
   caption(text: string, at: Point, ink: Ink, subject?: Vec3): void {
     this.captions.push({ text, at, ink });
@@ -167,6 +174,7 @@ export class Sketch {
       apply(this.viewFromScene, subtract(point, this.camera.lookAt)),
       this.camera.pointsPerMm,
     );
-    return [PICTURE.width / 2 + x, PICTURE.height / 2 - y];
+    const [centreX, centreY] = this.camera.centre ?? [PICTURE.width / 2, PICTURE.height / 2];
+    return [centreX + x, centreY - y];
   };
 }
