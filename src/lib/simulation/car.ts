@@ -52,11 +52,11 @@ export function drawCar(random: Random): Car {
     runoutDeg: TRUE_RIMS,
     warpDeg: TRUE_RIMS,
     rolled: false,
-    wheelbaseM: 2.7,
     sillTaperDeg: random.normal(0.7),
     sillSlantDeg: random.normal(0.7),
     sillOffDeg: { left: 0, right: 0 },
     ...drawSlope(random),
+    wheelbaseM: random.uniform(2.2, 3.6),
     floorDipDeg: perWheel(() => ({ away: 0, along: 0 })),
   };
 }

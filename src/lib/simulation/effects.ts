@@ -99,8 +99,6 @@ const CHANGES = {
     placing: { landsOffDeg: about(random, 1.5), creepDegPerS: about(random, 0.04) },
   }),
 
-  travel: (random) => ({ user: { travels: true }, car: { wheelbaseM: random.uniform(2.3, 3.1) } }),
-
   'first-timer': (random) => ({ user: { lapS: random.uniform(210, 270) } }),
 
   'slanted-sill': (random) => ({
@@ -161,7 +159,6 @@ export const SETTINGS = {
     'cold',
     'reseated',
     'levelling',
-    'travel',
     'slanted-sill',
     'rough-floor',
     'uneven-floor',

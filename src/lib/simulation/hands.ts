@@ -48,7 +48,7 @@ export class Hands {
 
   *carry(to: Pose, durationS: number, sway = 1): Script {
     const fromM = this.placeM;
-    if (this.rig.world.user.travels) this.placeM = to.placeM ?? fromM;
+    this.placeM = to.placeM ?? fromM;
     yield move(this.pose, to, durationS, sway, fromM && this.placeM && subtract(this.placeM, fromM));
     this.pose = to;
     this.grip = 'free';

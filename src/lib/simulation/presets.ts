@@ -22,6 +22,7 @@ export const DEMO_PHONES = {
 const IN_SPEC = {
   toeDeg: { FL: 0.05, FR: 0.05, RL: 0.08, RR: 0.08 },
   camberDeg: { FL: -0.6, FR: -0.7, RL: -1.1, RR: -1 },
+  wheelbaseM: 2.7,
   sillTaperDeg: 0.4,
   sillSlantDeg: 0,
   slopeAcrossDeg: 0.3,

@@ -21,7 +21,7 @@ const HAND = {
   /** Carried: about 10°/s RMS and 0.7 m/s². */
   sway: { knotHz: 5, deg: 2 },
   shake: { knotHz: 18, deg: 0.3 },
-  jolt: { knotHz: 7, mS2: 0.7 },
+  jolt: { knotHz: 7, m: 0.006 },
   /** How quickly sway builds up after a lift and dies before a landing. */
   swayRampS: 0.6,
   /** How quickly tremor comes and goes with the grip. */
@@ -55,6 +55,7 @@ export class Rig {
   private lastWorldFromPhone: Mat3 | null = null;
   private lastTurnRad = ZERO;
   private lastRateRadPerS = ZERO;
+  private jolted = { m: ZERO, mPerS: ZERO };
   private readonly leverArmM: Vec3;
   private readonly wobbles: Record<'tremor' | 'sway' | 'shake' | 'jolt', Wobble>;
 
@@ -116,7 +117,7 @@ export class Rig {
     const intended = motion.worldFromBracket(share);
     const worldFromPhone = multiply(multiply(intended, unsteady), this.mount());
     const phoneFromWorld = transpose(worldFromPhone);
-    const jolt = add(this.wobbles.jolt.at(timeS, sway * HAND.jolt.mS2), scale(this.knock.forceMS2, ring));
+    const jolt = add(this.joltMS2(sway, stepS), scale(this.knock.forceMS2, ring));
     const turning = this.meanRate(worldFromPhone, stepS);
     const carried = add(jolt, motion.accelerationMS2?.(share) ?? ZERO);
     const force = this.felt(
@@ -135,6 +136,14 @@ export class Rig {
     const tangential = cross(scale(subtract(rateRadPerS, this.lastRateRadPerS), 1 / stepS), leverArmM);
     this.lastRateRadPerS = rateRadPerS;
     return add(lagged, add(tangential, cross(rateRadPerS, cross(rateRadPerS, leverArmM))));
+  }
+
+  /** From a wavering of the hand's path, so that it carries the bracket nowhere. */
+  private joltMS2(sway: number, stepS: number): Vec3 {
+    const last = this.jolted;
+    const m = sway === 0 ? ZERO : this.wobbles.jolt.at(this.timeS, sway * HAND.jolt.m);
+    this.jolted = { m, mPerS: scale(subtract(m, last.m), 1 / stepS) };
+    return scale(subtract(this.jolted.mPerS, last.mPerS), 1 / stepS);
   }
 
   private handTurnRad(sway: number): Vec3 {

@@ -19,8 +19,6 @@ export interface User {
   fumbleChance: number;
   /** 1 for a real hand on real surfaces; 0 for exact seating, no tremor and no rough floor. */
   imprecision: number;
-  /** The accelerometer feels the way from one spot to the next, and not only the jolts of the walk. */
-  travels: boolean;
 }
 
 /** Standard deviations, drawn anew at each placing, in a workshop. */
@@ -120,7 +118,6 @@ function drawWorkshop(options: WorldOptions): World {
       pauseChance: 0.05,
       fumbleChance: 0.04,
       imprecision: 1,
-      travels: false,
       ...habits,
     },
     placing: PLACING,
