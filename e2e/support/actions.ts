@@ -3,7 +3,7 @@ import { join } from 'node:path';
 
 import type { Page } from 'playwright-core';
 
-import { safeFileName } from '@/lib/file-name';
+import { portableFileName } from '@/lib/file-name';
 
 type Words = string | RegExp;
 type Role = Parameters<Page['getByRole']>[0];
@@ -71,7 +71,7 @@ export const pathOf = (page: Page) => new URL(page.url()).pathname;
 /** Saves a picture when the SCREENSHOTS setting names a folder. */
 export async function screenshot(page: Page, name: string) {
   const folder = process.env.SCREENSHOTS;
-  if (folder) await page.screenshot({ path: join(folder, safeFileName(name, 'png')) });
+  if (folder) await page.screenshot({ path: join(folder, portableFileName(name, 'png')) });
 }
 
 /** The file that the action shares, which a browser downloads. */

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { toeDisplaySchema } from '@/lib/alignment/format';
 import { DEFAULT_STEERING_RATIO, GENERIC_SPEC, vehicleSpecSchema } from '@/lib/alignment/spec';
+import { rimsSchema } from '@/lib/bracket/rims';
 import { limitedText } from '../field-limits';
 import { carAccountSchema } from './car-account';
 import { id, moment } from './fields';
@@ -22,6 +23,8 @@ export const vehicleFieldsSchema = z.object({
   /** How its toe is shown, where that is not the app's setting. A spec typed in lengths or minutes sets it. */
   toeDisplay: toeDisplaySchema.nullable().default(null),
   steeringRatio: z.number().positive().default(DEFAULT_STEERING_RATIO),
+  /** Null while they are not known. */
+  rims: rimsSchema.nullable().default(null),
   /** It has no sill that the bracket can rest against, as with running boards. */
   withoutSills: z.boolean().default(false),
 });
