@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { useShallow } from 'zustand/react/shallow';
+import { accountChanged } from './car-account';
 import { findById } from './lists';
 import { commit, type Change } from './persistence/session';
 import { hasMechanicTools } from './plan';
@@ -47,6 +48,9 @@ export function labelAlignments(labels: Record<string, Alignment['label']>): voi
   });
 }
 
+/** An account that was only worked out from the laps is stored first, so that it outlasts this one. */
 export function deleteAlignment(id: string): void {
-  commit(alignmentsRemoved((alignment) => alignment.id === id));
+  const vehicleId = findById(useData.getState().alignments, id)?.vehicleId;
+  if (vehicleId === undefined) return;
+  commit({ ...accountChanged(vehicleId, () => ({})), ...alignmentsRemoved((lap) => lap.id === id) });
 }

@@ -1,9 +1,10 @@
 import type { LapMeasurement } from '@/lib/lap/measurement';
 import { completeAlignment, loadDetail, loadedDetail, summaryOf } from './alignment-detail';
+import { accountAfter, accountChanged } from './car-account';
 import { calibrationAgeDays } from './gauge';
 import { lapBlocker } from './lap-blocker';
 import { findById, withChanged } from './lists';
-import { commit, platform } from './persistence/session';
+import { commit, platform, type Change } from './persistence/session';
 import { freeAlignmentSpent } from './plan';
 import { alignmentDetailSchema, type Alignment, type AlignmentDetail, type Device } from './records';
 import { useData } from './store';
@@ -23,10 +24,12 @@ export function beginLap(vehicleId: string, device: Device): string | null {
     simulated: device.simulated,
     confidence: null,
     rimChecked: false,
-    carSince: null,
     reasons: [],
   };
-  commit({ alignments: [...data.alignments, alignment] });
+  commit({
+    alignments: [...data.alignments, alignment],
+    ...accountChanged(vehicleId, () => ({ rolledFor: 'lap' })),
+  });
   return alignment.id;
 }
 
@@ -36,13 +39,13 @@ function openLap(id: string): Alignment | undefined {
 }
 
 /** The detail is written first, so that no stored summary claims numbers that were never saved. */
-function saveComplete(alignment: Alignment, detail: AlignmentDetail): void {
+function saveComplete(alignment: Alignment, detail: AlignmentDetail, last: Change = {}): void {
   const alignments = withChanged(useData.getState().alignments, alignment.id, {
     ...summaryOf(alignment, detail),
     state: 'complete',
     reasons: [],
   });
-  commit({ details: { [alignment.id]: detail }, alignments, ...freeAlignmentSpent(alignments) });
+  commit({ details: { [alignment.id]: detail }, alignments, ...freeAlignmentSpent(alignments), ...last });
 }
 
 export function failLap(id: string, reasons: string[]): void {
@@ -54,8 +57,12 @@ export function completeLap(id: string, measurement: LapMeasurement): void {
   const alignment = openLap(id);
   if (!alignment) return;
   const { data: detail } = alignmentDetailSchema.safeParse({ measurement, rimCheck: null, notes: '' });
-  if (detail) saveComplete(alignment, detail);
-  else failLap(id, ['The readings gave no usable result. Measure again.']);
+  if (!detail) return failLap(id, ['The readings gave no usable result. Measure again.']);
+  saveComplete(
+    alignment,
+    detail,
+    accountChanged(alignment.vehicleId, ({ job }) => accountAfter(alignment, job)),
+  );
 }
 
 /** Does nothing to a lap that has already ended, so it is safe to call on leaving the screen. */
@@ -66,20 +73,14 @@ export function cancelLap(id: string, reasons: string[] = []): void {
 
 /** The car is rolled before a rim check starts, whether or not that lap then completes. */
 export function beginRimCheck(id: string): void {
-  commit({ alignments: withChanged(useData.getState().alignments, id, { carSince: 'rolled' }) });
+  const alignment = completeAlignment(id);
+  if (alignment) commit(accountChanged(alignment.vehicleId, () => ({ rolledFor: 'rim-check' })));
 }
 
-/** Marks each of the vehicle's laps, so that deleting the latest does not make an earlier one current again. */
-export function markAdjusted(vehicleId: string): void {
-  const alignments = useData
-    .getState()
-    .alignments.map((lap): Alignment =>
-      lap.vehicleId === vehicleId && lap.carSince !== 'adjusted' ? { ...lap, carSince: 'adjusted' } : lap,
-    );
-  commit({ alignments });
-}
+export const markAdjusted = (vehicleId: string): void =>
+  commit(accountChanged(vehicleId, () => ({ adjustedUnread: true })));
 
-/** Only a rim check that completes is stored. False when it could not be joined to its first lap. */
+/** Only a rim check that completes is stored, in place of any refused one. False when it could not be joined to its first lap. */
 export async function addRimCheck(id: string, rimCheck: LapMeasurement): Promise<boolean> {
   await loadDetail(id);
   const alignment = completeAlignment(id);

@@ -16,6 +16,8 @@ const wheelWorkSchema = z.object({
   unread: z.boolean(),
   /** The turns of the rod that were asked for then, positive toward toe-in; null when they say nothing of the rod. */
   askedTurns: z.number().nullable(),
+  /** The correction before this reading went the wrong way. */
+  wrongWay: z.boolean(),
   /** Found on target with its lock nut tight. */
   checked: z.boolean(),
 });
@@ -30,7 +32,7 @@ const rodSchema = z.object({
   side: z.enum([...ROD_SIDES, 'other']),
   /** One wheel's toe for a turn of its rod, and the turns that showed it. Null until a correction has. */
   pitch: z.object({ degPerTurn: z.number().positive(), overTurns: z.number().positive() }).nullable(),
-  /** The last correction went the wrong way, or one before it did with this `side`. */
+  /** The last correction that was asked for by this `side` went the wrong way. */
   wentWrongWay: z.boolean(),
 });
 export type Rod = z.infer<typeof rodSchema>;

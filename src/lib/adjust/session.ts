@@ -185,7 +185,10 @@ export class AdjustSession implements Session<AdjustView> {
     if (this.ranAway || block.middleS - this.trustedS > ADJUST.askAfterS) this.askForReference();
     if (this.ranAway) return;
     const toeDeg = this.toeDeg(estimate.headingRad);
-    const { amountDeg, onTarget } = instructionFor(toeDeg, this.options.targetToeDeg);
+    const { amountDeg, onTarget } = instructionFor(toeDeg - this.options.targetToeDeg, {
+      minDeg: -1,
+      maxDeg: 1,
+    });
     const settled = Math.abs(estimate.rateRadPerS) < ADJUST.settledRadPerS;
     const green = onTarget && settled && trusted && this.greenInReach && this.stage === 'adjust';
     this.live = { toeDeg, intervalDeg, amountDeg, green };

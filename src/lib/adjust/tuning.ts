@@ -5,6 +5,9 @@ const DEG = RAD_PER_DEG;
 
 /** Every tuning value of Adjust, in SI units unless its name says otherwise. Spreads are 1σ. */
 export const ADJUST = {
+  /** A spec can be narrower than any reading. The target is then this wide on either side. */
+  narrowestBandDeg: 0.015,
+
   /** The heading is averaged, and the toe updated, this often. */
   blockS: 0.24,
 

@@ -11,17 +11,15 @@ import { type ListPoint, PointList } from '@/components/measuring/point-list';
 import { SimulatorMark } from '@/components/measuring/simulator-controls';
 import { Notice } from '@/components/notice';
 import { Page } from '@/components/page';
-import { SwitchRow } from '@/components/switch-row';
 import type { MeasuredAlignment } from '@/hooks/use-alignment-results';
 import {
-  adjustPlan,
   FRONT_WHEELS,
   type FrontWheel,
-  instructionFor,
-  offersThrustLine,
+  lapInstruction,
   REAR_FIRST_ADVICE,
   rearNeedsWork,
 } from '@/lib/alignment/adjustment';
+import { midpointDeg } from '@/lib/alignment/spec';
 import { WHEEL_NAMES } from '@/lib/alignment/wheels';
 import { formatMoment } from '@/lib/dates';
 import { useDevice } from '@/services/device';
@@ -29,7 +27,7 @@ import { measureAgain, openFromVehicle, openRimCheck } from '@/services/vehicle-
 import { useLatestAlignments } from '@/state/alignments';
 import { adjustBlocker } from '@/state/lap-blocker';
 import { markAdjusted } from '@/state/laps';
-import { referenceDoubt, rimCheckRefusal } from '@/state/since-lap';
+import { referenceDoubt, rimCheckRefusal, useSinceLap } from '@/state/car-account';
 import { useData } from '@/state/store';
 import { vehicleTitle } from '@/state/vehicles';
 
@@ -65,9 +63,8 @@ function AdjustPage({ alignment, vehicle, detail, results }: MeasuredAlignment):
   const latestId = useLatestAlignments().get(vehicle.id)?.id;
   const blocker = useData(useShallow((data) => adjustBlocker(data, { vehicleId: vehicle.id, device })));
   const offersRimCheck = useData((data) => rimCheckRefusal(data, alignment.id) === null);
-  const isAdjusted = alignment.carSince === 'adjusted';
+  const isAdjusted = useSinceLap(alignment).outOfDate === 'adjusted';
   const [wasAdjusted] = useState(isAdjusted);
-  const [onThrustLine, setOnThrustLine] = useState(false);
   const [wheel, setWheel] = useState<FrontWheel | null>(null);
   const [visited, setVisited] = useState<FrontWheel[]>([]);
 
@@ -79,12 +76,11 @@ function AdjustPage({ alignment, vehicle, detail, results }: MeasuredAlignment):
   function whatToTurn(each: FrontWheel): string {
     if (visited.includes(each)) return WORKED_ON;
     if (wasAdjusted) return MAYBE_WORKED_ON;
-    const { targetToeDeg } = adjustPlan(results, each, onThrustLine);
-    return instructionFor(results.wheels[each].toe.deg, targetToeDeg, display).text;
+    return lapInstruction(results, each, display).text;
   }
 
   if (wheel && calibration) {
-    const { rimTargetToeDeg: targetToeDeg } = adjustPlan(results, wheel, onThrustLine);
+    const targetToeDeg = midpointDeg(results.wheels[wheel].toe.range);
     const measurement = detail.rimCheck ?? detail.measurement;
     return (
       <AdjustRun
@@ -136,14 +132,6 @@ function AdjustPage({ alignment, vehicle, detail, results }: MeasuredAlignment):
           onPress={() => void choose(each)}
         />
       ))}
-      {offersThrustLine(results) && (
-        <SwitchRow
-          label="Aim along the thrust line"
-          detail="Points both front wheels where the rear axle points, so that the steering wheel ends up centered."
-          value={onThrustLine}
-          onChange={setOnThrustLine}
-        />
-      )}
       <PointList points={preparation(alignment.startedAt)} />
     </Page>
   );

@@ -27,7 +27,7 @@ interface LiveLineProps {
 
 export function LiveLine({ view, live, wheel }: LiveLineProps): ReactElement {
   const display = useData((data) => data.settings.toeDisplay);
-  const { text, onTarget } = instructionFor(live.amountDeg, 0, display);
+  const { text, onTarget } = instructionFor(live.amountDeg, { minDeg: -1, maxDeg: 1 }, display);
   const line = live.green ? 'On target' : onTarget ? 'Close, but not yet sure' : text;
   const amount = formatSize(live.amountDeg, display);
   const way = onTarget || live.green ? null : wayToTurn(live.amountDeg);

@@ -1,30 +1,44 @@
 import type { ReactElement } from 'react';
 
+import { AppText } from '@/components/app-text';
 import { Button } from '@/components/button';
 import { Notice } from '@/components/notice';
+import { sinceLapSummary } from '@/lib/adjust/since-lap';
 import { measureAgain, openFromVehicle } from '@/services/vehicle-routes';
+import { useCurrentLapId, useSinceLap } from '@/state/car-account';
 import type { Alignment } from '@/state/records';
 
-/** Says that these figures are no longer the car's, and leads to ones that are. */
+import type { ShownResults } from './shown-results';
+
+/** Says what has happened to the car since this lap, and leads to figures that are the car's now. */
 export function OutOfDateNotice({
   alignment,
-  latestId,
-}: {
-  alignment: Alignment;
-  latestId?: string;
-}): ReactElement {
+  results,
+  toeDisplay,
+}: Partial<ShownResults> & { alignment: Alignment; latestId?: string }): ReactElement | null {
   const { id, vehicleId } = alignment;
-  return id === latestId ? (
-    <Notice icon="tool" title="Adjusted since this lap" message="These figures are from before.">
-      <Button label="Check with a new lap" kind="outline" onPress={() => measureAgain(vehicleId)} />
-    </Notice>
-  ) : (
-    <Notice icon="clock" title="Measured again since this lap">
-      <Button
-        label="Open the latest results"
-        kind="outline"
-        onPress={() => openFromVehicle(vehicleId, `/alignment/${latestId}`)}
-      />
+  const since = useSinceLap(alignment);
+  const currentId = useCurrentLapId(vehicleId);
+  const summary = results && toeDisplay && sinceLapSummary(since, results, toeDisplay);
+  if (!summary) return null;
+  const openCurrent = (): void => openFromVehicle(vehicleId, `/alignment/${currentId}`);
+  return (
+    <Notice
+      icon={id === currentId ? 'tool' : 'clock'}
+      title={summary.title}
+      message={summary.note ?? undefined}
+    >
+      {summary.rows.map(({ label, text }) => (
+        <AppText key={label} variant="small" digits>
+          <AppText variant="label">{label}:</AppText> {text}
+        </AppText>
+      ))}
+      {since.outOfDate &&
+        (currentId && currentId !== id ? (
+          <Button label="Open the latest results" kind="outline" onPress={openCurrent} />
+        ) : (
+          <Button label="Check with a new lap" kind="outline" onPress={() => measureAgain(vehicleId)} />
+        ))}
     </Notice>
   );
 }

@@ -7,7 +7,7 @@ import { SAMPLE_PHONE } from '../dev/shop-data';
 import { saveCalibration, savePhoneCheck, setProngMark, voidCalibration } from '../gauge';
 import { adjustBlocker, lapBlocker } from '../lap-blocker';
 import { addRimCheck, beginLap, beginRimCheck, cancelLap, completeLap, failLap, markAdjusted } from '../laps';
-import { referenceDoubt } from '../since-lap';
+import { referenceDoubt } from '../car-account';
 import { useData } from '../store';
 import { addVehicle, deleteVehicle } from '../vehicles';
 import { CAR, data, launch, measure, readyPhone, relaunch } from './phone';
@@ -172,7 +172,7 @@ describe('a rim check', () => {
     await relaunch(phone);
     expect(blocker({ rimCheckOf: second })).toEqual(blocked(null, 'adjusted since'));
     deleteAlignment(second);
-    expect(blocker({ rimCheckOf: first })).toEqual(blocked(null, 'adjusted since'));
+    expect(blocker({ rimCheckOf: first })).toEqual(blocked(null, 'latest lap'));
     expect(blocker({ vehicleId: other, rimCheckOf: ofOther })).toBeNull();
     expect(blocker({ rimCheckOf: measure(vehicleId) })).toBeNull();
   });
