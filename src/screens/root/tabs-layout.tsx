@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, type IconName } from '@/components/icon';
+import { TabButton } from '@/components/tab-button';
 import { font, palette } from '@/constants/tokens';
 import { useData } from '@/state/store';
 
@@ -25,6 +26,7 @@ export function TabsLayout(): ReactElement {
       screenListeners={{ tabPress: () => void selectionAsync() }}
       screenOptions={{
         headerShown: false,
+        tabBarButton: (props) => <TabButton {...props} />,
         tabBarInactiveTintColor: palette.muted,
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: { fontFamily: font.medium, fontWeight: 'normal', fontSize: 12, lineHeight: 16 },
