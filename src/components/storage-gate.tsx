@@ -11,7 +11,7 @@ import { useData } from '@/state/store';
 import { Button } from './button';
 import { Notice } from './notice';
 import { Page } from './page';
-import { describeKeys } from './storage-notice';
+import { describeKeys, unreadAdvice } from './storage-notice';
 
 /** Loads the stored data, and shows the app only once it is safe to change. */
 export function StorageGate({ children }: { children: ReactNode }): ReactNode {
@@ -72,7 +72,7 @@ export function StorageGate({ children }: { children: ReactNode }): ReactNode {
         <Notice
           tone="caution"
           title={`Not read: ${describeKeys(unreadKeys)}`}
-          message="If you go on, that part stays on the phone as it is, and changes to it are not saved."
+          message={unreadAdvice(unreadKeys)}
         >
           <Button
             label="Go on without it"

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 
+import { COPY_KEY, keyKind, SENSOR_KEYS } from '@/state/persistence/format';
 import { saveNow } from '@/state/persistence/session';
 import { updateSettings } from '@/state/settings';
-import { type Collections, type Singles, useData } from '@/state/store';
+import { type Collections, INITIAL_DATA, type Singles, useData } from '@/state/store';
 
 import { Button } from './button';
 import { Notice } from './notice';
@@ -11,21 +12,62 @@ const SUBJECTS: Record<string, string> = {
   vehicles: 'vehicles',
   customers: 'customers',
   alignments: 'alignment history',
+  lap: 'readings',
   settings: 'settings',
+  upkeep: 'backup history',
   shopProfile: 'shop profile',
   phoneCheck: 'Phone Check',
   calibration: 'calibration',
   entitlement: 'plan',
-} satisfies Record<keyof Collections | keyof Singles, string>;
+  [COPY_KEY]: 'second copy',
+} satisfies Record<keyof Collections | keyof Singles | 'lap' | typeof COPY_KEY, string>;
 
 export const describeKeys = (keys: string[]): string =>
-  [...new Set(keys.map((key) => SUBJECTS[key.split('/')[0]]))].join(', ');
+  [...new Set(keys.map((key) => SUBJECTS[keyKind(key)]))].join(', ');
+
+export const unreadAdvice = (keys: string[]): string =>
+  keys.every((key) => SENSOR_KEYS.includes(key))
+    ? 'It stays on the phone until you make a new one.'
+    : 'That part stays on the phone as it is, and changes to it are not saved.';
+
+function RestoredNotice(): ReactElement | null {
+  const kinds = useData((data) => data.restoredKinds);
+  const isBehind = useData((data) => data.restoredBehind);
+  const lacksPlan = useData((data) => data.entitlement === INITIAL_DATA.entitlement);
+  const hasOtherTrouble = useData(
+    (data) =>
+      data.unreadKeys.length + data.unfinishedSaves > 0 ||
+      data.setAsideFrom.length > data.settings.setAsideSeen,
+  );
+  if (kinds.length === 0) return null;
+  const sentences = [
+    `Restored: ${describeKeys(kinds)}.`,
+    isBehind && 'The last change before the app closed may be missing.',
+    !isBehind && !hasOtherTrouble && 'No record was lost.',
+    lacksPlan && 'The copy holds no plan: if you bought one, restore it under Plans.',
+  ];
+  return (
+    <Notice
+      tone="caution"
+      title="Data was restored from its second copy"
+      message={sentences.filter(Boolean).join(' ')}
+    >
+      <Button
+        label="Dismiss"
+        kind="outline"
+        onPress={() => useData.setState({ restoredKinds: [], restoredBehind: false })}
+      />
+    </Notice>
+  );
+}
 
 /** Tells the user of any trouble with the stored data. With none, it shows nothing. */
 export function StorageNotice(): ReactElement {
   const saveFailing = useData((data) => data.saveFailing);
   const unreadKeys = useData((data) => data.unreadKeys);
   const unfinishedSaves = useData((data) => data.unfinishedSaves);
+  const recoveredLaps = useData((data) => data.recoveredLaps);
+  const copyFailing = useData((data) => data.copyFailing);
   const setAsideFrom = useData((data) => data.setAsideFrom);
   const damaged = setAsideFrom.slice(useData((data) => data.settings.setAsideSeen));
   const planAdvice = damaged.includes('entitlement') ? ' To get your plan back, restore it under Plans.' : '';
@@ -41,18 +83,35 @@ export function StorageNotice(): ReactElement {
           <Button label="Save now" kind="outline" onPress={() => void saveNow()} />
         </Notice>
       )}
+      {copyFailing && !saveFailing && (
+        <Notice
+          tone="caution"
+          title="The second copy is out of date"
+          message="Your changes are saved, but only once. The phone’s storage may be full."
+        >
+          <Button label="Try again" kind="outline" onPress={() => void saveNow()} />
+        </Notice>
+      )}
+      <RestoredNotice />
+      {recoveredLaps > 0 && (
+        <Notice
+          tone="good"
+          title={recoveredLaps === 1 ? 'A lap was recovered' : `${recoveredLaps} laps were recovered`}
+          message="The readings had been saved. The results are in the vehicle’s History."
+        />
+      )}
       {unreadKeys.length > 0 && (
         <Notice
           tone="caution"
           title="Some data could not be read"
-          message={`Affected: ${describeKeys(unreadKeys)}. Changes to that part are not saved. Reopen the app to try again.`}
+          message={`Affected: ${describeKeys(unreadKeys)}. ${unreadAdvice(unreadKeys)} Reopen the app to try again.`}
         />
       )}
       {damaged.length > 0 && (
         <Notice
           tone="caution"
           title="Damaged data was set aside"
-          message={`Affected: ${describeKeys(damaged)}. The damaged part is kept on this phone but not shown. The rest is intact.${planAdvice}`}
+          message={`Not restored: ${describeKeys(damaged)}. The damaged part had no sound copy, and is kept but not shown. The rest is intact.${planAdvice}`}
         >
           <Button
             label="Dismiss"

@@ -1,13 +1,17 @@
 import { appStore, simulatedLapsCount } from '@/services/billing/app-store';
+import { checksum } from '@/services/checksum';
 import { newId } from '@/services/ids';
 import { appStorage } from '@/services/storage/app-storage';
+import { secondCopy } from '@/services/storage/second-copy';
 import { secureStorage } from '@/services/storage/secure-storage';
 import type { Platform } from './platform';
 
 export const devicePlatform: Platform = {
   storage: appStorage,
   secureStorage,
+  secondCopy,
   appStore,
   simulatedLapsCount,
   newId,
+  checksum,
 };

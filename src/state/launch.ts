@@ -1,10 +1,11 @@
-import { detailKey, numberedKeys, SECURE_KEY, setAsideKey } from './persistence/format';
-import { closeSession, commit, openSession, storeFor } from './persistence/session';
+import { settleInterrupted } from './interrupted';
+import { CopiedStore } from './persistence/copied-store';
+import { COPY_KEY, isCopiedKey, keyKind, numberedKeys, SECURE_KEY, setAsideKey } from './persistence/format';
+import { closeSession, openSession, storeFor, type CopiedPlatform } from './persistence/session';
 import { takeSnapshot, type Snapshot } from './persistence/snapshot';
-import { freeAlignmentSpent } from './plan';
 import type { Platform } from './platform';
-import type { Alignment } from './records';
 import { INITIAL_DATA, useData } from './store';
+import { byDate } from './upkeep';
 
 /** Copies damaged records to keys of their own. A key whose copy fails is left as it is, like an unread one. */
 async function setAside(platform: Platform, { keys, damage, unreadKeys }: Snapshot): Promise<string[]> {
@@ -24,31 +25,36 @@ async function setAside(platform: Platform, { keys, damage, unreadKeys }: Snapsh
   return from;
 }
 
-/** Puts right what a stop in the middle of a lap, or between two writes, left behind. */
-function settleInterrupted(keys: ReadonlySet<string>): void {
-  const { alignments } = useData.getState();
-  const lacksReadings = ({ id, state }: Alignment): boolean =>
-    state === 'complete' && !keys.has(detailKey(id));
-  const interrupted = new Set(alignments.filter((lap) => lap.state === 'in_progress' || lacksReadings(lap)));
-  const settled = alignments.map((lap): Alignment =>
-    interrupted.has(lap) ? { ...lap, state: 'cancelled', confidence: null } : lap,
-  );
-  useData.setState({ unfinishedSaves: [...interrupted].filter(lacksReadings).length });
-  commit({
-    details: Object.fromEntries([...interrupted].map(({ id }) => [id, null])),
-    alignments: settled,
-    ...freeAlignmentSpent(settled),
+function withSecondCopy(device: Platform): CopiedPlatform {
+  const told = new Set<string>();
+  const storage = new CopiedStore(device, {
+    onRestored(key, isBehind) {
+      const kind = keyKind(key);
+      if (isBehind) useData.setState({ restoredBehind: true });
+      if (told.has(kind)) return;
+      told.add(kind);
+      useData.setState(({ restoredKinds }) => ({ restoredKinds: [...restoredKinds, kind] }));
+    },
+    onCaughtUp(copyFailing) {
+      if (copyFailing !== useData.getState().copyFailing) useData.setState({ copyFailing });
+    },
   });
+  // Not a spread, so that it follows later changes to a test's platform.
+  return Object.create(device, { storage: { value: storage } });
 }
 
 /**
  * Reads everything but the laps' details, and ends with `status` set. If a read fails nothing is opened, unless
  * the user has chosen to go on without it.
  */
-export async function loadData(platform: Platform, { withoutUnread = false } = {}): Promise<void> {
+export async function loadData(device: Platform, { withoutUnread = false } = {}): Promise<void> {
   closeSession();
   useData.setState(INITIAL_DATA);
+  const platform = withSecondCopy(device);
   const snapshot = await takeSnapshot(platform).catch(() => null);
+  // An empty store may be one that was wiped, and new records would then overwrite their copy.
+  if (!platform.storage.isCopyListed && !snapshot?.keys.some(isCopiedKey))
+    snapshot?.unreadKeys.push(COPY_KEY);
   if (snapshot?.hasNewer) return useData.setState({ status: 'newer' });
   if (snapshot === null || (snapshot.unreadKeys.length > 0 && !withoutUnread)) {
     return useData.setState({ status: 'unreadable', unreadKeys: snapshot?.unreadKeys ?? [] });
@@ -56,8 +62,9 @@ export async function loadData(platform: Platform, { withoutUnread = false } = {
   const setAsideFrom = await setAside(platform, snapshot);
   const { data, unreadKeys } = snapshot;
   if (unreadKeys.includes(SECURE_KEY)) data.entitlement = null;
+  if (data.upkeep?.lapsByDate) data.alignments = byDate(data.alignments ?? []);
   openSession(platform, snapshot.pages);
   useData.setState({ ...data, unreadKeys, setAsideFrom });
-  settleInterrupted(new Set(snapshot.keys));
+  await settleInterrupted(snapshot.keys);
   useData.setState({ status: 'ready' });
 }

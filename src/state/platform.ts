@@ -5,8 +5,11 @@ import type { KeyValueStore, ListableStore } from '@/services/storage/key-value-
 export interface Platform {
   storage: ListableStore;
   secureStorage: KeyValueStore;
+  secondCopy: ListableStore;
   appStore: Billing | null;
   /** Whether a simulated lap uses up the free alignment. */
   simulatedLapsCount: boolean;
   newId(): string;
+  /** SHA-256, in hex. */
+  checksum: (text: string) => Promise<string>;
 }

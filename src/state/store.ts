@@ -3,6 +3,7 @@ import { FREE_ENTITLEMENT, type Entitlement } from '@/lib/plans/entitlement';
 import {
   settingsSchema,
   shopProfileSchema,
+  upkeepSchema,
   type Alignment,
   type AlignmentDetail,
   type Calibration,
@@ -10,6 +11,7 @@ import {
   type PhoneCheck,
   type Settings,
   type ShopProfile,
+  type Upkeep,
   type Vehicle,
 } from './records';
 
@@ -23,6 +25,7 @@ export interface Collections {
 export interface Singles {
   settings: Settings;
   shopProfile: ShopProfile;
+  upkeep: Upkeep;
   phoneCheck: PhoneCheck | null;
   calibration: Calibration | null;
   /** Null while it cannot be read. */
@@ -34,10 +37,18 @@ export interface DataState extends Collections, Singles {
   status: 'loading' | 'unreadable' | 'newer' | 'ready';
   /** By alignment id, for those opened since launch. */
   details: Record<string, AlignmentDetail | 'unreadable' | undefined>;
-  /** Keys that could not be read, and so are never written. */
+  /** Keys that could not be read, and so are not written, unless a new measurement takes a key's place. */
   unreadKeys: string[];
   /** The keys that damaged records were found under, in the order found. */
   setAsideFrom: string[];
+  /** The kinds of key that have been restored from the second copy since launch. */
+  restoredKinds: string[];
+  /** Whether one of those lacked its last change. */
+  restoredBehind: boolean;
+  /** The second copy could not be brought up to date. */
+  copyFailing: boolean;
+  /** Laps that were completed at launch from their saved readings. */
+  recoveredLaps: number;
   /** Laps whose readings were missing at launch. */
   unfinishedSaves: number;
   /** A write has failed and is being tried again. */
@@ -52,6 +63,7 @@ export const INITIAL_DATA: DataState = {
   alignments: [],
   settings: settingsSchema.parse({}),
   shopProfile: shopProfileSchema.parse({}),
+  upkeep: upkeepSchema.parse({}),
   phoneCheck: null,
   calibration: null,
   entitlement: FREE_ENTITLEMENT,
@@ -59,6 +71,10 @@ export const INITIAL_DATA: DataState = {
   details: {},
   unreadKeys: [],
   setAsideFrom: [],
+  restoredKinds: [],
+  restoredBehind: false,
+  copyFailing: false,
+  recoveredLaps: 0,
   unfinishedSaves: 0,
   saveFailing: false,
   failedSaves: 0,

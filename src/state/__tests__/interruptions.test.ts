@@ -7,7 +7,19 @@ import { SAMPLE_PHONE } from '../dev/shop-data';
 import { addRimCheck, beginLap, completeLap } from '../laps';
 import { saveNow } from '../persistence/session';
 import { addVehicle, deleteVehicle } from '../vehicles';
-import { CAR, data, launch, measure, readyPhone, relaunch, shopValues, visibleRecords } from './phone';
+import {
+  CAR,
+  data,
+  disk,
+  launch,
+  launchFrom,
+  measure,
+  readyPhone,
+  relaunch,
+  shopValues,
+  visibleRecords,
+  wiped,
+} from './phone';
 
 const lastLap = () => data().alignments.at(-1).id;
 const shaky = () => ({ ...sampleMeasurement(), totalToeIntervalDeg: { front: 0.5, rear: 0.5 } });
@@ -33,10 +45,13 @@ async function record(change) {
   const phone = await launch(values);
   const before = await visibleRecords();
   const stops = [];
-  phone.onWrite = () => stops.push(phone.contents());
+  const written = new Set();
+  phone.onWrite = () => stops.push(disk(phone));
+  phone.fails = (operation, key) => operation !== 'get' && written.add(key) && false;
   await change();
   await saveNow();
-  return { values, before, after: await visibleRecords(), stops };
+  const keys = [...written].filter((key) => !key.startsWith('copy-behind/'));
+  return { values, before, after: await visibleRecords(), stops, keys };
 }
 
 async function expectSound(before, after) {
@@ -61,7 +76,7 @@ describe.each(Object.entries(CHANGES))('%s', (_name, change) => {
     const { before, after, stops } = await record(change);
     expect(stops.length).toBeGreaterThan(1);
     for (const stop of stops) {
-      await launch(stop);
+      await launchFrom(stop);
       await expectSound(before, after);
       if (stop !== stops.at(-1) && change !== CHANGES['a vehicle and its lap in one go']) {
         for (const { vehicleId } of data().alignments)
@@ -74,52 +89,100 @@ describe.each(Object.entries(CHANGES))('%s', (_name, change) => {
     expect(await visibleRecords()).toEqual(after);
   });
 
+  test('loses nothing older when the store is also wiped, or the changed keys are cut', async () => {
+    const { before, after, stops, keys } = await record(change);
+    for (const stop of stops) {
+      const cut = keys.filter((key) => stop.values[key] && stop.copies[key]);
+      const values = {
+        ...stop.values,
+        ...Object.fromEntries(cut.map((key) => [key, stop.values[key].slice(0, -1)])),
+      };
+      for (const harmed of [{ ...stop, values }, wiped(stop)]) {
+        await launchFrom(harmed);
+        await expectSound(before, after);
+      }
+    }
+    expect(await visibleRecords()).toEqual(after);
+  });
+
   test('is reported, kept in memory and saved later when any write fails', async () => {
-    const { values, stops } = await record(change);
+    const { values, keys } = await record(change);
     vi.useFakeTimers();
-    for (let failing = 0; failing < stops.length; failing++) {
+    for (let failing = 0; failing < keys.length; failing++) {
       const phone = await launch(values);
       const before = await visibleRecords();
-      let written = 0;
-      let failingKey;
-      phone.onWrite = () => written++;
+      const tried = new Set();
       phone.fails = (operation, key) =>
-        operation !== 'get' && written >= failing && key === (failingKey ??= key);
+        operation !== 'get' && !key.startsWith('copy-behind/') && [...tried.add(key)][failing] === key;
       await change();
       expect(await saveNow()).toBe(false);
       const after = await visibleRecords();
       expect(after).not.toEqual(before);
-      const ifClosedNow = phone.contents();
+      const ifClosedNow = disk(phone);
 
       phone.fails = () => false;
       await vi.advanceTimersByTimeAsync(30_000);
       expect(data().saveFailing).toBe(false);
-      await launch(phone.contents());
+      await relaunch(phone);
       expect(await visibleRecords()).toEqual(after);
 
-      await launch(ifClosedNow);
+      await launchFrom(ifClosedNow);
       await expectSound(before, after);
     }
   });
 });
 
-test('the free alignment is used up exactly when its lap was saved', async () => {
+test('a lap is complete, and uses up the free alignment, exactly when its readings were saved', async () => {
   const { phone } = await readyPhone();
   const stops = [];
-  phone.onWrite = () => stops.push(phone.contents());
+  phone.onWrite = () => stops.push(disk(phone));
   await CHANGES['a lap']();
   await saveNow();
-  const seen = [];
+  const after = await visibleRecords();
+  let recoveries = 0;
   for (const stop of stops) {
-    await launch(stop);
-    seen.push([data().alignments[0].state, data().entitlement.freeAlignmentUsed]);
+    await launchFrom(stop);
+    recoveries += data().recoveredLaps;
+    if (Object.keys(stop.values).some((key) => key.startsWith('lap/'))) {
+      expect(await visibleRecords()).toEqual(after);
+    } else {
+      expect(data()).toMatchObject({
+        alignments: [{ state: 'cancelled' }],
+        entitlement: { freeAlignmentUsed: false },
+      });
+    }
   }
-  expect(seen).toEqual([
-    ['cancelled', false],
-    ['cancelled', false],
-    ['complete', true],
-    ['complete', true],
-  ]);
+  expect(recoveries).toBeGreaterThan(0);
+});
+
+test('laps whose summaries are lost come back from their readings, in their order', async () => {
+  const { phone, vehicleId } = await readyPhone('diyer');
+  vi.useFakeTimers({ toFake: ['Date'] });
+  for (let lap = 0; lap < 101; lap++) {
+    vi.advanceTimersByTime(1000);
+    measure(vehicleId);
+  }
+  await saveNow();
+  const { alignments } = data();
+  const mended = await launch({ ...phone.contents(), 'alignments/0': '' });
+  expect([data().alignments, data().recoveredLaps]).toEqual([alignments, 100]);
+  await relaunch(mended);
+  expect([data().alignments, data().recoveredLaps]).toEqual([alignments, 0]);
+});
+
+test('readings that cannot be read at launch stay, and complete their lap at the next', async () => {
+  const { phone, vehicleId } = await readyPhone();
+  const id = beginLap(vehicleId, SAMPLE_PHONE);
+  await saveNow();
+  phone.fails = (operation, key) => operation === 'set' && key === 'alignments/0';
+  completeLap(id, sampleMeasurement());
+  await saveNow();
+  const unlucky = await launch(phone.contents(), (each) => {
+    each.fails = (operation, key) => operation === 'get' && key === `lap/${id}`;
+  });
+  expect(data().alignments).toMatchObject([{ state: 'cancelled' }]);
+  await relaunch(unlucky);
+  expect(data().alignments).toMatchObject([{ state: 'complete', confidence: 'High' }]);
 });
 
 test('a lap whose readings never reached storage is listed as cancelled, and the user is told', async () => {

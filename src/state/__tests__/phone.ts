@@ -1,5 +1,6 @@
 import { afterEach, vi } from 'vitest';
 import { loadDetail } from '../alignment-detail';
+import { carAccount } from '../car-account';
 import { addCustomer } from '../customers';
 import { MemoryPlatform } from '../dev/memory-platform';
 import { SAMPLE_PHONE_CHECK, SAMPLE_SENSOR_CALIBRATION, sampleMeasurement } from '../dev/sample-data';
@@ -23,18 +24,29 @@ export const data = useData.getState;
 export const CAR = { name: 'Car A', make: 'Mazda', model: 'MX-5' };
 export const CUSTOMER = { name: 'Customer A', phone: '', email: '', notes: '' };
 
-/** Starts the app on a phone that holds these values. */
-export async function launch(values = {}, prepare = (_phone) => {}) {
-  const phone = new MemoryPlatform(values);
+/** Starts the app on a phone that holds these values, with no second copy unless one is given. */
+export async function launch(values = {}, prepare = (_phone) => {}, copies = {}) {
+  const phone = new MemoryPlatform(values, copies);
   prepare(phone);
   await loadData(phone);
   await saveNow();
   return phone;
 }
 
+/** Both stores and the second copy, as they stand. */
+export const disk = (phone) => ({ values: phone.contents(), copies: Object.fromEntries(phone.copies) });
+
+/** AsyncStorage has been replaced by an empty one. The secure store and the app store are elsewhere. */
+export const wiped = ({ values, copies }) => ({
+  values: Object.fromEntries(Object.entries(values).filter(([key]) => /^(entitlement|test-store)/.test(key))),
+  copies,
+});
+
+export const launchFrom = ({ values, copies }, prepare = undefined) => launch(values, prepare, copies);
+
 export async function relaunch(phone) {
   await saveNow();
-  return launch(phone.contents());
+  return launchFrom(disk(phone));
 }
 
 /** A phone that is ready for a lap of its one vehicle. */
@@ -72,7 +84,9 @@ export async function visibleRecords() {
   const { vehicles, customers, alignments, settings, shopProfile, phoneCheck, calibration, entitlement } =
     data();
   const records = { settings, shopProfile, phoneCheck, calibration, entitlement };
-  for (const record of [...vehicles, ...customers]) records[record.id] = record;
+  for (const vehicle of vehicles)
+    records[vehicle.id] = { ...vehicle, account: carAccount(data(), vehicle.id) };
+  for (const customer of customers) records[customer.id] = customer;
   for (const lap of alignments) records[lap.id] = { ...lap, detail: await loadDetail(lap.id) };
   return records;
 }

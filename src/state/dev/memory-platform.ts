@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import type { ListableStore } from '@/services/storage/key-value-store';
 import { TestStore } from '@/services/billing/test-store';
 import { SECURE_KEY } from '../persistence/format';
@@ -18,23 +19,30 @@ type Operation = 'keys' | 'get' | 'set' | 'remove';
 export class MemoryPlatform implements Platform {
   /** Both stores' contents. */
   readonly values = new Map<string, string>();
+  /** The second copy's files. */
+  readonly copies: Map<string, string>;
   totalBytes = ANDROID_TOTAL_BYTES;
   usedBytes = 0;
   /** Asked before each operation; true makes it fail. */
   fails: (operation: Operation, key: string) => boolean = () => false;
+  copyFails: (operation: Operation, key: string) => boolean = () => false;
   /** Called after each write or removal that changed something. */
   onWrite: () => void = () => {};
 
   readonly storage = this.store(false);
   readonly secureStorage = this.store(true);
+  readonly secondCopy = this.copyStore();
   appStore: TestStore | null = new TestStore(this.storage);
   simulatedLapsCount = false;
 
-  constructor(values: Record<string, string> = {}) {
+  constructor(values: Record<string, string> = {}, copies: Record<string, string> = {}) {
+    this.copies = new Map(Object.entries(copies));
     for (const [key, value] of Object.entries(values)) this.put(key, value);
   }
 
   newId = (): string => crypto.randomUUID();
+
+  checksum = async (text: string): Promise<string> => createHash('sha256').update(text).digest('hex');
 
   contents(): Record<string, string> {
     return Object.fromEntries(this.values);
@@ -47,6 +55,24 @@ export class MemoryPlatform implements Platform {
   private put(key: string, value: string): void {
     this.usedBytes += this.sizeOf(key, value) - this.sizeOf(key);
     this.values.set(key, value);
+  }
+
+  private copyStore(): ListableStore {
+    const attempt = async (operation: Operation, key: string): Promise<Map<string, string>> => {
+      if (this.copyFails(operation, key)) throw new Error(`${operation} ${key} failed in the second copy`);
+      return this.copies;
+    };
+    return {
+      keys: async () => [...(await attempt('keys', '')).keys()],
+      get: async (key) => (await attempt('get', key)).get(key) ?? null,
+      set: async (key, value) => {
+        (await attempt('set', key)).set(key, value);
+        this.onWrite();
+      },
+      remove: async (key) => {
+        if ((await attempt('remove', key)).delete(key)) this.onWrite();
+      },
+    };
   }
 
   private store(isSecure: boolean): ListableStore {

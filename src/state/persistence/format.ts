@@ -1,14 +1,19 @@
 import { z } from 'zod';
 import { entitlementSchema } from '@/lib/plans/entitlement';
 import {
+  alignmentDetailSchema,
   alignmentSchema,
   calibrationSchema,
   customerSchema,
   phoneCheckSchema,
   settingsSchema,
   shopProfileSchema,
+  upkeepSchema,
   vehicleSchema,
+  type Alignment,
+  type AlignmentDetail,
 } from '../records';
+import type { Platform } from '../platform';
 import type { Collections, Singles } from '../store';
 
 /** Raise it with any change that this release would misread or drop, a new field included. */
@@ -27,6 +32,7 @@ export const COLLECTION_SCHEMAS: { [Name in keyof Collections]: z.ZodType<Collec
 export const SINGLE_SCHEMAS: { [Name in keyof Singles]: z.ZodType<Singles[Name]> } = {
   settings: settingsSchema,
   shopProfile: shopProfileSchema,
+  upkeep: upkeepSchema,
   phoneCheck: phoneCheckSchema,
   calibration: calibrationSchema,
   entitlement: entitlementSchema,
@@ -34,9 +40,37 @@ export const SINGLE_SCHEMAS: { [Name in keyof Singles]: z.ZodType<Singles[Name]>
 
 export const SECURE_KEY = 'entitlement' satisfies keyof Singles;
 
+/** What was measured of this phone's sensors. A new one owes nothing to the last, so it may replace one unread. */
+export const SENSOR_KEYS: readonly string[] = ['phoneCheck', 'calibration'] satisfies (keyof Singles)[];
+
+/** Stands among the unread keys for a second copy that could not be listed. */
+export const COPY_KEY = 'second-copy';
+
+/** A key's first part: a collection, a single's name or `lap`. */
+export const keyKind = (key: string): string => key.split('/', 1)[0];
+
+export const isCollection = (name: string): name is keyof Collections => name in COLLECTION_SCHEMAS;
+
+export const isPageOf = (collection: keyof Collections, key: string): boolean => keyKind(key) === collection;
+
+/** The plan is not copied: it belongs in the secure store, and the app store can restore it. */
+export function isCopiedKey(key: string): boolean {
+  const kind = keyKind(key);
+  return kind === 'lap' || isCollection(kind) || (key in SINGLE_SCHEMAS && key !== SECURE_KEY);
+}
+
 export const pageKey = (collection: keyof Collections, page: number): string => `${collection}/${page}`;
 
 export const detailKey = (alignmentId: string): string => `lap/${alignmentId}`;
+
+export const detailIds = (keys: readonly string[]): string[] =>
+  keys.filter((key) => key.startsWith('lap/')).map((key) => key.slice('lap/'.length));
+
+/** From format 3 a lap's detail repeats its summary, so that the lap can be recovered from this one value. */
+export const storedDetailSchema = alignmentDetailSchema.extend({ summary: alignmentSchema.optional() });
+
+export const encodeDetail = (detail: AlignmentDetail, summary: Alignment | undefined): string =>
+  encode({ ...detail, summary });
 
 export const setAsideKey = (index: number, fromKey: string): string => `set-aside/${index}/${fromKey}`;
 
@@ -64,4 +98,15 @@ export function decode(text: string): Decoded {
   } catch {
     return { kind: 'damaged' };
   }
+}
+
+/** A value as the second copy holds it: its checksum, a line break, then the value. */
+export const sealed = async (value: string, checksum: Platform['checksum']): Promise<string> =>
+  `${await checksum(value)}\n${value}`;
+
+/** Null unless the checksum is right. */
+export async function unsealed(text: string, checksum: Platform['checksum']): Promise<string | null> {
+  const end = text.indexOf('\n');
+  const value = text.slice(end + 1);
+  return text.slice(0, end) === (await checksum(value)) ? value : null;
 }

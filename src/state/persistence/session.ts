@@ -1,13 +1,18 @@
 import type { KeyValueStore } from '@/services/storage/key-value-store';
+import { findById } from '../lists';
 import type { Platform } from '../platform';
 import type { AlignmentDetail } from '../records';
 import { useData, type Collections, type DataState, type Singles } from '../store';
-import { detailKey, encode, SECURE_KEY } from './format';
+import type { CopiedStore } from './copied-store';
+import { detailKey, encode, encodeDetail, isCollection, SECURE_KEY, SENSOR_KEYS } from './format';
 import type { Pages } from './pages';
 import { WriteQueue, type Write } from './write-queue';
 
+/** The platform, with the second copy behind its storage. */
+export type CopiedPlatform = Platform & { storage: CopiedStore };
+
 interface Session {
-  platform: Platform;
+  platform: CopiedPlatform;
   pages: Record<keyof Collections, Pages>;
   queue: WriteQueue;
 }
@@ -19,10 +24,11 @@ export const storeFor = (platform: Platform, key: string): KeyValueStore =>
 
 export function closeSession(): void {
   session?.queue.close();
+  session?.platform.storage.close();
   session = null;
 }
 
-export function openSession(platform: Platform, pages: Session['pages']): void {
+export function openSession(platform: CopiedPlatform, pages: Session['pages']): void {
   closeSession();
   const queue = new WriteQueue(
     (key) => storeFor(platform, key),
@@ -33,6 +39,7 @@ export function openSession(platform: Platform, pages: Session['pages']): void {
       })),
   );
   session = { platform, pages, queue };
+  platform.storage.open();
 }
 
 function current(): Session {
@@ -40,15 +47,16 @@ function current(): Session {
   return session;
 }
 
-export const platform = (): Platform => current().platform;
+export const platform = (): CopiedPlatform => current().platform;
 
-/** Tries every waiting write now. Resolves to whether all is saved. */
+/** Tries every waiting write now, the second copy's too. Resolves to whether all is saved. */
 export async function saveNow(): Promise<boolean> {
   await session?.queue.flush();
+  await session?.platform.storage.catchUp();
   return !useData.getState().saveFailing;
 }
 
-/** A null detail is removed. */
+/** A null detail or single is removed. */
 export type Change = Partial<Collections & Singles> & { details?: Record<string, AlignmentDetail | null> };
 
 /**
@@ -57,22 +65,28 @@ export type Change = Partial<Collections & Singles> & { details?: Record<string,
  */
 export function commit(change: Change): void {
   const { pages, queue } = current();
-  const { details, unreadKeys } = useData.getState();
+  const { details, alignments, unreadKeys } = useData.getState();
   const next: Partial<DataState> = { ...change, details };
+  const isReplaced = (key: string): boolean => key in change && SENSOR_KEYS.includes(key);
+  const stillUnread = unreadKeys.filter((key) => !isReplaced(key));
+  if (stillUnread.length < unreadKeys.length) next.unreadKeys = stillUnread;
   const writes: Write[] = [];
   for (const name of Object.keys(change) as (keyof Change)[]) {
     if (name === 'details') {
       next.details = { ...details };
       for (const [id, detail] of Object.entries(change.details ?? {})) {
         next.details[id] = detail ?? undefined;
-        writes.push({ key: detailKey(id), value: detail && encode(detail) });
+        writes.push({
+          key: detailKey(id),
+          value: detail && encodeDetail(detail, findById(change.alignments ?? alignments, id)),
+        });
       }
-    } else if (name === 'vehicles' || name === 'customers' || name === 'alignments') {
+    } else if (isCollection(name)) {
       writes.push(...pages[name].update(change[name] ?? []));
     } else {
-      writes.push({ key: name, value: encode(change[name]) });
+      writes.push({ key: name, value: change[name] === null ? null : encode(change[name]) });
     }
   }
-  queue.add(writes.filter(({ key }) => !unreadKeys.includes(key)));
+  queue.add(writes.filter(({ key }) => !stillUnread.includes(key)));
   useData.setState(next);
 }

@@ -3,4 +3,5 @@ export * from './customer';
 export * from './gauge';
 export * from './settings';
 export * from './shop-profile';
+export * from './upkeep';
 export * from './vehicle';
