@@ -51,6 +51,11 @@ function chooseRecording(kind: 'calibration' | 'lap'): void {
   input.click();
 }
 
+function reseat(): void {
+  useDemo.setState(({ reseats }) => ({ reseats: reseats + 1 }));
+  showToast('success', 'The phone is back in its cradle, a little turned.');
+}
+
 export function SimulatorControls(): ReactElement {
   const { speed, phone, car, mistake, recordings } = useDemo();
   const [open, setOpen] = useState(false);
@@ -77,6 +82,12 @@ export function SimulatorControls(): ReactElement {
             options={SPEEDS}
             value={speed}
             onChange={(value) => useDemo.setState({ speed: value })}
+          />
+          <Button
+            kind="outline"
+            icon="smartphone"
+            label="Take the phone out and put it back"
+            onPress={reseat}
           />
           <SegmentedChoice
             label="Car"

@@ -1,6 +1,10 @@
+import { fromRotationVector, multiply } from '../inertial/rotation';
+import { ZERO } from '../inertial/vector';
 import type { Car } from './car';
+import { drawReseatRad } from './effects';
 import type { CalibrationFault, LapFault } from './faults';
 import type { PhoneKind } from './phones';
+import { Random } from './random';
 import { TRUE_RIMS } from './rims';
 import { createWorld, type World } from './world';
 
@@ -65,11 +69,13 @@ export const DEMO_CARS = {
 interface Mistake {
   label: string;
   lap?: LapFault;
+  skipsSeatCheck?: boolean;
   calibration?: CalibrationFault;
 }
 
 const MISTAKES = {
   none: { label: 'No mistake' },
+  'no-seat-check': { label: 'Seat check skipped', skipsSeatCheck: true },
   slip: { label: 'Bracket slips 0.2° once', lap: { kind: 'slip', at: 0, size: 0.2 } },
   'slips-thrice': { label: 'Bracket slips on every try', lap: { kind: 'slip-every-try', at: 0, size: 0.2 } },
   // A quarter of one wheel's move is taken for drift, and the rest is its residual.
@@ -92,6 +98,15 @@ const MISTAKES = {
 } as const satisfies Record<string, Mistake>;
 export const DEMO_MISTAKES: Record<keyof typeof MISTAKES, Mistake> = MISTAKES;
 
-export function demoWorld(phone: PhoneKind, car: keyof typeof DEMO_CARS): World {
-  return createWorld({ seed: DEMO_SEED, phone, mount: 'square', car: DEMO_CARS[car].car, user: DEMO_USER });
+/** `reseats` counts the times that the phone has been taken out and put back, each of which leaves it a little turned. */
+export function demoWorld(phone: PhoneKind, car: keyof typeof DEMO_CARS, reseats = 0): World {
+  const world = createWorld({
+    seed: DEMO_SEED,
+    phone,
+    mount: 'square',
+    car: DEMO_CARS[car].car,
+    user: DEMO_USER,
+  });
+  const turnRad = reseats > 0 ? drawReseatRad(new Random(DEMO_SEED, `seat ${reseats}`)) : ZERO;
+  return { ...world, bracketFromPhone: multiply(fromRotationVector(turnRad), world.bracketFromPhone) };
 }

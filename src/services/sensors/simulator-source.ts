@@ -15,17 +15,22 @@ const READS_THE_LINE_S = 4;
 /** The live line of Adjust is there to be watched, so it runs this much slower than the rest. */
 const LIVE_LINE_SLOWER = 10;
 
-let kept: { id: string; world: World; laps: number } | undefined;
+let kept: { id: string; reseats: number; world: World; laps: number } | undefined;
 
-/** One world for as long as the phone and car stay chosen, so that a new lap sees what Adjust changed. */
+/** One car for as long as it and the phone stay chosen, so that a new lap sees what Adjust changed. */
 function current(): NonNullable<typeof kept> {
-  const { phone, car } = useDemo.getState();
+  const { phone, car, reseats } = useDemo.getState();
   const id = `${phone} ${car}`;
-  if (kept?.id !== id) kept = { id, world: demoWorld(phone, car), laps: 0 };
+  if (kept?.id !== id) kept = { id, reseats, world: demoWorld(phone, car, reseats), laps: 0 };
+  if (kept.reseats !== reseats) {
+    kept = { ...kept, reseats, world: { ...demoWorld(phone, car, reseats), car: kept.world.car } };
+  }
   return kept;
 }
 
-function takeMistake<Kind extends 'lap' | 'calibration'>(kind: Kind): (typeof DEMO_MISTAKES)['none'][Kind] {
+type Mistake = (typeof DEMO_MISTAKES)['none'];
+
+function takeMistake<Kind extends Exclude<keyof Mistake, 'label'>>(kind: Kind): Mistake[Kind] {
   const fault = DEMO_MISTAKES[useDemo.getState().mistake][kind];
   if (fault) useDemo.setState({ mistake: 'none' });
   return fault;
@@ -41,6 +46,7 @@ function streamFor(activity: Activity): Stream {
     case 'lap':
       return lapStream(world, activity.view, {
         fault: takeMistake('lap'),
+        seatCheck: !takeMistake('skipsSeatCheck'),
         rolled: activity.rimCheck,
         shimMm: activity.shimMm,
         waitsForRetry: true,
