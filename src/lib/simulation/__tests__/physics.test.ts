@@ -19,24 +19,9 @@ import { Rig } from '../rig';
 import { stillStream } from '../still-stream';
 import { SampleStream } from '../stream';
 import { createWorld } from '../world';
+import { FLAWLESS, samplesOf } from './support';
 
-const FLAWLESS = {
-  ...Object.fromEntries(Object.keys(PHONES.ideal).map((key) => [key, 0])),
-  sampleHz: 100,
-  noiseByAxis: [1, 1, 1],
-  leverArmM: ZERO,
-  perKelvin: PHONES.ideal.perKelvin,
-  gyroStepDegPerS: 1e-9,
-  accelStepMS2: 1e-9,
-};
 const STEEP = { slopeAcrossDeg: 2, slopeAlongDeg: -2, sillSlantDeg: 1 };
-
-function samplesOf(stream, seconds, stepS = seconds) {
-  const samples = [];
-  while (stream.elapsedS < seconds && !stream.finished)
-    stream.advance(stepS, (...sample) => samples.push(sample));
-  return samples;
-}
 
 describe('poses', () => {
   const world = createWorld({ seed: 3, phone: 'ideal', car: STEEP });
