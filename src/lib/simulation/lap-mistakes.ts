@@ -1,9 +1,11 @@
 import { WHEELS } from '../alignment/wheels';
+import { scale, UNIT_X, UNIT_Y, UNIT_Z } from '../inertial/vector';
 import type { LapStep, LapView } from '../lap/view';
 import { steeredRight, withToeChanged, type Car } from './car';
 import { wheelAt } from './car-poses';
 import type { LapFault } from './faults';
 import { shiftPhone, startPhoneFault } from './phone-faults';
+import { propped, tilted, type Pose } from './pose';
 import type { Rig } from './rig';
 
 const LAP_HOLDS = 28;
@@ -23,6 +25,10 @@ function isDue({ kind, at }: LapFault, { step, holdsDone }: LapView): boolean {
     case 'skipped-wheel':
     case 'wrong-side':
       return station >= Math.floor(at * 8);
+    case 'prong-on-trim':
+      return step.kind === 'sill' && station >= Math.floor(at * 7);
+    case 'grit-on-floor':
+      return step.kind === 'floor' && station >= Math.floor(at * 8);
     case 'wheel-moved':
       return station >= 4 + Math.floor(at * 4);
     default:
@@ -78,11 +84,28 @@ export class LapMistakes {
     return kind === 'skipped-wheel' ? asked + 1 : asked;
   }
 
-  /** How far off the rim's plane this placing is. */
-  slipDeg(step: LapStep, struckNow: boolean): number {
-    if (stationOf(step) !== this.struckAt) return 0;
+  /** Where the prongs land, when they were meant for `pose`. */
+  misplaced(pose: Pose, step: LapStep, struckNow: boolean): Pose {
     const kind = this.fault?.kind;
-    const slipped = (kind === 'slip' && struckNow) || (kind === 'slip-every-try' && step.kind === 'B');
-    return slipped || kind === 'prong-on-tire' ? this.signedSize : 0;
+    if (stationOf(step) !== this.struckAt) return pose;
+    if (kind === 'grit-on-floor' && struckNow) return this.onGrit(pose);
+    const offPlane =
+      ((kind === 'slip' || kind === 'prong-on-trim') && struckNow) ||
+      (kind === 'slip-every-try' && step.kind === 'B') ||
+      (kind === 'prong-on-tire' && (step.kind === 'A' || step.kind === 'B'));
+    return offPlane ? tilted(pose, [0, this.signedSize, 0]) : pose;
+  }
+
+  misplacedInSeatCheck(pose: Pose, placings: number): Pose {
+    const { fault } = this;
+    return fault?.kind === 'grit-in-seat-check' && placings === Math.floor(fault.at * 2)
+      ? this.onGrit(pose)
+      : pose;
+  }
+
+  private onGrit(pose: Pose): Pose {
+    const { random, world } = this.rig;
+    const prong = random.pick([UNIT_X, UNIT_Y, UNIT_Z]);
+    return propped(pose, scale(prong, Math.abs(this.signedSize)), world.riseMm);
   }
 }

@@ -1,5 +1,3 @@
-import { toRotationVector } from '../inertial/rotation';
-import { add, DEG_PER_RAD, scale } from '../inertial/vector';
 import type { LapStep, LapView } from '../lap/view';
 import { carTruth, steeredRight, type Truth } from './car';
 import { headingAtDeg, onFloor, onSill, onWheel, wheelAt } from './car-poses';
@@ -8,7 +6,7 @@ import { Hands, MOST_PLACINGS, MOVE_S } from './hands';
 import { LapMistakes, stationOf } from './lap-mistakes';
 import { slide, type Script } from './motion';
 import { strikePhoneFault } from './phone-faults';
-import { liftedBy, tilted, turned, type Pose } from './pose';
+import { propped, tilted, turned, type Pose } from './pose';
 import type { Span } from './random';
 import { Rig } from './rig';
 import { SampleStream } from './stream';
@@ -80,7 +78,7 @@ class Walker {
       if (!seatCheck || outcome) return;
       const spinDeg = seatCheck === 'first' ? 0 : halfTurnDeg;
       const spot = onFloor(rig, mistakes.car, mistakes.stationFor(0), spinDeg, rig.world.placing.smoothMm);
-      yield* hands.place(spot, 'none', hands.timeFor(MOVE_S.reach));
+      yield* hands.place(mistakes.misplacedInSeatCheck(spot, placings), 'none', hands.timeFor(MOVE_S.reach));
       yield* hands.holdUntil(() => view().holdsTaken !== holdsTaken || view().seatCheck !== seatCheck, view);
     }
   }
@@ -107,7 +105,7 @@ class Walker {
 
     const usualS = this.usualMoveS(station, step);
     const moveS = hands.timeFor(usualS);
-    const pose = this.poseFor(step, station, mistakes.slipDeg(step, fault !== undefined));
+    const pose = mistakes.misplaced(this.poseFor(step, station), step, fault !== undefined);
     const fumble = !fault && rig.random.chance(rig.world.user.fumbleChance);
     this.station = station;
     this.lastKind = step.kind;
@@ -134,15 +132,14 @@ class Walker {
     return sameSide ? MOVE_S.alongCar : MOVE_S.roundCar;
   }
 
-  private poseFor(step: LapStep, station: number, slipDeg: number): Pose {
+  private poseFor(step: LapStep, station: number): Pose {
     const { rig } = this;
     const { car } = this.mistakes;
     if (step.kind === 'floor') return onFloor(rig, car, station, this.floorSpinDeg);
     if (step.kind === 'sill') return onSill(rig, car, station);
     const shimMm = wheelAt(station) === 'FL' ? (this.options.shimMm ?? 0) : 0;
     // Facing the left of the car, the nose is to the user's left.
-    const shimRad = toRotationVector(liftedBy([shimMm, 0, 0], rig.world.riseMm));
-    return tilted(onWheel(rig, car, station), add(scale(shimRad, DEG_PER_RAD), [0, slipDeg, 0]));
+    return propped(onWheel(rig, car, station), [shimMm, 0, 0], rig.world.riseMm);
   }
 
   /** On the way to another wheel. */

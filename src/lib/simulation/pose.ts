@@ -1,6 +1,6 @@
 import { PRONG } from '../bracket/dimensions';
 import { fromRotationVector, multiply, toRotationVector, transpose, type Mat3 } from '../inertial/rotation';
-import { add, RAD_PER_DEG, scale, subtract, ZERO, type Vec3 } from '../inertial/vector';
+import { add, DEG_PER_RAD, RAD_PER_DEG, scale, subtract, ZERO, type Vec3 } from '../inertial/vector';
 import type { Random } from './random';
 
 /**
@@ -58,6 +58,10 @@ export function liftedBy([leftMm, centreMm, rightMm]: Vec3, riseMm: number): Mat
   const aboutX = Math.atan2(centreMm - (leftMm + rightMm) / 2, riseMm);
   return fromRotationVector([aboutX, Math.atan2(leftMm - rightMm, PRONG.spanMm), 0]);
 }
+
+/** With something under its left, centre and right tips. */
+export const propped = (pose: Pose, liftsMm: Vec3, riseMm: number): Pose =>
+  tilted(pose, scale(toRotationVector(liftedBy(liftsMm, riseMm)), DEG_PER_RAD));
 
 export const seatedWithin = (random: Random, sigmaMm: number, riseMm: number): Mat3 =>
   liftedBy(random.vector(sigmaMm), riseMm);

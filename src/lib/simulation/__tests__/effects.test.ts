@@ -118,7 +118,8 @@ describe('the car', () => {
 
   it('seats a prong 0.3 mm off on a rough floor, which is 0.09° over the span', () => {
     const cars = placings('rough-floor', twiceOnFloor);
-    expectAbout(rms(cars.flatMap(({ at }) => at.map(({ left }) => left))), 0.087);
+    // Laid 6° off square, it also shows a tenth of the 0.47° that it is off over the rise.
+    expectAbout(rms(cars.flatMap(({ at }) => at.map(({ left }) => left))), Math.hypot(0.087, 0.049));
   });
 
   it('tilts an uneven floor the same way at each visit', () => {
