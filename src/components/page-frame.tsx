@@ -1,9 +1,10 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { type ReactElement, type ReactNode, useContext } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { palette, size, space } from '@/constants/tokens';
+import { useKeyboardClosed } from '@/hooks/use-keyboard-closed';
 import { goBack } from '@/services/go-back';
 
 import { AppText } from './app-text';
@@ -26,8 +27,16 @@ export interface PageFrameProps {
 export function PageFrame({ back = 'Back', corner, footer, children }: PageFrameProps): ReactElement {
   const insets = useSafeAreaInsets();
   const inTab = useContext(BottomTabBarHeightContext) !== undefined;
+  const top = useSafeAreaFrame().y;
+  // Android reports a closed keyboard as starting above the screen's foot, and the view would keep room for it.
+  const keyboardClosed = useKeyboardClosed();
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.page}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      enabled={!keyboardClosed}
+      keyboardVerticalOffset={top}
+      style={styles.page}
+    >
       <View
         role="main"
         style={[styles.column, { paddingTop: insets.top, paddingBottom: inTab ? 0 : insets.bottom }]}

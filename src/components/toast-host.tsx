@@ -7,17 +7,17 @@ import { palette, size, space } from '@/constants/tokens';
 
 import { Notice } from './notice';
 
-/** Good news is brief and takes the top bar's place. An error stays longer, so it leaves Back in sight. */
+/** Each sits under the top bar, which leaves Back in sight. Good news lets taps through. */
 const TOASTS: ToastConfig = {
   success: ({ text1, isVisible }) =>
     isVisible && (
-      <View style={[styles.toast, styles.overBar]}>
+      <View style={[styles.toast, styles.passive]}>
         <Notice tone="good" message={text1} />
       </View>
     ),
   error: ({ text1, isVisible }) =>
     isVisible && (
-      <View style={[styles.toast, styles.underBar]}>
+      <View style={styles.toast}>
         <Notice tone="bad" message={text1} />
       </View>
     ),
@@ -25,7 +25,7 @@ const TOASTS: ToastConfig = {
 
 /** Mounted once, at the root. */
 export function ToastHost(): ReactElement {
-  return <Toast config={TOASTS} topOffset={useSafeAreaInsets().top} />;
+  return <Toast config={TOASTS} topOffset={useSafeAreaInsets().top + size.target + space.gap} />;
 }
 
 const styles = StyleSheet.create({
@@ -35,7 +35,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.page,
     paddingVertical: space.tight,
     backgroundColor: palette.page,
+    boxShadow: `0 12px 16px 0 ${palette.page}`,
   },
-  overBar: { pointerEvents: 'none' },
-  underBar: { marginTop: size.target + space.gap, boxShadow: `0 12px 16px 8px ${palette.page}` },
+  passive: { pointerEvents: 'none' },
 });
