@@ -8,7 +8,7 @@ export const FIELD_LIMITS = {
   plate: 15,
   vin: 25,
   odometer: 15,
-  specText: 60,
+  specText: 120,
   customerName: 60,
   phone: 30,
   email: 80,

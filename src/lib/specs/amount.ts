@@ -10,6 +10,8 @@ export type PlainUnit = (typeof PLAIN_UNITS)[number];
 /** A size as written, without its sign. Degrees with minutes are 'sexagesimal', and held in degrees. */
 export interface Amount {
   size: Decimal;
+  /** The place of its last digit, in the same unit. */
+  step: number;
   unit?: PlainUnit | 'minutes' | 'sexagesimal';
 }
 
@@ -26,23 +28,30 @@ function readNumber(text: string): Decimal {
   if (!text.includes('/')) return new Decimal(text);
   const [parts, count, whole = 0] = text.split(/[ /]/).map(Number).reverse();
   if (!FRACTION_PARTS.includes(parts) || count >= parts) {
-    throw new SpecProblem(
-      `Is ${text} a fraction or two limits? Use a decimal, or put "to" between the limits.`,
-    );
+    throw new SpecProblem('Is that a fraction or two limits? Use a decimal, or put "to" between the limits.');
   }
   return Decimal.div(count, parts).plus(whole);
 }
 
+/** Fractions are printed to the nearest sixteenth or better. */
+const stepOf = (text: string): number =>
+  text.includes('/')
+    ? 1 / Math.max(16, Number(text.split('/')[1]))
+    : 10 ** -(text.split('.')[1]?.length ?? 0);
+
+const sized = (text: string): Amount => ({ size: readNumber(text), step: stepOf(text) });
+
 function readAngle(degrees?: string, minutes?: string, seconds?: string): Amount {
-  if (!minutes && !seconds) return { size: readNumber(degrees!), unit: 'degrees' };
+  if (!minutes && !seconds) return { ...sized(degrees!), unit: 'degrees' };
   const [d, m, s] = [degrees, minutes, seconds].map((part) => readNumber(part ?? '0'));
   if (!d.isInteger())
     throw new SpecProblem('Use decimal degrees, or whole degrees with minutes, but not both.');
   if ((degrees && m.gte(60)) || s.gte(60)) throw new SpecProblem('Minutes and seconds go up to 59.');
   const allMinutes = s.div(60).plus(m);
+  const step = seconds ? stepOf(seconds) / 60 : stepOf(minutes!);
   return degrees
-    ? { size: allMinutes.div(60).plus(d), unit: 'sexagesimal' }
-    : { size: allMinutes, unit: 'minutes' };
+    ? { size: allMinutes.div(60).plus(d), step: step / 60, unit: 'sexagesimal' }
+    : { size: allMinutes, step, unit: 'minutes' };
 }
 
 /** The amount at the start of tidied text and how many characters it takes, or null if none is there. */
@@ -50,9 +59,8 @@ export function leadingAmount(text: string): { amount: Amount; length: number } 
   const match = AMOUNT.exec(text);
   if (!match) return null;
   const [{ length }, distance, mark, degrees, minutes, seconds, plain] = match;
-  if (plain) return { length, amount: { size: readNumber(plain) } };
-  if (distance)
-    return { length, amount: { size: readNumber(distance), unit: mark === 'mm' ? 'mm' : 'inches' } };
+  if (plain) return { length, amount: sized(plain) };
+  if (distance) return { length, amount: { ...sized(distance), unit: mark === 'mm' ? 'mm' : 'inches' } };
   return { length, amount: readAngle(degrees, minutes, seconds) };
 }
 
@@ -60,18 +68,21 @@ export function leadingAmount(text: string): { amount: Amount; length: number } 
 export function fillUnits(amounts: Amount[], plainUnit: PlainUnit): Required<Amount>[] {
   const written = [...new Set(amounts.flatMap(({ unit }) => unit ?? []))];
   const unclear = written.length > 1 || written[0] === 'minutes' || written[0] === 'sexagesimal';
-  return amounts.map(({ size, unit }) => {
+  return amounts.map(({ size, step, unit }) => {
     if (!unit && unclear && !size.isZero())
-      throw new SpecProblem(`What unit is ${size} in? Add ° or ' to it.`);
-    return { size, unit: unit ?? written[0] ?? plainUnit };
+      throw new SpecProblem("One number has no unit. Add ° or ' to it.");
+    const filled = unit ?? written[0] ?? plainUnit;
+    // No manual rounds to a whole degree or inch, and a zero is a zero.
+    const exact = size.isZero() || (step === 1 && filled !== 'mm' && filled !== 'minutes');
+    return { size, step: exact ? 0 : step, unit: filled };
   });
 }
 
-export const isDistance = ({ unit }: Amount): boolean => unit === 'mm' || unit === 'inches';
+export const isDistance = ({ unit }: Pick<Amount, 'unit'>): boolean => unit === 'mm' || unit === 'inches';
 
 export function amountToDeg({ size, unit }: Required<Amount>, diameterMm: () => number): Decimal {
   if (unit === 'minutes') return size.div(60);
-  if (!isDistance({ size, unit })) return size;
+  if (!isDistance({ unit })) return size;
   const lengthMm = unit === 'mm' ? size.toNumber() : inchesToMm(size.toNumber());
   return new Decimal(toeLengthToDeg(lengthMm, diameterMm()));
 }

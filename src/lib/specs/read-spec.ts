@@ -1,13 +1,13 @@
-import Decimal from 'decimal.js';
-
-import { formatSigned, formatSize } from '../alignment/format';
-import type { Range } from '../alignment/spec';
+import { difference, mmToInches, sum } from '../alignment/angle';
+import { DEFAULT_TOE_DISPLAY, formatSize, type ToeDisplay } from '../alignment/format';
+import { eitherSide, type Range } from '../alignment/spec';
 import { LIMITS } from '../limits';
-import { amountToDeg, fillUnits, isDistance, type PlainUnit } from './amount';
-import { readDiameterMm } from './diameter';
+import { impliedDiameterMm, isLengthForm, limitsDegOf, requireAgreement } from './agreement';
+import { isDistance, type PlainUnit } from './amount';
+import { readDiameterMm, sizeIn } from './diameter';
+import { type Form, formsOf } from './forms';
 import { SpecProblem } from './problem';
 import { scan, type SpecKind } from './scan';
-import { limitsOf } from './shapes';
 import { tidy } from './tidy';
 
 /** How the manual states toe, where the text itself does not say. */
@@ -17,12 +17,16 @@ export interface ToeConvention {
   diameterMm?: number;
 }
 
-export interface ToeReading {
-  /** The axle's total. */
+export interface SpecReading {
+  /** For toe, the axle's total. */
   range: Range;
-  perWheel: boolean;
+  /** The tolerance that was put around a single target. */
+  proposedDeg?: number;
+  perWheel?: boolean;
   /** Set when the spec was a length. */
   diameterMm?: number;
+  /** Set when toe was not in decimal degrees. */
+  display?: ToeDisplay;
 }
 
 export const NEEDS_DIAMETER =
@@ -30,62 +34,85 @@ export const NEEDS_DIAMETER =
 
 const LONGEST_TEXT = 200;
 /** Past these, a unit has been left out or mistaken. */
-const LARGEST_DEG: Record<SpecKind, number> = { toe: 3, camber: LIMITS.wheelTiltDeg, thrust: 1.5 };
+const LARGEST_DEG: Record<SpecKind, number> = {
+  toe: 3,
+  camber: LIMITS.wheelTiltDeg,
+  'cross camber': 3,
+  thrust: 1.5,
+};
+/** For a target that comes with no tolerance. Each is wider than a good lap's own ±. */
+const PROPOSED_DEG: Record<SpecKind, number> = { toe: 0.1, camber: 0.25, 'cross camber': 0.5, thrust: 0.1 };
 
-const PER_WHEEL = /(per|each) (wheel|side)|each|individual/;
-const TOTAL = /total/;
-const DIAMETER = /(?:\bat\b|@)(.*)$/;
-const UNSIZED_DIAMETER = /^ ?(the )?(tire|tyre|rim) ?$/;
+const DIAMETER = /\(?(?:\b(?:measured )?(?:at|on)\b|@)(.*)$/;
 
-function refuseAmbiguity(text: string, shape: string, kind: SpecKind): void {
-  if (/\d.*\( ?[+-]?[\d.]/.test(text) && !/^[^N]*N[io]?[+-]N\/?[+-]N$/.test(shape)) {
-    throw new SpecProblem('This gives the spec in two forms. Keep one, without the brackets.');
-  }
-  if (/° ?\d+(?![\d.]| ?['"])/.test(text))
-    throw new SpecProblem("Is the number after ° minutes? Add ' to it.");
+function refuseUnclearNumbers(text: string): void {
+  if (/\d ?° ?\d+(?![\d.]| ?['"°])/.test(text))
+    throw new SpecProblem("Is the number after the degrees in minutes? Add ' to it.");
   if (/(^|[^\d./])[1-9]-\d+\//.test(text)) {
     throw new SpecProblem('Is the dash part of a fraction or a range? Write 1 1/2, or use "to".');
   }
+}
+
+function refuseUnclearDash(text: string, { shape }: Form, kind: SpecKind): void {
   // Camber is mostly negative at both ends, so "-0.5-1.5" may mean either; for toe it is out to in.
-  const dashMayBeMinus = /\S -[\d.]/.test(text) || (kind === 'camber' && shape.startsWith('-'));
-  if (/^[^N]*N[io]?-N[io]?$/.test(shape) && dashMayBeMinus) {
+  const dashMayBeMinus =
+    /[\d°'")a-z] -[\d.]/.test(text.replace(/^\D*/, '')) || (kind === 'camber' && shape.startsWith('-'));
+  if (/^[^N]*N[io]?-N[io]?(n.*)?$/.test(shape) && dashMayBeMinus) {
     throw new SpecProblem('Is the dash before the second number a minus? Put "to" between the limits.');
   }
 }
 
-function readLimitsDeg(
+/** The form to go by, once any second one is found to agree. An angle outranks a length: it needs no diameter. */
+function readForm(
   text: string,
+  typed: string,
   kind: SpecKind,
-  plainUnit: PlainUnit,
-  diameterMm: () => number,
-): number[] {
-  const { shape, amounts } = scan(text, kind, plainUnit);
-  refuseAmbiguity(text, shape, kind);
-  const filled = fillUnits(amounts, plainUnit);
-  if (kind !== 'toe' && filled.some(isDistance))
+  convention: ToeConvention,
+  statedMm?: number,
+): Form {
+  refuseUnclearNumbers(text);
+  const [first, second] = formsOf(scan(text, typed, kind, convention.plainUnit));
+  refuseUnclearDash(text, first, kind);
+  if (kind !== 'toe' && [first, second].some((form) => form && isLengthForm(form)))
     throw new SpecProblem(`Give ${kind} as an angle, not a length.`);
+  if (!second) return first;
 
-  const limits = limitsOf(
-    shape,
-    filled.map((amount) => amountToDeg(amount, diameterMm)),
-  );
-  const largestDeg = Decimal.max(...limits.map((limit) => limit.abs())).toNumber();
+  if (isLengthForm(first) === isLengthForm(second)) {
+    requireAgreement([first, second], () => neededDiameterMm(convention));
+    return first;
+  }
+  const [length, angle] = isLengthForm(first) ? [first, second] : [second, first];
+  const diameterMm = statedMm ?? impliedDiameterMm(length, angle);
+  requireAgreement([first, second], () => diameterMm);
+  return angle;
+}
+
+function neededDiameterMm({ diameterMm }: ToeConvention): number {
+  if (diameterMm === undefined) throw new SpecProblem(NEEDS_DIAMETER);
+  return diameterMm;
+}
+
+function plausibleLimitsDeg(form: Form, kind: SpecKind, convention: ToeConvention): number[] {
+  const limitsDeg = limitsDegOf(form, () => neededDiameterMm(convention));
+  const largestDeg = Math.max(...limitsDeg.map(Math.abs));
   if (largestDeg > LARGEST_DEG[kind]) {
     throw new SpecProblem(
       `That reads as ${formatSize(largestDeg)}, too much for ${kind}. Check the unit: minutes need a '.`,
     );
   }
-  // Adding zero turns a negative zero into a plain one.
-  return limits.map((limit) => limit.toNumber() + 0).sort((a, b) => a - b);
+  return limitsDeg;
 }
 
-function asRange([minDeg, maxDeg = minDeg]: number[]): Range {
-  if (minDeg === maxDeg) {
-    throw new SpecProblem(
-      `That is one value, ${formatSigned(minDeg)}. Add "to" and the other limit, or a ± tolerance.`,
-    );
-  }
-  return { minDeg, maxDeg };
+function rangeOrTarget([minDeg, maxDeg]: number[], kind: SpecKind, { shape }: Form): SpecReading {
+  if (minDeg === maxDeg)
+    throw new SpecProblem('Both limits are the same. Type it once, or give a ± tolerance.');
+  if (maxDeg !== undefined) return { range: { minDeg, maxDeg } };
+  if (/[lh]/.test(shape)) throw new SpecProblem('That is one limit. Add the other.');
+  const proposedDeg = PROPOSED_DEG[kind];
+  return {
+    range: { minDeg: difference(minDeg, proposedDeg), maxDeg: sum(minDeg, proposedDeg) },
+    proposedDeg,
+  };
 }
 
 function tidyWithinLimit(text: string): string {
@@ -93,36 +120,72 @@ function tidyWithinLimit(text: string): string {
   return tidy(text);
 }
 
-const readAngleDeg = (text: string, kind: SpecKind): number[] =>
-  readLimitsDeg(tidyWithinLimit(text), kind, 'degrees', () => NaN);
-
-/** Toe as a manual prints it. Words in the text outrank the convention. Throws a SpecProblem. */
-export function readToe(text: string, convention: ToeConvention): ToeReading {
-  const tidied = tidyWithinLimit(text);
-  if (PER_WHEEL.test(tidied) && TOTAL.test(tidied))
-    throw new SpecProblem('Is this per wheel or the total? Keep one.');
-  const perWheel = PER_WHEEL.test(tidied) || (convention.perWheel && !TOTAL.test(tidied));
-  const spec = tidied.replace(PER_WHEEL, '').replace(TOTAL, '');
-  const stated = DIAMETER.exec(spec)?.[1];
-  const knownMm = stated && !UNSIZED_DIAMETER.test(stated) ? readDiameterMm(stated) : convention.diameterMm;
-
-  let diameterMm: number | undefined;
-  const limitsDeg = readLimitsDeg(spec.replace(DIAMETER, '').trim(), 'toe', convention.plainUnit, () => {
-    if (knownMm === undefined) throw new SpecProblem(NEEDS_DIAMETER);
-    diameterMm = knownMm;
-    return knownMm;
-  });
-  const { minDeg, maxDeg } = asRange(limitsDeg);
-  const wheels = perWheel ? 2 : 1;
-  return { range: { minDeg: wheels * minDeg, maxDeg: wheels * maxDeg }, perWheel, diameterMm };
+function displayOf({ amounts }: Form, diameterMm?: number): ToeDisplay | undefined {
+  const length = amounts.find(isDistance);
+  if (length) return { unit: length.unit === 'mm' ? 'mm' : 'inches', diameterIn: mmToInches(diameterMm!) };
+  if (amounts.some(({ unit }) => unit !== 'degrees')) return { ...DEFAULT_TOE_DISPLAY, unit: 'minutes' };
 }
 
-export const readCamber = (text: string): Range => asRange(readAngleDeg(text, 'camber'));
+/** Toe as a manual prints it. Words in the text outrank the convention. Throws a SpecProblem. */
+export function readToe(typed: string, sheet: ToeConvention): SpecReading {
+  const tidied = tidyWithinLimit(typed);
+  const [each, total] = [/\beach\b/, /\btotal\b/].map((word) => word.test(tidied));
+  if (each && total) throw new SpecProblem('Is this per wheel or the total? Keep one.');
+  const perWheel = each || (sheet.perWheel && !total);
+  const spec = tidied.replace(/(?:- )?\b(?:each|total)\b/g, '');
+  const stated = sizeIn(DIAMETER.exec(spec)?.[1] ?? '');
+  const statedMm = stated ? readDiameterMm(stated) : undefined;
+  const convention = { ...sheet, diameterMm: statedMm ?? sheet.diameterMm };
+  const text = spec.replace(DIAMETER, '').trim();
 
-/** The largest thrust angle allowed to either side. */
-export function readThrustMaxDeg(text: string): number {
-  const [minDeg, maxDeg = -minDeg] = readAngleDeg(text, 'thrust');
-  if (minDeg !== -maxDeg || maxDeg === 0)
+  const form = readForm(text, typed, 'toe', convention, statedMm);
+  // Owners write a lone "2" for millimetres and "1/16" for inches, and seldom for degrees.
+  const [lone, ...others] = form.amounts;
+  if (
+    others.length === 0 &&
+    lone?.unit === 'degrees' &&
+    !text.includes('°') &&
+    (lone.size.gte(1) || text.includes('/'))
+  )
+    throw new SpecProblem('Is that in degrees, minutes, mm or inches? Add its unit.');
+  const totalsDeg = plausibleLimitsDeg(form, 'toe', convention).map((deg) => (perWheel ? 2 * deg : deg));
+  const diameterMm = isLengthForm(form) ? convention.diameterMm : undefined;
+  return {
+    ...rangeOrTarget(totalsDeg, 'toe', form),
+    perWheel,
+    diameterMm,
+    display: displayOf(form, diameterMm),
+  };
+}
+
+function readAngle(typed: string, kind: SpecKind): [limitsDeg: number[], form: Form] {
+  const inDegrees: ToeConvention = { plainUnit: 'degrees', perWheel: false };
+  const form = readForm(tidyWithinLimit(typed), typed, kind, inDegrees);
+  return [plausibleLimitsDeg(form, kind, inDegrees), form];
+}
+
+export function readCamber(typed: string): SpecReading {
+  const [limitsDeg, form] = readAngle(typed, 'camber');
+  return rangeOrTarget(limitsDeg, 'camber', form);
+}
+
+/** For cross camber and thrust, one number above zero is the limit to either side. */
+function readDifference(typed: string, kind: SpecKind): SpecReading {
+  const [limitsDeg, form] = readAngle(typed, kind);
+  const [deg] = limitsDeg;
+  if (limitsDeg.length > 1 || deg === 0 || form.shape.includes('n'))
+    return rangeOrTarget(limitsDeg, kind, form);
+  if (deg < 0 || form.shape.includes('l'))
+    throw new SpecProblem('Give both limits, or one for both sides with a ±.');
+  return { range: eitherSide(deg) };
+}
+
+/** Left less right. */
+export const readCrossCamber = (typed: string): SpecReading => readDifference(typed, 'cross camber');
+
+export function readThrust(typed: string): SpecReading {
+  const reading = readDifference(typed, 'thrust');
+  if (reading.range.minDeg !== -reading.range.maxDeg)
     throw new SpecProblem('Give one limit for both sides, such as ±0.15°.');
-  return Math.abs(maxDeg);
+  return reading;
 }

@@ -8,6 +8,7 @@ const VALUE = '([io]?)([+-]?)N([io]?)';
 const ONE_VALUE = new RegExp(`^${VALUE}$`);
 const TOLERANCE = new RegExp(`^${VALUE}±N([io]?)$`);
 const UNEVEN_TOLERANCE = new RegExp(`^${VALUE}(\\+N/?-N|-N/?\\+N)$`);
+const THREE_COLUMNS = /^([+-]?)N\/?([+-]?)N\/?([+-]?)N$/;
 const TWO_LIMITS = new RegExp(`^${VALUE}[~-]${VALUE}$`);
 
 function signed(size: Decimal, sign: string, directions: string): Decimal {
@@ -34,8 +35,16 @@ function twoLimits(match: RegExpExecArray, [first, second]: Decimal[]): Decimal[
   return [signed(first, firstSign, firstWord), signed(second, secondSign, secondWord)];
 }
 
-/** The one or two limits that a scanned shape states, from the sizes of its amounts. */
-export function limitsOf(shape: string, sizes: Decimal[]): Decimal[] {
+/** Three numbers with no labels are a table's columns if the middle one is about halfway between the others. */
+function centeredColumns(shape: string, sizes: Decimal[]): Decimal[] | null {
+  const match = THREE_COLUMNS.exec(shape);
+  if (!match) return null;
+  const [low, middle, high] = sizes.map((size, column) => (match[column + 1] === '-' ? size.neg() : size));
+  const offCenter = low.plus(high).div(2).minus(middle).abs();
+  return offCenter.lt(high.minus(low).abs().div(5)) ? [low, high] : null;
+}
+
+function unlabelledLimits(shape: string, sizes: Decimal[]): Decimal[] {
   const [first, second, third] = sizes;
   if (shape === '±N') return [first.neg(), first];
 
@@ -48,7 +57,13 @@ export function limitsOf(shape: string, sizes: Decimal[]): Decimal[] {
     return [nominal.minus(second), nominal.plus(second)];
   }
 
+  const columns = centeredColumns(shape, sizes);
   const uneven = UNEVEN_TOLERANCE.exec(shape);
+  if (columns && uneven)
+    throw new SpecProblem(
+      'Are these three columns, or a target and its tolerances? Put "to" between the limits.',
+    );
+  if (columns) return columns;
   if (uneven) {
     if (shape.includes('o'))
       throw new SpecProblem('Which way does the plus go here? Type the two limits instead.');
@@ -61,4 +76,24 @@ export function limitsOf(shape: string, sizes: Decimal[]): Decimal[] {
   if (range) return twoLimits(range, sizes);
 
   throw new SpecProblem('Put "to" between two limits, or ± (or +/-) before a tolerance.');
+}
+
+/** The one or two limits that a shape states, from the sizes of its amounts. A labelled nominal must lie between. */
+export function limitsOf(shape: string, sizes: Decimal[]): Decimal[] {
+  const labelsTrail = /[lnh]$/.test(shape) && !/^[lnh]/.test(shape);
+  const columns = shape.match(labelsTrail ? /[^lnh]*[lnh]/g : /[lnh]?[^lnh]+/g) ?? [''];
+  const unread = [...sizes];
+  const [limits, nominals]: Decimal[][] = [[], []];
+  for (const column of columns) {
+    const bare = column
+      .replace(/[lnh]/, '')
+      .replace(columns.length > 1 ? /^[/~]+|[/~]+$/g : /^\/+|\/+$/g, '');
+    const values = unlabelledLimits(bare, unread.splice(0, bare.split('N').length - 1));
+    (column.includes('n') && values.length === 1 ? nominals : limits).push(...values);
+  }
+  if (columns.length === 1) return [...limits, ...nominals];
+  if (limits.length !== 2 || nominals.length > 1) throw new SpecProblem('Give one minimum and one maximum.');
+  if (nominals.some((nominal) => limits[0].minus(nominal).times(limits[1].minus(nominal)).gt(0)))
+    throw new SpecProblem('The nominal is not between the two limits. Check their signs.');
+  return limits;
 }

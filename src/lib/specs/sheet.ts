@@ -1,93 +1,132 @@
 import { z } from 'zod';
 
-import { formatRange } from '../alignment/format';
-import { eitherSide, GENERIC_SPEC, type Range, type VehicleSpec } from '../alignment/spec';
+import { formatInterval, formatRange, type ToeDisplay } from '../alignment/format';
+import { GENERIC_SPEC, SPEC_LINES, type SpecLine, type VehicleSpec } from '../alignment/spec';
+import { type Axle, perAxle } from '../alignment/wheels';
 import { PLAIN_UNITS } from './amount';
 import { readDiameterMm } from './diameter';
-import { attempt, type Reading } from './problem';
-import { NEEDS_DIAMETER, readCamber, readThrustMaxDeg, readToe } from './read-spec';
+import { rangeOf } from './lines';
+import { attempt, type Reading, SpecProblem } from './problem';
+import {
+  NEEDS_DIAMETER,
+  readCamber,
+  readCrossCamber,
+  readThrust,
+  readToe,
+  type SpecReading,
+} from './read-spec';
+
+const typed = z.string().catch('');
 
 /** A vehicle's specs as the user typed them. What a stored sheet lacks comes back blank. */
 export const specSheetSchema = z.object({
   toeUnit: z.enum(PLAIN_UNITS).catch('degrees'),
   toePerWheel: z.boolean().catch(false),
-  diameter: z.string().catch(''),
-  frontToe: z.string().catch(''),
-  frontCamber: z.string().catch(''),
-  rearToe: z.string().catch(''),
-  rearCamber: z.string().catch(''),
-  thrust: z.string().catch(''),
+  diameter: typed,
+  /** The camber lines are then the left wheels'. */
+  camberBySide: z.boolean().catch(false),
+  frontToe: typed,
+  frontCamber: typed,
+  frontRightCamber: typed,
+  frontCrossCamber: typed,
+  rearToe: typed,
+  rearCamber: typed,
+  rearRightCamber: typed,
+  rearCrossCamber: typed,
+  thrust: typed,
 });
 export type SpecSheet = z.infer<typeof specSheetSchema>;
 
-export const SPEC_LINES = ['frontToe', 'frontCamber', 'rearToe', 'rearCamber', 'thrust'] as const;
-export type SpecLine = (typeof SPEC_LINES)[number];
+export type SheetLine = SpecLine | `${Axle}RightCamber`;
+export const SHEET_LINES: SheetLine[] = [...SPEC_LINES, 'frontRightCamber', 'rearRightCamber'];
 
-export const SPEC_LINE_NAMES: Record<SpecLine, string> = {
-  frontToe: 'Front toe',
-  frontCamber: 'Front camber',
-  rearToe: 'Rear toe',
-  rearCamber: 'Rear camber',
-  thrust: 'Thrust angle',
-};
+/** What a line holds when the manual gives none. */
+export const GENERIC = 'generic';
+export const NEEDS_RANGE = 'Type the range.';
 
-export const rangesOf = ({ front, rear, thrustMaxDeg }: VehicleSpec): Record<SpecLine, Range> => ({
-  frontToe: front.totalToe,
-  frontCamber: front.camber,
-  rearToe: rear.totalToe,
-  rearCamber: rear.camber,
-  thrust: eitherSide(thrustMaxDeg),
-});
+const isRightCamber = (line: SheetLine): line is `${Axle}RightCamber` => line.endsWith('RightCamber');
 
-export const isToeLine = (line: SpecLine): boolean => line.endsWith('Toe');
+/** Null for a right wheel that shares the left one's range. */
+type Understood = (SpecReading & { generic?: boolean }) | null;
 
-/** A line's generic target as it would be typed, for a manual that gives none. It reads the same under any convention. */
-export const genericText = (line: SpecLine): string =>
-  `${formatRange(rangesOf(GENERIC_SPEC)[line])}${isToeLine(line) ? ' total' : ''}`;
-
-/** A line's range, and the words that say how it was understood. */
-interface Understood {
-  range: Range;
-  echo: string;
+function readCamberLine(text: string, bySide: boolean): SpecReading {
+  if (!bySide && /\b(left|right|lh|rh)\b/i.test(text.replace(/left and right/i, '')))
+    throw new SpecProblem('Turn on “Camber differs by side”, and give each side its own line.');
+  return readCamber(text);
 }
 
-function understand(sheet: SpecSheet, line: SpecLine, diameterMm?: number): Understood {
-  if (!isToeLine(line)) {
-    const range = line === 'thrust' ? eitherSide(readThrustMaxDeg(sheet[line])) : readCamber(sheet[line]);
-    return { range, echo: formatRange(range) };
-  }
-  const toe = readToe(sheet[line], { plainUnit: sheet.toeUnit, perWheel: sheet.toePerWheel, diameterMm });
-  const doubled = toe.perWheel ? ', twice the figure for one wheel' : '';
-  const across = toe.diameterMm ? `, from a length at ${Math.round(toe.diameterMm)} mm diameter` : '';
-  return { range: toe.range, echo: `${formatRange(toe.range)} total${doubled}${across}` };
+function understand(sheet: SpecSheet, line: SheetLine, diameterMm?: number): Understood {
+  const text = sheet[line].trim();
+  if (isRightCamber(line)) return sheet.camberBySide && text ? readCamber(text) : null;
+  const isCross = line.endsWith('CrossCamber');
+  if (text.toLowerCase() === GENERIC || (isCross && !text))
+    return { range: rangeOf(GENERIC_SPEC, line), generic: true };
+  if (!text) throw new SpecProblem(NEEDS_RANGE);
+  if (isCross) return readCrossCamber(text);
+  if (line === 'thrust') return readThrust(text);
+  if (line.endsWith('Camber')) return readCamberLine(text, sheet.camberBySide);
+  return readToe(text, { plainUnit: sheet.toeUnit, perWheel: sheet.toePerWheel, diameterMm });
+}
+
+/** The words that say how a line was understood. */
+export function echoOf(line: SheetLine, understood: Understood): string {
+  if (!understood) return 'Left empty, it is the same as the left.';
+  const { range, generic, perWheel, diameterMm, proposedDeg } = understood;
+  return [
+    `${generic ? 'Generic:' : 'Read as'} ${formatRange(range)}`,
+    line.endsWith('Toe') && ' total',
+    line.endsWith('CrossCamber') && ', left less right',
+    perWheel && ', twice the figure for one wheel',
+    diameterMm && `, from a length at ${Math.round(diameterMm)} mm diameter`,
+    proposedDeg && `. ${formatInterval(proposedDeg)} is a proposed tolerance: add ± to set your own.`,
+  ]
+    .filter(Boolean)
+    .join('');
 }
 
 export interface SheetReading {
-  lines: Record<SpecLine, Reading<Understood>>;
+  lines: Record<SheetLine, Reading<Understood>>;
   /** Null while no line depends on the diameter field. */
   diameterMm: Reading<number> | null;
+  /** The unit that toe was typed in, with a length's diameter. Null for decimal degrees. */
+  toeDisplay: ToeDisplay | null;
   /** Null until every line can be read. */
   spec: VehicleSpec | null;
 }
 
-export function readSheet(sheet: SpecSheet): SheetReading {
-  const readLine = (line: SpecLine, diameterMm?: number): Reading<Understood> =>
-    sheet[line].trim() ? attempt(() => understand(sheet, line, diameterMm)) : { problem: 'Type the range.' };
-
-  const needsDiameter = SPEC_LINES.some((line) => readLine(line).problem === NEEDS_DIAMETER);
-  const diameterMm = needsDiameter ? attempt(() => readDiameterMm(sheet.diameter)) : null;
-  const lines = Object.fromEntries(
-    SPEC_LINES.map((line) => [line, readLine(line, diameterMm?.value)]),
-  ) as SheetReading['lines'];
-  if (SPEC_LINES.some((line) => lines[line].problem)) return { lines, diameterMm, spec: null };
-
-  const range = (line: SpecLine): Range => lines[line].value!.range;
-  const spec: VehicleSpec = {
+function specOf(lines: SheetReading['lines']): VehicleSpec {
+  const axles = perAxle((axle) => ({
+    totalToe: lines[`${axle}Toe`].value!.range,
+    camber: lines[`${axle}Camber`].value!.range,
+    rightCamber: lines[`${axle}RightCamber`].value?.range ?? null,
+    crossCamber: lines[`${axle}CrossCamber`].value!.range,
+  }));
+  return {
     mode: 'custom',
-    genericLines: ['frontCrossCamber', 'rearCrossCamber'],
-    front: { ...GENERIC_SPEC.front, totalToe: range('frontToe'), camber: range('frontCamber') },
-    rear: { ...GENERIC_SPEC.rear, totalToe: range('rearToe'), camber: range('rearCamber') },
-    thrustMaxDeg: range('thrust').maxDeg,
+    ...axles,
+    thrustMaxDeg: lines.thrust.value!.range.maxDeg,
+    genericLines: SPEC_LINES.filter((line) => lines[line].value!.generic),
   };
-  return { lines, diameterMm, spec };
+}
+
+export function readSheet(sheet: SpecSheet): SheetReading {
+  const diameter = attempt(() => readDiameterMm(sheet.diameter));
+  let needsDiameter = false;
+  function readLine(line: SheetLine): Reading<Understood> {
+    const reading = attempt(() => understand(sheet, line));
+    if (reading.problem !== NEEDS_DIAMETER) return reading;
+    needsDiameter = true;
+    return attempt(() => understand(sheet, line, diameter.value));
+  }
+
+  const lines = Object.fromEntries(
+    SHEET_LINES.map((line) => [line, readLine(line)]),
+  ) as SheetReading['lines'];
+  const toes = [lines.frontToe.value, lines.rearToe.value];
+  return {
+    lines,
+    diameterMm: needsDiameter ? diameter : null,
+    toeDisplay: (toes.find((toe) => toe?.diameterMm) ?? toes.find((toe) => toe?.display))?.display ?? null,
+    spec: SHEET_LINES.some((line) => lines[line].problem) ? null : specOf(lines),
+  };
 }

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { toeDisplaySchema } from '@/lib/alignment/format';
 import { DEFAULT_STEERING_RATIO, GENERIC_SPEC, vehicleSpecSchema } from '@/lib/alignment/spec';
 import { rimsSchema } from '@/lib/bracket/rims';
+import { withSpecUpgraded } from '@/lib/specs/upgrade';
 import { limitedText } from '../field-limits';
 import { carAccountSchema } from './car-account';
 import { id, moment } from './fields';
@@ -30,9 +31,14 @@ export const vehicleFieldsSchema = z.object({
 });
 export type VehicleFields = z.input<typeof vehicleFieldsSchema>;
 
-export const vehicleSchema = vehicleFieldsSchema.extend({
-  id,
-  createdAt: moment,
-  account: carAccountSchema.optional(),
-});
+export const vehicleSchema = z.preprocess(
+  withSpecUpgraded,
+  vehicleFieldsSchema.extend({
+    id,
+    createdAt: moment,
+    account: carAccountSchema.optional(),
+    /** The user chose it to stay in use on a plan that does not cover every vehicle. */
+    keptInUse: z.boolean().default(false),
+  }),
+);
 export type Vehicle = z.infer<typeof vehicleSchema>;
