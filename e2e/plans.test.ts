@@ -1,8 +1,8 @@
-import { subDays } from 'date-fns';
+import { addDays, subDays } from 'date-fns';
 import { expect, test } from 'vitest';
 
 import { expectAccessible } from './support/access';
-import { screenshot, see, shown, tap } from './support/actions';
+import { pathOf, screenshot, see, shown, tap } from './support/actions';
 import { LARGE_PHONE, openApp } from './support/browser';
 import { seed } from './support/seed';
 
@@ -34,17 +34,27 @@ test('purchases raise the plan, outlast a restart, and come back with Restore', 
     'Buy Mobile Mechanic Pro',
   ]);
 
+  for (const name of ['Terms', 'Privacy']) {
+    await tap(page, name);
+    await expect.poll(() => pathOf(page)).toBe(`/${name.toLowerCase()}`);
+    await tap(page, 'Back');
+  }
+
   await tap(page, 'Buy Garage');
   await see(page, 'Your plan is Garage');
   await tap(page, 'Buy Extra vehicle');
   await see(page, '1 of 6');
   await screenshot(page, 'plans bought');
+  const [toast, back] = await Promise.all(
+    ['You have room', /^Back$/].map((words) => shown(page, words).boundingBox()),
+  );
+  expect(toast.y).toBeGreaterThan(back.y + back.height + 20);
   await page.reload();
   await see(page, '1 of 6');
   expect(await forSale(page)).toEqual([
+    'Buy Extra vehicle',
     'Buy Mobile Mechanic',
     'Buy Mobile Mechanic Pro',
-    'Buy Extra vehicle',
   ]);
 
   await page.evaluate(() => localStorage.removeItem('entitlement'));
@@ -83,4 +93,40 @@ test('an expired yearly plan falls back to the one-time plan, and can be bought 
   expect(await shown(page, 'view-only').count()).toBe(0);
   await tap(page, 'Buy Mobile Mechanic Pro');
   await see(page, 'so that it does not renew');
+});
+
+test('a plan lapses while the app is open, and the user chooses which vehicle stays in use', async () => {
+  const page = await openApp('/', { storage: seed({ plan: 'mech_yearly', vehicles: [{}, {}, {}] }) });
+  const locked = () =>
+    page
+      .getByRole('button', { name: /View-only/ })
+      .allInnerTexts()
+      .then((rows) => rows.map((row) => row.match(/Car ./)[0]));
+  await see(page, 'Mobile Mechanic plan');
+  await page.clock.setFixedTime(addDays(new Date(), 201));
+  await see(page, 'Yearly plan ended');
+  expect(await locked()).toEqual(['Car B', 'Car C']);
+
+  await tap(page, /^Car B/);
+  await tap(page, 'Choose vehicles in use');
+  await tap(page, 'Car B', 'switch');
+  await expectAccessible(page);
+  await screenshot(page, 'vehicles in use');
+  await tap(page, 'Save');
+  await see(page, /^Measure$/);
+  await tap(page, 'Back');
+  await expect.poll(locked).toEqual(['Car A', 'Car C']);
+
+  await tap(page, /^Car C/);
+  await screenshot(page, 'locked vehicle');
+  await tap(page, 'See plans');
+  await screenshot(page, 'plans from locked');
+  await tap(page, 'Buy DIYer');
+  await see(page, 'Your plan is DIYer');
+  await tap(page, 'Back');
+  await see(page, /^Measure$/);
+  await tap(page, 'Back');
+  await see(page, /^DIYer · yearly ended/);
+  await screenshot(page, 'home lapsed');
+  expect(await locked()).toEqual(['Car A', 'Car B']);
 });

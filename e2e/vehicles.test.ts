@@ -10,6 +10,8 @@ test('Acceptance 2: on the free plan with one vehicle, Add vehicle opens Plans a
   await tap(page, 'Add vehicle');
   await expect.poll(() => pathOf(page)).toBe('/plans');
 
+  expect(await page.getByRole('button', { name: /^Buy/ }).first().innerText()).toBe('Buy Garage');
+
   await page.goto('/vehicle/new');
   await fill(page, { Make: 'Second' });
   await tap(page, 'Save');
@@ -56,7 +58,9 @@ test('a first vehicle is checked, saved once and listed on Home after a restart'
 });
 
 test('specs typed from a manual are echoed, saved, and come back as typed', async () => {
-  const page = await openApp('/vehicle/vehicle-1', { storage: seed() });
+  const page = await openApp('/vehicle/vehicle-1', {
+    storage: seed({ vehicles: [{ withoutSills: true, rims: { front: 17, rear: 18 } }] }),
+  });
   await tap(page, 'Edit vehicle');
   await tap(page, 'From my manual', 'radio');
   await page.getByRole('switch', { name: 'Toe is given per wheel' }).click();
@@ -73,21 +77,34 @@ test('specs typed from a manual are echoed, saved, and come back as typed', asyn
   await expectAccessible(page);
   await screenshot(page, 'spec errors');
 
+  await tap(page, 'Thrust angle is not in my manual: use generic');
+  await tap(page, 'Camber differs by side', 'switch');
   await fill(page, {
     'Diameter that toe is measured at': '650',
-    'Rear camber': '-0.5 to -1.5',
-    'Thrust angle': "9'",
+    'Rear left camber': '-0.5 to -1.5',
+    'Rear right camber': '-2.5',
+    'Front cross camber (optional)': "30' (0.50°) or less",
   });
+  await see(page, /±0.25° is a proposed tolerance/);
+  await field(page, 'Rear right camber').focus();
+  await screenshot(page, 'spec sides');
   await see(page, 'Read as −0.18° to +0.53° total, from a length at 650 mm diameter');
   await tap(page, 'Save');
   await see(page, 'Your specs');
 
   await page.reload();
-  for (const range of ['+0.17° to +0.50°', '−0.18° to +0.53°', '−1.50° to −0.50°', '−0.15° to +0.15°'])
+  for (const range of ['−2.0 mm to +6.0 mm', '−1.50° to −0.50°', '−2.75° to −2.25°', '−0.50° to +0.50°'])
     await see(page, range);
+  expect(await shown(page, /^Generic$/).count()).toBe(2);
+  await shown(page, /^Generic$/)
+    .last()
+    .scrollIntoViewIfNeeded();
+  await screenshot(page, 'spec card');
+  const [stored] = await page.evaluate(() => JSON.parse(localStorage['vehicles/0']).data);
+  expect(stored).toMatchObject({ withoutSills: true, rims: { front: 17, rear: 18 } });
   await tap(page, 'Edit vehicle');
   expect(await field(page, 'Front camber').inputValue()).toBe("-0°34' ± 45'");
-  await page.getByRole('switch').scrollIntoViewIfNeeded();
+  await page.getByRole('switch', { name: 'Toe is given per wheel' }).scrollIntoViewIfNeeded();
   await screenshot(page, 'spec form');
 });
 
@@ -146,10 +163,17 @@ test('the return key moves on, and the focused field stays in view with its erro
   expect(await isInView(shown(page, 'Year (optional)'))).toBe(true);
 });
 
-test('Home draws only part of 500 vehicles, and finds one by name or customer', async () => {
+test('Home draws only part of 500 vehicles, and finds one by name, customer, plate, VIN and odometer', async () => {
   const vehicles = [
     ...Array(499).fill({}),
-    { name: 'Café racer', customerId: 'customer-1', createdAt: '2020-01-01T00:00:00Z' },
+    {
+      name: 'Café racer',
+      plate: 'AB12 CDE',
+      vin: 'JM1NDAD75G0100001',
+      odometer: '84,200 mi',
+      customerId: 'customer-1',
+      createdAt: '2020-01-01T00:00:00Z',
+    },
   ];
   const page = await openApp('/', {
     storage: seed({ plan: 'mech_pro', vehicles, customers: [{}], alignments: [{}] }),
@@ -158,7 +182,7 @@ test('Home draws only part of 500 vehicles, and finds one by name or customer', 
   await screenshot(page, 'home many');
   expect(await shown(page, /^Car /).count()).toBeLessThan(100);
 
-  await fill(page, { 'Search vehicles': 'CAFE mx5 customer' });
+  await fill(page, { 'Search vehicles': 'CAFE mx5 customer ab12cde 0100001 84200' });
   await see(page, 'Café racer');
   expect(await shown(page, /^Car /).count()).toBe(0);
   await fill(page, { 'Search vehicles': 'tractor' });

@@ -12,15 +12,27 @@ function causeOf({ plan, name, yearlyExpired }: PlanRights): string {
   return yearlyExpired ? 'Your yearly plan has ended' : `The ${name} plan does not cover it`;
 }
 
-/** Says why what is on the screen cannot be changed. */
-export function ViewOnlyNotice(): ReactElement {
+export function ChooseVehiclesButton(): ReactElement {
+  return (
+    <Button label="Choose vehicles in use" kind="outline" onPress={() => router.push('/vehicles-in-use')} />
+  );
+}
+
+/** Says why what is on the screen cannot be changed. Without a vehicle, it is the Mechanic plans' data. */
+export function ViewOnlyNotice({ vehicleId }: { vehicleId?: string }): ReactElement {
+  const rights = usePlanRights();
   return (
     <Notice
       icon="lock"
       title="View-only"
-      message={`${causeOf(usePlanRights())}, so this can be read but not changed.`}
+      message={`${causeOf(rights)}, so this can be read but not changed.`}
     >
-      <Button label="See plans" kind="outline" onPress={() => router.push('/plans')} />
+      {vehicleId && rights.plan !== null && <ChooseVehiclesButton />}
+      <Button
+        label="See plans"
+        kind="outline"
+        onPress={() => router.push(vehicleId ? `/plans?vehicleId=${vehicleId}` : '/plans')}
+      />
     </Notice>
   );
 }

@@ -1,32 +1,58 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, startTransition, useMemo, useState } from 'react';
 
 import { TextBox } from '@/components/text-box';
-import { search } from '@/lib/search';
+import { searchOf } from '@/lib/search';
 
 /** A shorter list is quicker to scan than to search. */
 const SEARCHABLE_FROM = 8;
 
-/** Filters a list, and gives the box to type in once the list is long. */
+interface SearchBoxProps {
+  label: string;
+  foundNothing: boolean;
+  onSearch: (query: string) => void;
+}
+
+/** It holds its own text, so that a key shows at once and the list follows when it can. */
+function SearchBox({ label, foundNothing, onSearch }: SearchBoxProps): ReactElement {
+  const [text, setText] = useState('');
+  return (
+    <TextBox
+      label={label}
+      hint={foundNothing ? 'Nothing matches. Try fewer letters.' : undefined}
+      value={text}
+      onChangeText={(typed) => {
+        setText(typed);
+        startTransition(() => onSearch(typed));
+      }}
+      autoCorrect={false}
+      returnKeyType="search"
+    />
+  );
+}
+
+/**
+ * Filters a list, and gives the box to type in once the list is long. Adding or deleting an item ends the search.
+ * `fieldsOf` must keep its identity between renders.
+ */
 export function useSearch<Item>(
   label: string,
   items: readonly Item[],
-  textOf: (item: Item) => string,
+  fieldsOf: (item: Item) => string[],
 ): { found: readonly Item[]; searchBox: ReactElement | null } {
-  const [query, setQuery] = useState('');
-  if (items.length < SEARCHABLE_FROM) return { found: items, searchBox: null };
+  const [{ query, count }, setSearch] = useState({ query: '', count: items.length });
+  if (count !== items.length) setSearch({ query: '', count: items.length });
+  const search = useMemo(() => searchOf(items, fieldsOf), [items, fieldsOf]);
+  const found = useMemo(() => search(query), [search, query]);
+  if (count < SEARCHABLE_FROM) return { found: items, searchBox: null };
 
-  const found = search(items, query, textOf);
-  const hint = found.length === 0 ? 'Nothing matches. Try fewer letters.' : undefined;
   return {
     found,
     searchBox: (
-      <TextBox
+      <SearchBox
+        key={count}
         label={label}
-        hint={hint}
-        value={query}
-        onChangeText={setQuery}
-        autoCorrect={false}
-        returnKeyType="search"
+        foundNothing={found.length === 0}
+        onSearch={(typed) => setSearch({ query: typed, count })}
       />
     ),
   };

@@ -13,6 +13,8 @@ export const useCustomer = (id: string | null | undefined): Customer | undefined
 export const useCustomerVehicles = (id: string): Vehicle[] =>
   useData(useShallow(({ vehicles }) => vehicles.filter(({ customerId }) => customerId === id)));
 
+export const customerSearchFields = ({ name, phone, email }: Customer): string[] => [name, phone, email];
+
 /** The new customer's id, or null without a Mechanic plan. */
 export function addCustomer(fields: CustomerFields): string | null {
   if (!hasMechanicTools()) return null;
@@ -20,14 +22,6 @@ export function addCustomer(fields: CustomerFields): string | null {
   commit({ customers: [...useData.getState().customers, { ...customerFieldsSchema.parse(fields), id }] });
   return id;
 }
-
-export const customersNamed = (name: string): Customer[] =>
-  useData
-    .getState()
-    .customers.filter((customer) => customer.name.toLowerCase() === name.trim().toLowerCase());
-
-export const findOrAddCustomer = (name: string): string | null =>
-  customersNamed(name)[0]?.id ?? addCustomer({ ...BLANK_CUSTOMER, name });
 
 /** False without a Mechanic plan. */
 export function updateCustomer(id: string, fields: CustomerFields): boolean {

@@ -11,13 +11,16 @@ export const hasMechanicTools = (): boolean => currentRights().mechanicTools ===
 export const usePlanRights = (): PlanRights =>
   useData(useShallow(({ entitlement }) => planRights(entitlement, new Date())));
 
-/** The change that uses up the free alignment, if one of `alignments` does. Nothing gives it back. */
+/** The change that uses up the free alignment, if one of `alignments` does. Laps from a backup do not. Nothing gives it back. */
 export function freeAlignmentSpent(alignments: Alignment[]): Change {
-  const { entitlement } = useData.getState();
+  const { entitlement, upkeep } = useData.getState();
   if (entitlement === null || entitlement.freeAlignmentUsed) return {};
   const { simulatedLapsCount } = platform();
   const isSpent = alignments.some(
-    (lap) => lap.state === 'complete' && (!lap.simulated || simulatedLapsCount),
+    (lap) =>
+      lap.state === 'complete' &&
+      lap.startedAt >= (upkeep.restoredAt ?? '') &&
+      (!lap.simulated || simulatedLapsCount),
   );
   return isSpent ? { entitlement: { ...entitlement, freeAlignmentUsed: true } } : {};
 }

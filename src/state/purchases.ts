@@ -5,6 +5,7 @@ import { BillingError, type Billing } from '@/services/billing/billing';
 import { commit, platform } from './persistence/session';
 import { currentRights, freeAlignmentSpent } from './plan';
 import { useData } from './store';
+import { bringIntoUse } from './vehicles';
 
 const STORE_TIMEOUT_MS = 30_000;
 
@@ -37,13 +38,15 @@ function askStore(request: (store: Billing) => Promise<StoreOutcome>): Promise<S
   });
 }
 
-export const buy = (productId: ProductId): Promise<StoreOutcome> =>
+/** `forVehicleId`: the vehicle that the user came from, which the purchase must leave in use. */
+export const buy = (productId: ProductId, forVehicleId?: string): Promise<StoreOutcome> =>
   askStore(async (store) => {
     if (!canBuy(currentRights(), productId)) {
       return { kind: 'refused', message: 'This would add nothing to your plan.' };
     }
     const receipt = await store.purchase(productId);
     grant((owned) => withPurchase(owned, receipt));
+    if (forVehicleId) bringIntoUse(forVehicleId);
     return { kind: 'done' };
   });
 

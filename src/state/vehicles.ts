@@ -5,6 +5,7 @@ import { commit, platform } from './persistence/session';
 import { currentRights, usePlanRights } from './plan';
 import { vehicleFieldsSchema, type Vehicle, type VehicleFields } from './records';
 import { useData } from './store';
+import { vehicleDeletionNoted } from './upkeep';
 
 /** The nickname, or else the year, make and model. */
 export const vehicleTitle = (vehicle: Vehicle): string => vehicle.name || vehicleDescription(vehicle);
@@ -20,12 +21,53 @@ export function useHasRoomForVehicle(): boolean {
   return hasRoomForVehicle(usePlanRights(), count);
 }
 
-const positionOf = (vehicles: Vehicle[], id: string): number => vehicles.findIndex((each) => each.id === id);
+export const vehicleSearchFields = (vehicle: Vehicle): string[] => [
+  vehicle.name,
+  vehicleDescription(vehicle),
+  vehicle.plate,
+  vehicle.vin,
+  vehicle.odometer,
+];
+
+/** In the order in which a plan covers them: those that the user chose, then the oldest. */
+const inPlanOrder = (vehicles: Vehicle[]): Vehicle[] => [
+  ...vehicles.filter(({ keptInUse }) => keptInUse),
+  ...vehicles.filter(({ keptInUse }) => !keptInUse),
+];
+
+/** Every row of a list asks for its place at each change in the store. */
+const places = new WeakMap<Vehicle[], Map<string, number>>();
+
+/** A vehicle's position for `isViewOnlyVehicle`, or −1 if it is gone. */
+export function placeInPlan(vehicles: Vehicle[], id: string): number {
+  if (!places.has(vehicles))
+    places.set(vehicles, new Map(inPlanOrder(vehicles).map((vehicle, place) => [vehicle.id, place])));
+  return places.get(vehicles)!.get(id) ?? -1;
+}
 
 /** Past the plan's limit, a vehicle can be read and deleted, but not edited or measured. */
-export function useIsViewOnly(id: string): boolean {
-  const position = useData(({ vehicles }) => positionOf(vehicles, id));
-  return isViewOnlyVehicle(usePlanRights(), position);
+export const useIsViewOnly = (id: string): boolean =>
+  useData(({ vehicles }) => isViewOnlyVehicle(currentRights(), placeInPlan(vehicles, id)));
+
+export const vehicleIdsInUse = (): string[] =>
+  inPlanOrder(useData.getState().vehicles)
+    .slice(0, currentRights().vehicleLimit)
+    .map(({ id }) => id);
+
+/** Chooses the vehicles that stay in use when the plan does not cover them all. */
+export function keepInUse(ids: string[]): void {
+  const vehicles = useData.getState().vehicles.map((vehicle) => {
+    const keptInUse = ids.includes(vehicle.id);
+    return keptInUse === vehicle.keptInUse ? vehicle : { ...vehicle, keptInUse };
+  });
+  commit({ vehicles });
+}
+
+/** Gives a view-only vehicle the place of the last one in use. */
+export function bringIntoUse(id: string): void {
+  const inUse = vehicleIdsInUse();
+  if (!inUse.includes(id) && findById(useData.getState().vehicles, id))
+    keepInUse([...inUse.slice(0, -1), id]);
 }
 
 /** The new vehicle's id, or null when the plan has no room for it. */
@@ -33,7 +75,12 @@ export function addVehicle(fields: VehicleFields): string | null {
   const { vehicles } = useData.getState();
   if (!hasRoomForVehicle(currentRights(), vehicles.length)) return null;
   const id = platform().newId();
-  const vehicle = { ...vehicleFieldsSchema.parse(fields), id, createdAt: new Date().toISOString() };
+  const vehicle = {
+    ...vehicleFieldsSchema.parse(fields),
+    id,
+    createdAt: new Date().toISOString(),
+    keptInUse: false,
+  };
   commit({ vehicles: [...vehicles, vehicle] });
   return id;
 }
@@ -41,10 +88,10 @@ export function addVehicle(fields: VehicleFields): string | null {
 /** False when the vehicle is gone or view-only. */
 export function updateVehicle(id: string, fields: Partial<VehicleFields>): boolean {
   const { vehicles } = useData.getState();
-  const position = positionOf(vehicles, id);
-  if (position < 0 || isViewOnlyVehicle(currentRights(), position)) return false;
+  const vehicle = findById(vehicles, id);
+  if (!vehicle || isViewOnlyVehicle(currentRights(), placeInPlan(vehicles, id))) return false;
   commit({
-    vehicles: withChanged(vehicles, id, vehicleFieldsSchema.parse({ ...vehicles[position], ...fields })),
+    vehicles: withChanged(vehicles, id, vehicleFieldsSchema.parse({ ...vehicle, ...fields })),
   });
   return true;
 }
@@ -52,6 +99,7 @@ export function updateVehicle(id: string, fields: Partial<VehicleFields>): boole
 /** The vehicle goes last, so that an interrupted deletion can be finished from the screen. */
 export function deleteVehicle(id: string): void {
   commit({
+    ...vehicleDeletionNoted(id),
     ...alignmentsRemoved(({ vehicleId }) => vehicleId === id),
     vehicles: useData.getState().vehicles.filter((vehicle) => vehicle.id !== id),
   });

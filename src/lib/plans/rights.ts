@@ -43,7 +43,7 @@ export function planRights(entitlement: Entitlement | null, now: Date): PlanRigh
 export const hasRoomForVehicle = (rights: PlanRights, vehicleCount: number): boolean =>
   vehicleCount < rights.vehicleLimit;
 
-/** With more vehicles than the plan allows, the oldest stay in use. `position` counts from the oldest, at 0. */
+/** With more vehicles than the plan allows, the first in line stay in use. `position` counts from 0. */
 export const isViewOnlyVehicle = (rights: PlanRights, position: number): boolean =>
   position >= rights.vehicleLimit;
 

@@ -36,23 +36,6 @@ export function CustomerScreen(): ReactElement {
     <ListPage
       items={vehicles}
       renderItem={(vehicle) => <VehicleRow vehicle={vehicle} latest={latest.get(vehicle.id)} />}
-      after={
-        <>
-          {editable && (
-            <Button
-              label="Edit customer"
-              kind="outline"
-              icon="edit-2"
-              onPress={() => router.push(`/customers/${customerId}/edit`)}
-            />
-          )}
-          <DeleteButton
-            what="customer"
-            consequence={`The details and notes of ${customer.name} will be deleted. Their vehicles and alignments are kept.`}
-            onDelete={() => deleteCustomer(customerId)}
-          />
-        </>
-      }
       eyebrow="Customer"
       title={customer.name}
       footer={
@@ -76,6 +59,19 @@ export function CustomerScreen(): ReactElement {
           ))}
         </Card>
       )}
+      {editable && (
+        <Button
+          label="Edit customer"
+          kind="outline"
+          icon="edit-2"
+          onPress={() => router.push(`/customers/${customerId}/edit`)}
+        />
+      )}
+      <DeleteButton
+        what="customer"
+        consequence={`The details and notes of ${customer.name} will be deleted. Their vehicles and alignments are kept.`}
+        onDelete={() => deleteCustomer(customerId)}
+      />
       <Section
         title="Vehicles"
         detail={

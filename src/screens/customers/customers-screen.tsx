@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { type ReactElement, useMemo } from 'react';
+import { memo, type ReactElement, useMemo } from 'react';
 
 import { Button } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
@@ -8,21 +8,31 @@ import { ListPage } from '@/components/list-page';
 import { ViewOnlyNotice } from '@/components/view-only-notice';
 import { MechanicOnlyPage } from '@/components/mechanic-only-page';
 import { useSearch } from '@/hooks/use-search';
+import { customerSearchFields } from '@/state/customers';
 import { usePlanRights } from '@/state/plan';
+import type { Customer } from '@/state/records';
 import { useData } from '@/state/store';
 
 const alphabet = new Intl.Collator();
+
+const CustomerRow = memo(function CustomerRow({ customer }: { customer: Customer }): ReactElement {
+  const { id, name, phone, email } = customer;
+  return (
+    <LinkRow
+      icon="user"
+      title={name}
+      detail={phone || email}
+      onPress={() => router.push(`/customers/${id}`)}
+    />
+  );
+});
 
 export function CustomersScreen(): ReactElement {
   const customers = useData((data) => data.customers);
   const { mechanicTools } = usePlanRights();
   const editable = mechanicTools === 'full';
   const byName = useMemo(() => [...customers].sort((a, b) => alphabet.compare(a.name, b.name)), [customers]);
-  const { found, searchBox } = useSearch(
-    'Search customers',
-    byName,
-    ({ name, phone, email }) => `${name} ${phone} ${email}`,
-  );
+  const { found, searchBox } = useSearch('Search customers', byName, customerSearchFields);
 
   if (mechanicTools === 'none')
     return (
@@ -36,14 +46,7 @@ export function CustomersScreen(): ReactElement {
       eyebrow="Mechanic"
       title="Customers"
       items={found}
-      renderItem={({ id, name, phone, email }) => (
-        <LinkRow
-          icon="user"
-          title={name}
-          detail={phone || email}
-          onPress={() => router.push(`/customers/${id}`)}
-        />
-      )}
+      renderItem={(customer) => <CustomerRow customer={customer} />}
       footer={
         editable && <Button label="Add customer" icon="plus" onPress={() => router.push('/customers/new')} />
       }

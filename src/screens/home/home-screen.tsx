@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { type ReactElement, useMemo } from 'react';
+import { type ReactElement, useCallback, useMemo } from 'react';
 
 import { Button } from '@/components/button';
 import { EmptyState } from '@/components/empty-state';
@@ -13,13 +13,14 @@ import { useLatestAlignments } from '@/state/alignments';
 import { usePlanRights } from '@/state/plan';
 import type { Vehicle } from '@/state/records';
 import { useData } from '@/state/store';
-import { useHasRoomForVehicle, vehicleDescription } from '@/state/vehicles';
+import { useHasRoomForVehicle, vehicleSearchFields } from '@/state/vehicles';
 
 import { GaugeStatus } from './gauge-status';
 
 function PlanTag(): ReactElement {
   const { plan, name, yearlyExpired } = usePlanRights();
-  if (yearlyExpired) return <Tag label="Yearly plan ended" tone="caution" />;
+  if (yearlyExpired && plan === 'free') return <Tag label="Yearly plan ended" tone="caution" />;
+  if (yearlyExpired) return <Tag label={`${name} · yearly ended`} />;
   return <Tag label={plan ? `${name} plan` : name} />;
 }
 
@@ -30,15 +31,20 @@ export function HomeScreen(): ReactElement {
   const hasRoom = useHasRoomForVehicle();
 
   const customerNames = useMemo(() => new Map(customers.map(({ id, name }) => [id, name])), [customers]);
-  const customerOf = (vehicle: Vehicle): string | undefined => customerNames.get(vehicle.customerId ?? '');
+  const customerOf = useCallback(
+    (vehicle: Vehicle) => customerNames.get(vehicle.customerId ?? ''),
+    [customerNames],
+  );
   const recentFirst = useMemo(() => {
     const lastUsed = (vehicle: Vehicle): number =>
       Date.parse(latest.get(vehicle.id)?.startedAt ?? vehicle.createdAt);
     return [...vehicles].sort((a, b) => lastUsed(b) - lastUsed(a));
   }, [vehicles, latest]);
-  const { found, searchBox } = useSearch('Search vehicles', recentFirst, (vehicle) =>
-    [vehicle.name, vehicleDescription(vehicle), customerOf(vehicle)].join(' '),
+  const fieldsOf = useCallback(
+    (vehicle: Vehicle) => [...vehicleSearchFields(vehicle), customerOf(vehicle) ?? ''],
+    [customerOf],
   );
+  const { found, searchBox } = useSearch('Search vehicles', recentFirst, fieldsOf);
 
   return (
     <ListPage

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { Card } from '@/components/card';
 import { Notice } from '@/components/notice';
 import { ValueRow } from '@/components/value-row';
+import { ChooseVehiclesButton } from '@/components/view-only-notice';
 import { usePlanRights } from '@/state/plan';
 import { useData } from '@/state/store';
 import { useHasRoomForVehicle } from '@/state/vehicles';
@@ -36,6 +37,7 @@ export function CurrentPlan({ wantsRoom }: { wantsRoom: boolean }): ReactElement
         {rights.plan === 'mech_yearly' && expiresAt && (
           <ValueRow label="Paid until" value={format(expiresAt, 'PP')} />
         )}
+        {vehicleCount > rights.vehicleLimit && <ChooseVehiclesButton />}
       </Card>
       {rights.plan === 'mech_pro' && expiresAt && isFuture(expiresAt) && (
         <Notice message="You no longer need the yearly plan. If you have not yet, cancel it in the store so that it does not renew." />

@@ -5,14 +5,16 @@ import { Button } from '@/components/button';
 import { Notice } from '@/components/notice';
 import { Page } from '@/components/page';
 import { Tag } from '@/components/tag';
-import { PLANS, PRODUCT_IDS, type ProductId, productName } from '@/lib/plans/catalog';
+import { type ProductId, productName } from '@/lib/plans/catalog';
+import { type Need, offersFor } from '@/lib/plans/offers';
 import { canBuy } from '@/lib/plans/rights';
-import { appStore } from '@/services/billing/app-store';
+import { appStore, testStore } from '@/services/billing/app-store';
 import type { Product } from '@/services/billing/billing';
-import { TestStore } from '@/services/billing/test-store';
 import { showToast } from '@/services/toast';
 import { currentRights, usePlanRights } from '@/state/plan';
 import { buy, restorePurchases } from '@/state/purchases';
+import { useData } from '@/state/store';
+import { useIsViewOnly, useVehicle, vehicleTitle } from '@/state/vehicles';
 
 import { CurrentPlan } from './current-plan';
 import { setbackOf, UNAVAILABLE } from './plan-wording';
@@ -21,10 +23,6 @@ import { TestStoreChoice } from './test-store-choice';
 
 type Request = ProductId | 'restore';
 
-const forMechanics = (product: ProductId): number =>
-  Number(product !== 'extra_vehicle' && PLANS[product].mechanicTools);
-const MECHANIC_FIRST = [...PRODUCT_IDS].sort((a, b) => forMechanics(b) - forMechanics(a));
-
 function successOf(request: Request): string {
   if (request === 'extra_vehicle') return 'You have room for one more vehicle.';
   return `${request === 'restore' ? 'Purchases restored. ' : ''}Your plan is ${currentRights().name}.`;
@@ -32,11 +30,11 @@ function successOf(request: Request): string {
 
 export function PlansScreen(): ReactElement {
   const rights = usePlanRights();
-  const { for: wanted } = useLocalSearchParams<{ for?: 'mechanic' | 'vehicle' }>();
+  const { for: need, vehicleId } = useLocalSearchParams<{ for?: Need; vehicleId?: string }>();
+  const vehicle = useVehicle(vehicleId);
+  const isLocked = useIsViewOnly(vehicleId ?? '');
   // Settled once, so that a purchase does not move another plan's button under the finger.
-  const [order] = useState(
-    wanted === 'mechanic' || rights.mechanicTools !== 'none' ? MECHANIC_FIRST : PRODUCT_IDS,
-  );
+  const [offers] = useState(() => offersFor(rights, useData.getState().vehicles.length, need));
   const [products, setProducts] = useState<Product[]>([]);
   const [pending, setPending] = useState<Request | null>(null);
 
@@ -47,7 +45,7 @@ export function PlansScreen(): ReactElement {
 
   async function ask(request: Request): Promise<void> {
     setPending(request);
-    const outcome = await (request === 'restore' ? restorePurchases() : buy(request));
+    const outcome = await (request === 'restore' ? restorePurchases() : buy(request, vehicleId));
     setPending(null);
     const setback = setbackOf(outcome);
     if (setback !== null) showToast('error', setback);
@@ -60,34 +58,43 @@ export function PlansScreen(): ReactElement {
     onPress: () => void ask(request),
   });
 
+  const currentPlan = <CurrentPlan wantsRoom={need === 'vehicle'} />;
+  if (appStore === null) {
+    return (
+      <Page eyebrow="Vehicles and measuring" title="Plans">
+        {currentPlan}
+        <Notice tone="caution" message={UNAVAILABLE} />
+      </Page>
+    );
+  }
+
   const needsRestore = rights.mechanicTools === 'view';
-  const restore = appStore !== null && (
+  const restore = (
     <Button label="Restore purchases" kind="outline" icon="refresh-cw" {...asking('restore')} />
   );
-
   return (
     <Page
       eyebrow="Vehicles and measuring"
       title="Plans"
-      corner={appStore instanceof TestStore && <Tag label="Test store: charges nothing" tone="accent" />}
+      corner={testStore && <Tag label="Test store: charges nothing" tone="accent" />}
     >
-      <CurrentPlan wantsRoom={wanted === 'vehicle'} />
+      {currentPlan}
       {needsRestore && restore}
-      {appStore === null && <Notice tone="caution" message={UNAVAILABLE} />}
-      {order.map((product) => (
+      {vehicle && isLocked && (
+        <Notice message={`Any plan that you buy now covers ${vehicleTitle(vehicle)}.`} />
+      )}
+      {offers.map((product) => (
         <ProductCard
           key={product}
           product={product}
           isCurrent={product === rights.plan}
           price={products.find(({ id }) => id === product)?.price}
         >
-          {appStore !== null && canBuy(rights, product) && (
-            <Button label={`Buy ${productName(product)}`} {...asking(product)} />
-          )}
+          {canBuy(rights, product) && <Button label={`Buy ${productName(product)}`} {...asking(product)} />}
         </ProductCard>
       ))}
       {!needsRestore && restore}
-      {appStore instanceof TestStore && <TestStoreChoice store={appStore} />}
+      {testStore && <TestStoreChoice store={testStore} />}
     </Page>
   );
 }

@@ -1,7 +1,9 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
+import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { Row } from '@/components/row';
 import { Tag } from '@/components/tag';
@@ -36,6 +38,22 @@ export function ProductCard({ product, isCurrent, price, children }: ProductCard
         )}
       </View>
       {children}
+      {product === 'mech_yearly' && (
+        <>
+          <AppText variant="small" tone="muted">
+            It renews each year until you cancel it in the store.
+          </AppText>
+          <Row wrap>
+            <Button label="Terms" kind="outline" style={styles.link} onPress={() => router.push('/terms')} />
+            <Button
+              label="Privacy"
+              kind="outline"
+              style={styles.link}
+              onPress={() => router.push('/privacy')}
+            />
+          </Row>
+        </>
+      )}
     </Card>
   );
 }
@@ -43,5 +61,6 @@ export function ProductCard({ product, isCurrent, price, children }: ProductCard
 const styles = StyleSheet.create({
   card: { backgroundColor: palette.bar },
   current: { borderColor: palette.accent },
+  link: { flexGrow: 1 },
   words: { gap: space.tight },
 });

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useMemo } from 'react';
 import { useController } from 'react-hook-form';
 
 import { AppText } from '@/components/app-text';
@@ -6,67 +6,105 @@ import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { IconButton } from '@/components/icon-button';
 import { Row } from '@/components/row';
+import { Tag } from '@/components/tag';
 import { NAME_KEYBOARD, TextBox } from '@/components/text-box';
-import { search } from '@/lib/search';
-import { customersNamed, useCustomer } from '@/state/customers';
+import { folded, searchOf } from '@/lib/search';
+import { customerSearchFields, useCustomer } from '@/state/customers';
 import { FIELD_LIMITS } from '@/state/field-limits';
+import type { Customer } from '@/state/records';
 import { useData } from '@/state/store';
+import { vehicleTitle } from '@/state/vehicles';
 
-import { SHARED_NAME, type VehicleFormControl } from './schema';
+import type { VehicleFormControl } from './schema';
 
-/** As many as fit between the field and a small phone's keyboard. */
+/** As many as fit between the field and a small phone's keyboard. Namesakes are all shown. */
 const MOST_SHOWN = 2;
-/** By how many customers have the typed name. */
-const HINTS = ['Save adds a new customer with this name.', 'Save links your customer of this name.'];
+const PHONE_NUMBER = /^[\d\s()+./-]*$/;
+
+function Chosen({
+  name,
+  isNew,
+  onUnlink,
+}: {
+  name: string;
+  isNew: boolean;
+  onUnlink: () => void;
+}): ReactElement {
+  return (
+    <Card style={{ paddingVertical: 0, paddingRight: 0 }}>
+      <Row>
+        <AppText variant="strong" style={{ flex: 1 }}>
+          {name}
+        </AppText>
+        {isNew && <Tag label="New" />}
+        <IconButton icon="x" label={`Unlink ${name}`} onPress={onUnlink} />
+      </Row>
+    </Card>
+  );
+}
 
 export function CustomerPicker({ control }: { control: VehicleFormControl }): ReactElement {
   const { field: customerId } = useController({ control, name: 'customerId' });
+  const { field: newCustomer } = useController({ control, name: 'newCustomer' });
   const {
-    field: { ref, value: name, onChange: setName },
+    field: { ref, value: query, onChange: setQuery },
     fieldState: { error },
-  } = useController({ control, name: 'typedCustomer' });
+  } = useController({ control, name: 'customerQuery' });
   const customers = useData((data) => data.customers);
-  const chosen = useCustomer(customerId.value);
+  const vehicles = useData((data) => data.vehicles);
+  const search = useMemo(() => searchOf([...customers].reverse(), customerSearchFields), [customers]);
+  const linked = useCustomer(customerId.value);
 
-  function choose(id: string | null): void {
-    setName('');
+  function choose(id: string | null, newName = ''): void {
+    setQuery('');
     customerId.onChange(id);
+    newCustomer.onChange(newName);
   }
 
-  if (chosen) {
-    return (
-      <Card style={{ paddingVertical: 0, paddingRight: 0 }}>
-        <Row spread>
-          <AppText variant="strong">{chosen.name}</AppText>
-          <IconButton icon="x" label={`Unlink ${chosen.name}`} onPress={() => choose(null)} />
-        </Row>
-      </Card>
-    );
+  if (linked || newCustomer.value)
+    return <Chosen name={linked?.name ?? newCustomer.value} isNew={!linked} onUnlink={() => choose(null)} />;
+
+  const typedName = query.trim();
+  const matches = search(query);
+  const namesakes = typedName ? matches.filter(({ name }) => folded(name) === folded(typedName)) : [];
+  const others = matches.filter((customer) => !namesakes.includes(customer));
+  const shown = [...namesakes, ...others].slice(0, Math.max(MOST_SHOWN, namesakes.length));
+  const hidden = matches.length - shown.length;
+
+  function labelOf({ id, name, phone, email }: Customer): string {
+    const vehicle = vehicles.find((each) => each.customerId === id);
+    const detail = phone || email || (namesakes.length > 1 && vehicle && vehicleTitle(vehicle));
+    return detail ? `${name} · ${detail}` : name;
   }
 
-  const newestMatches = search(customers, name, (customer) => `${customer.name} ${customer.phone}`)
-    .slice(-MOST_SHOWN)
-    .reverse();
   return (
     <TextBox
       label="Find or add a customer"
       limit={FIELD_LIMITS.customerName}
-      hint={name.trim() && (HINTS[customersNamed(name).length] ?? SHARED_NAME)}
+      hint={typedName && hidden > 0 ? `${matches.length} match. Type more to see the rest.` : undefined}
       ref={ref}
       error={error?.message}
-      value={name}
-      onChangeText={setName}
+      value={query}
+      onChangeText={setQuery}
       {...NAME_KEYBOARD}
     >
-      {newestMatches.map((customer) => (
+      {shown.map((customer) => (
         <Button
           key={customer.id}
           kind="outline"
           icon="user"
-          label={[customer.name, customer.phone].filter(Boolean).join(' · ')}
+          label={labelOf(customer)}
           onPress={() => choose(customer.id)}
         />
       ))}
+      {!PHONE_NUMBER.test(typedName) && typedName.length <= FIELD_LIMITS.customerName && (
+        <Button
+          kind="outline"
+          icon="user-plus"
+          label="Add as a new customer"
+          onPress={() => choose(null, typedName)}
+        />
+      )}
     </TextBox>
   );
 }

@@ -1,20 +1,20 @@
 import type { Control } from 'react-hook-form';
 import { z } from 'zod';
+import { shallow } from 'zustand/shallow';
 
+import type { ToeDisplay } from '@/lib/alignment/format';
 import { DEFAULT_STEERING_RATIO, GENERIC_SPEC } from '@/lib/alignment/spec';
+import { rimsSchema } from '@/lib/bracket/rims';
 import { NEEDS_DIAMETER } from '@/lib/specs/read-spec';
-import { readSheet, SPEC_LINES, type SpecLine, type SpecSheet, specSheetSchema } from '@/lib/specs/sheet';
-import { customersNamed } from '@/state/customers';
+import { readSheet, SHEET_LINES, type SheetLine, type SpecSheet, specSheetSchema } from '@/lib/specs/sheet';
 import { limitedText } from '@/state/field-limits';
 import type { Vehicle, VehicleFields } from '@/state/records';
 
 const EARLIEST_YEAR = 1900;
 const STEERING_RATIO = { min: 5, max: 40 };
 
-export const SHARED_NAME = 'Several customers have this name. Tap the one that you mean.';
-
-export type SheetField = SpecLine | 'diameter';
-const SHEET_FIELDS: SheetField[] = [...SPEC_LINES, 'diameter'];
+export type SheetField = SheetLine | 'diameter';
+const SHEET_FIELDS: SheetField[] = [...SHEET_LINES, 'diameter'];
 
 const lengthProblem = (text: string): string | undefined =>
   limitedText('specText').safeParse(text).error?.issues[0].message;
@@ -26,7 +26,8 @@ export function sheetProblem(
   reading = readSheet(sheet),
 ): string | undefined {
   if (field === 'diameter') return reading.diameterMm?.problem;
-  const { problem } = reading.lines[field];
+  const { problem, value } = reading.lines[field];
+  if (value === null) return undefined;
   return lengthProblem(sheet[field]) ?? (problem === NEEDS_DIAMETER ? undefined : problem);
 }
 
@@ -37,7 +38,7 @@ const isModelYear = (text: string): boolean =>
 const readRatio = (text: string): number =>
   Number(text.replace(/\s*(:|to)\s*1$/, '').replace(',', '.') || DEFAULT_STEERING_RATIO);
 
-export type SavedVehicleForm = VehicleFields & { typedCustomer: string };
+export type SavedVehicleForm = VehicleFields & { newCustomer: string };
 
 export const vehicleFormSchema = z
   .object({
@@ -48,9 +49,14 @@ export const vehicleFormSchema = z
       .trim()
       .refine((text) => text === '' || isModelYear(text), 'Type a year in four digits, or leave it empty.'),
     name: limitedText('nickname'),
+    plate: limitedText('plate'),
+    vin: limitedText('vin').toUpperCase(),
+    odometer: limitedText('odometer'),
+    rims: rimsSchema.nullable(),
     customerId: z.string().nullable(),
-    /** A name that was typed in place of choosing a customer. */
-    typedCustomer: limitedText('customerName').refine((name) => customersNamed(name).length < 2, SHARED_NAME),
+    customerQuery: z.string().trim().max(0, 'Tap a customer, add a new one, or clear this field.'),
+    /** The name of a customer to add on Save. */
+    newCustomer: z.string(),
     specMode: z.enum(['generic', 'custom']),
     sheet: z.custom<SpecSheet>(),
     steeringRatio: z
@@ -71,7 +77,7 @@ export const vehicleFormSchema = z
       if (message) context.addIssue({ code: 'custom', path: ['sheet', field], message });
     }
   })
-  .transform(({ year, specMode, sheet, steeringRatio, ...rest }): SavedVehicleForm => ({
+  .transform(({ year, specMode, sheet, steeringRatio, customerQuery: _, ...rest }): SavedVehicleForm => ({
     ...rest,
     year: year ? Number(year) : null,
     spec: specMode === 'generic' ? GENERIC_SPEC : readSheet(sheet).spec!,
@@ -88,9 +94,23 @@ export const formValuesOf = (vehicle: Partial<Vehicle>): VehicleForm => ({
   model: vehicle.model ?? '',
   year: String(vehicle.year ?? ''),
   name: vehicle.name ?? '',
+  plate: vehicle.plate ?? '',
+  vin: vehicle.vin ?? '',
+  odometer: vehicle.odometer ?? '',
+  rims: vehicle.rims ?? null,
   customerId: vehicle.customerId ?? null,
-  typedCustomer: '',
+  customerQuery: '',
+  newCustomer: '',
   specMode: vehicle.spec?.mode ?? 'generic',
   sheet: specSheetSchema.parse(vehicle.specText ?? {}),
   steeringRatio: String(vehicle.steeringRatio ?? DEFAULT_STEERING_RATIO),
 });
+
+const typedDisplayOf = ({ spec, specText }: Partial<VehicleFields>): ToeDisplay | null =>
+  spec?.mode === 'custom' ? readSheet(specSheetSchema.parse(specText ?? {})).toeDisplay : null;
+
+/** Toe is shown as its spec was typed. A unit chosen since then stays, until the spec's own unit or diameter changes. */
+export function toeDisplayOf(saved: VehicleFields, before?: Vehicle): ToeDisplay | null {
+  const typed = typedDisplayOf(saved);
+  return before && shallow(typed, typedDisplayOf(before)) ? before.toeDisplay : typed;
+}

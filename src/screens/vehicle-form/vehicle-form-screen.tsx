@@ -1,6 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 
 import { Button } from '@/components/button';
 import { DeleteVehicleButton } from '@/components/delete-vehicle-button';
@@ -8,6 +8,7 @@ import { FormField } from '@/components/form-field';
 import { MissingPage } from '@/components/missing-page';
 import { Notice } from '@/components/notice';
 import { Page } from '@/components/page';
+import { RimsChoice } from '@/components/rims-choice';
 import { Section } from '@/components/section';
 import { SegmentedChoice } from '@/components/segmented-choice';
 import { SpecCard } from '@/components/spec-card';
@@ -15,19 +16,21 @@ import { NAME_KEYBOARD } from '@/components/text-box';
 import { useEditForm } from '@/hooks/use-edit-form';
 import { DEFAULT_STEERING_RATIO, GENERIC_SPEC } from '@/lib/alignment/spec';
 import { goBack } from '@/services/go-back';
-import { findOrAddCustomer, useCustomer } from '@/state/customers';
+import { addCustomer, BLANK_CUSTOMER, useCustomer } from '@/state/customers';
 import { FIELD_LIMITS } from '@/state/field-limits';
-import { usePlanRights } from '@/state/plan';
+import { hasMechanicTools, usePlanRights } from '@/state/plan';
 import { addVehicle, updateVehicle, useHasRoomForVehicle, useIsViewOnly, useVehicle } from '@/state/vehicles';
 
 import { CustomerPicker } from './customer-picker';
-import { formValuesOf, type SavedVehicleForm, vehicleFormSchema } from './schema';
+import { formValuesOf, type SavedVehicleForm, toeDisplayOf, vehicleFormSchema } from './schema';
 import { SpecSheetFields } from './spec-sheet-fields';
 
 const SPEC_MODES = [
   { value: 'generic', label: 'Generic targets' },
   { value: 'custom', label: 'From my manual' },
 ] as const;
+
+const CODE_KEYBOARD = { autoCapitalize: 'characters', autoCorrect: false } as const;
 
 /** Adds a vehicle, or edits the one that the route names. */
 export function VehicleFormScreen(): ReactElement {
@@ -43,12 +46,26 @@ export function VehicleFormScreen(): ReactElement {
   );
   const { control } = form;
   const { field: specMode } = useController({ control, name: 'specMode' });
+  const { field: rims } = useController({ control, name: 'rims' });
+  const typedCustomer = useWatch({
+    control,
+    name: ['customerQuery', 'newCustomer'],
+    compute: (typed) => typed.some(Boolean),
+  });
   if (vehicleId && !vehicle) return <MissingPage what="vehicle" />;
 
   // Plans opens over the form, so that what was typed is still there after a purchase.
-  function save({ typedCustomer, ...typed }: SavedVehicleForm): void {
-    const fields = typedCustomer ? { ...typed, customerId: findOrAddCustomer(typedCustomer) } : typed;
-    if (vehicle) return updateVehicle(vehicle.id, fields) ? close(goBack) : router.push('/plans');
+  function save({ newCustomer, ...typed }: SavedVehicleForm): void {
+    if (newCustomer && !hasMechanicTools()) return router.push('/plans?for=mechanic');
+    const fields = {
+      ...typed,
+      customerId: newCustomer ? addCustomer({ ...BLANK_CUSTOMER, name: newCustomer }) : typed.customerId,
+      toeDisplay: toeDisplayOf(typed, vehicle),
+    };
+    if (vehicle)
+      return updateVehicle(vehicle.id, fields)
+        ? close(goBack)
+        : router.push(`/plans?vehicleId=${vehicle.id}`);
     const id = addVehicle(fields);
     return id ? close(() => router.replace(`/vehicle/${id}`)) : router.push('/plans?for=vehicle');
   }
@@ -96,7 +113,13 @@ export function VehicleFormScreen(): ReactElement {
         limit={FIELD_LIMITS.nickname}
         {...NAME_KEYBOARD}
       />
-      {mechanicTools === 'full' && (
+      <RimsChoice
+        value={rims.value}
+        onChange={rims.onChange}
+        none={{ label: 'Not sure', onChoose: () => rims.onChange(null) }}
+      />
+      {/* What was typed here must stay in reach if the plan ends meanwhile. */}
+      {(mechanicTools === 'full' || typedCustomer) && (
         <Section title="Customer" detail="Optional. The report is addressed to them.">
           <CustomerPicker control={control} />
         </Section>
@@ -119,6 +142,33 @@ export function VehicleFormScreen(): ReactElement {
           label="Steering ratio"
           hint={`Used only to show steer-ahead at the steering wheel. Most cars are near ${DEFAULT_STEERING_RATIO}.`}
           inputMode="decimal"
+        />
+      </Section>
+      <Section title="For the report" detail="Optional. Search finds these too.">
+        <FormField
+          control={control}
+          name="plate"
+          label="License plate"
+          limit={FIELD_LIMITS.plate}
+          {...CODE_KEYBOARD}
+          {...leadsTo('vin')}
+        />
+        <FormField
+          control={control}
+          name="vin"
+          label="VIN"
+          limit={FIELD_LIMITS.vin}
+          {...CODE_KEYBOARD}
+          {...leadsTo('odometer')}
+        />
+        <FormField
+          control={control}
+          name="odometer"
+          label="Odometer"
+          placeholder="e.g. 84,200 mi"
+          limit={FIELD_LIMITS.odometer}
+          autoCapitalize="none"
+          autoCorrect={false}
         />
       </Section>
       {vehicle && <DeleteVehicleButton vehicle={vehicle} leave={() => close(() => router.dismissTo('/'))} />}

@@ -8,7 +8,7 @@ import { lapBlocker } from '../lap-blocker';
 import { currentRights } from '../plan';
 import { buy, restorePurchases } from '../purchases';
 import { updateShopProfile } from '../settings';
-import { addVehicle, updateVehicle } from '../vehicles';
+import { addVehicle, keepInUse, updateVehicle } from '../vehicles';
 import { CAR, CUSTOMER, data, launch, measure, readyPhone, relaunch, visibleRecords } from './phone';
 
 test('a vehicle past the limit is refused until room is bought', async () => {
@@ -58,17 +58,31 @@ test('Restore brings back the plan and extra vehicles after a reinstall', async 
   expect(currentRights()).toMatchObject({ plan: 'garage', vehicleLimit: 7 });
 });
 
-test.each([
-  [false, 'unavailable', 'free'],
-  [true, 'done', 'mech_pro'],
-])('on a phone with __DEV__ %s a purchase is %s', async (isDevelopment, kind, plan) => {
+test('a release build with no store sells nothing', async () => {
   const phone = await launch();
   vi.resetModules();
-  vi.stubGlobal('__DEV__', isDevelopment);
+  vi.stubGlobal('__DEV__', false);
   vi.doMock('@/services/storage/app-storage', () => ({ appStorage: phone.storage }));
   phone.appStore = (await import('@/services/billing/app-store')).appStore;
-  expect([await buy('mech_pro'), await restorePurchases()]).toEqual([{ kind }, { kind }]);
-  expect(currentRights().plan).toBe(plan);
+  expect([await buy('mech_pro'), await restorePurchases()]).toEqual(Array(2).fill({ kind: 'unavailable' }));
+  expect(currentRights().plan).toBe('free');
+});
+
+test('after a lapse the chosen vehicles stay in use, and a purchase covers the one it was made for', async () => {
+  const { phone, vehicleId } = await readyPhone('mech_yearly');
+  const ids = [vehicleId, ...Array.from({ length: 7 }, () => addVehicle(CAR))];
+  const editable = () => ids.flatMap((id, index) => (updateVehicle(id, {}) ? index : []));
+  vi.setSystemTime(addYears(new Date(), 2));
+  expect(editable()).toEqual([0]);
+  keepInUse([ids[3]]);
+  await relaunch(phone);
+  expect(editable()).toEqual([3]);
+  await buy('diyer', ids[5]);
+  expect(editable()).toEqual([5]);
+  await buy('extra_vehicle', ids[7]);
+  expect(editable()).toEqual([5, 7]);
+  await buy('garage');
+  expect(editable()).toEqual([0, 1, 2, 3, 5, 7]);
 });
 
 test('an expired yearly plan leaves everything readable, and renewing opens it again', async () => {

@@ -1,0 +1,1 @@
+export { VehiclesInUseScreen as default } from '@/screens/plans/vehicles-in-use-screen';
