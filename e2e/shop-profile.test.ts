@@ -34,6 +34,23 @@ test('the shop profile keeps its words and a scaled-down logo, which can be remo
   await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).not.toContain('image/png');
 });
 
+test('Save waits for a logo that is still loading', async () => {
+  const page = await openProfile();
+  const picture = await drawLogo(page, 100, 50);
+  await page.evaluate(`{
+    const real = HTMLCanvasElement.prototype.toBlob;
+    const loaded = new Promise((resolve) => (window.finishLoading = resolve));
+    HTMLCanvasElement.prototype.toBlob = function (...args) {
+      loaded.then(() => real.apply(this, args));
+    };
+  }`);
+  await chooseLogo(page, picture);
+  expect(await page.getByRole('button', { name: 'Loading the logo' }).isDisabled()).toBe(true);
+  await page.evaluate('window.finishLoading()');
+  await tap(page, 'Save');
+  await expect.poll(() => page.evaluate(() => localStorage.getItem('shopProfile'))).toContain('image/png');
+});
+
 test('a file that is no picture is refused, and the form carries on', async () => {
   const page = await openProfile();
   await chooseLogo(page, `data:image/png;base64,${btoa('not a picture')}`);

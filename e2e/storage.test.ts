@@ -87,3 +87,17 @@ test('a second tab waits for the first to close, and then has all that the first
   await see(second, 'Saab');
   await see(second, 'Car A');
 });
+
+test('a store that was emptied is restored from the second copy, unasked', async () => {
+  const page = await openApp('/', { storage: seed({ alignments: [{}] }) });
+  await see(page, 'Car A');
+  const { entitlement, ...before } = await stored(page);
+  const copied = () => page.evaluate(async () => (await (await caches.open('second-copy')).keys()).length);
+  await expect.poll(copied).toBe(Object.keys(before).length);
+  await page.evaluate(() => localStorage.clear());
+  await page.reload();
+  await see(page, 'Data was restored from its second copy');
+  await see(page, 'Car A');
+  await screenshot(page, 'storage restored');
+  await expect.poll(() => stored(page)).toMatchObject(before);
+});

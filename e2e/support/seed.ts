@@ -7,12 +7,14 @@ import {
   customerSchema,
   settingsSchema,
   shopProfileSchema,
+  upkeepSchema,
   vehicleSchema,
   type Customer,
   type Device,
   type PhoneCheck,
   type Settings,
   type ShopProfile,
+  type Upkeep,
   type Vehicle,
 } from '@/state/records';
 
@@ -32,6 +34,8 @@ export interface Seed {
   phoneCheck?: Partial<PhoneCheck> | null;
   settings?: Partial<Settings>;
   shopProfile?: Partial<ShopProfile>;
+  /** By default just backed up, so that Home shows no reminder. */
+  upkeep?: Partial<Upkeep>;
   device?: Device;
 }
 
@@ -50,6 +54,7 @@ export function seed(options: Seed = {}): Record<string, string> {
     entitlement: { ...withPurchase(FREE_ENTITLEMENT, receipt), ...options.entitlement },
     settings: settingsSchema.parse({ safetyAccepted: true, ...options.settings }),
     shopProfile: shopProfileSchema.parse({ ...options.shopProfile }),
+    upkeep: upkeepSchema.parse(options.upkeep ?? { backedUpAt: now }),
     phoneCheck: phoneCheck && { ...SAMPLE_PHONE_CHECK, ...device, takenAt: now, ...phoneCheck },
     calibration: calibration && sampleCalibration(device, calibration.ageDays ?? 1, calibration.sensor),
     vehicles: vehicles.map((fields, index) =>

@@ -1,6 +1,7 @@
 import { type ReactNode, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
+import { discardTransfers } from '@/services/files/transfer';
 import { claimStorage } from '@/services/storage/claim';
 import { showToast } from '@/services/toast';
 import { devicePlatform } from '@/state/device-platform';
@@ -25,7 +26,9 @@ export function StorageGate({ children }: { children: ReactNode }): ReactNode {
     if (useData.getState().status !== 'ready') {
       claimStorage(() => setClaim('waiting'))
         .then(() => loadData(devicePlatform))
-        .then(() => setClaim('asked'), setClaim);
+        .then(() => setClaim('asked'), setClaim)
+        .then(discardTransfers)
+        .catch(console.warn);
     }
     const subscription = AppState.addEventListener('change', () => void saveNow());
     return () => subscription.remove();

@@ -7,6 +7,7 @@ import { type Collections, INITIAL_DATA, type Singles, useData } from '@/state/s
 
 import { Button } from './button';
 import { Notice } from './notice';
+import { BackupReminder } from './storage-reminder';
 
 const SUBJECTS: Record<string, string> = {
   vehicles: 'vehicles',
@@ -61,7 +62,7 @@ function RestoredNotice(): ReactElement | null {
   );
 }
 
-/** Tells the user of any trouble with the stored data. With none, it shows nothing. */
+/** Tells the user of any trouble with the stored data, and when it is due a backup. Otherwise it shows nothing. */
 export function StorageNotice(): ReactElement {
   const saveFailing = useData((data) => data.saveFailing);
   const unreadKeys = useData((data) => data.unreadKeys);
@@ -127,6 +128,7 @@ export function StorageNotice(): ReactElement {
           message="A lap without its readings is listed in History as cancelled."
         />
       )}
+      <BackupReminder />
     </>
   );
 }

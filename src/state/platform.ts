@@ -6,6 +6,8 @@ export interface Platform {
   storage: ListableStore;
   secureStorage: KeyValueStore;
   secondCopy: ListableStore;
+  /** A logo is a PNG data URI. It is kept under a name, which the shop profile holds. */
+  logos: { keep(logo: string): string; read(name: string | null): Promise<string | null> };
   appStore: Billing | null;
   /** Whether a simulated lap uses up the free alignment. */
   simulatedLapsCount: boolean;

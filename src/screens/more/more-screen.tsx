@@ -30,6 +30,12 @@ export function MoreScreen(): ReactElement {
         onPress={() => router.push('/shop-profile')}
       />
       <LinkRow
+        icon="save"
+        title="Backup"
+        detail="Back up, restore or export"
+        onPress={() => router.push('/backup')}
+      />
+      <LinkRow
         icon="shield"
         title="Safety"
         detail="Read before you measure"
@@ -39,7 +45,7 @@ export function MoreScreen(): ReactElement {
       <LinkRow icon="file-text" title="Terms" onPress={() => router.push('/terms')} />
       <Notice
         icon="lock"
-        message="Readings stay on this phone, with no account and no backup. Removing the app deletes them, so share the reports that you want to keep."
+        message="Readings stay on this phone, with no account. Removing the app deletes them, so back up first."
       />
       <AppText variant="small" tone="muted" centered>
         Version {Constants.expoConfig?.version}

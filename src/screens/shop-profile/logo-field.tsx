@@ -5,29 +5,31 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/button';
 import { Section } from '@/components/section';
 import { corner, palette, space } from '@/constants/tokens';
-import { useTask } from '@/hooks/use-task';
 import { readLogo } from '@/services/logo';
-import { pickLogo } from '@/services/logo/pick';
 
 interface LogoFieldProps {
   /** The name of the kept logo. */
   kept: string | null;
   /** A new picture's data URI, null for no logo, or undefined to leave the kept one. */
   picked: string | null | undefined;
-  onPick: (picked: string | null) => void;
+  choosing: boolean;
+  onChoose: () => void;
+  onRemove: () => void;
   editable: boolean;
 }
 
-export function LogoField({ kept, picked, onPick, editable }: LogoFieldProps): ReactElement {
+export function LogoField({
+  kept,
+  picked,
+  choosing,
+  onChoose,
+  onRemove,
+  editable,
+}: LogoFieldProps): ReactElement {
   const [keptPicture, setKeptPicture] = useState<string | null>(null);
   useEffect(() => {
     readLogo(kept).then(setKeptPicture, () => setKeptPicture(null));
   }, [kept]);
-
-  const [choose, choosing] = useTask(async () => {
-    const chosen = await pickLogo();
-    if (chosen) onPick(chosen);
-  }, 'That picture could not be opened. Try a PNG or JPEG.');
 
   const picture = picked === undefined ? keptPicture : picked;
   return (
@@ -46,11 +48,11 @@ export function LogoField({ kept, picked, onPick, editable }: LogoFieldProps): R
           kind="outline"
           icon="image"
           busy={choosing}
-          onPress={choose}
+          onPress={onChoose}
         />
       )}
       {editable && picture && (
-        <Button label="Remove logo" kind="outline" icon="x" onPress={() => onPick(null)} />
+        <Button label="Remove logo" kind="outline" icon="x" disabled={choosing} onPress={onRemove} />
       )}
     </Section>
   );

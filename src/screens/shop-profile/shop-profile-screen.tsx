@@ -13,6 +13,7 @@ import { useEditForm } from '@/hooks/use-edit-form';
 import { useTask } from '@/hooks/use-task';
 import { goBack } from '@/services/go-back';
 import { discardLogosExcept, keepLogo } from '@/services/logo';
+import { pickLogo } from '@/services/logo/pick';
 import { FIELD_LIMITS } from '@/state/field-limits';
 import { usePlanRights } from '@/state/plan';
 import { shopProfileSchema } from '@/state/records';
@@ -28,6 +29,11 @@ export function ShopProfileScreen(): ReactElement {
   const { mechanicTools } = usePlanRights();
   const { form, onValid, leadsTo, close } = useEditForm(formSchema, { ...texts, pickedLogo: undefined });
   const { field: logo } = useController({ control: form.control, name: 'pickedLogo' });
+
+  const [choose, choosing] = useTask(async () => {
+    const chosen = await pickLogo();
+    if (chosen) logo.onChange(chosen);
+  }, 'That picture could not be opened. Try a PNG or JPEG.');
 
   const [save] = useTask(async ({ pickedLogo, ...fields }: z.output<typeof formSchema>) => {
     const logoUri = pickedLogo === undefined ? kept : pickedLogo && keepLogo(pickedLogo);
@@ -51,7 +57,16 @@ export function ShopProfileScreen(): ReactElement {
       eyebrow="Mechanic"
       title="Shop Profile"
       intro="Printed at the top of each report."
-      footer={editable && <Button label="Save" icon="check" onPress={onValid(save)} />}
+      footer={
+        editable && (
+          <Button
+            label={choosing ? 'Loading the logo' : 'Save'}
+            busy={choosing}
+            icon="check"
+            onPress={onValid(save)}
+          />
+        )
+      }
     >
       {!editable && <ViewOnlyNotice />}
       <FormField
@@ -70,7 +85,14 @@ export function ShopProfileScreen(): ReactElement {
         limit={FIELD_LIMITS.contactLine}
         autoCorrect={false}
       />
-      <LogoField kept={kept} picked={logo.value} onPick={logo.onChange} editable={editable} />
+      <LogoField
+        kept={kept}
+        picked={logo.value}
+        choosing={choosing}
+        onChoose={choose}
+        onRemove={() => logo.onChange(null)}
+        editable={editable}
+      />
     </Page>
   );
 }

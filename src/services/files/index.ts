@@ -6,16 +6,20 @@ import type { SharedFile } from './shared-file';
 
 const SHEET_OPENS_WITHIN_MS = 2000;
 
-/** Opens the system's share sheet, which can also save the file. */
+/** The system's share sheet can also save the file. */
+export async function openShareSheet({ uri, name }: File, mimeType: string): Promise<void> {
+  // On iOS, shareAsync never settles if the user picks an app and then cancels, so only its opening is awaited.
+  await Promise.race([
+    shareAsync(uri, { mimeType, dialogTitle: name }),
+    new Promise((resolve) => setTimeout(resolve, SHEET_OPENS_WITHIN_MS)),
+  ]);
+}
+
 export async function shareFile({ name, mimeType, content }: SharedFile): Promise<void> {
   const file = new File(Paths.cache, name);
   file.create({ overwrite: true });
   file.write(content);
-  // On iOS, shareAsync never settles if the user picks an app and then cancels, so only its opening is awaited.
-  await Promise.race([
-    shareAsync(file.uri, { mimeType, dialogTitle: name }),
-    new Promise((resolve) => setTimeout(resolve, SHEET_OPENS_WITHIN_MS)),
-  ]);
+  await openShareSheet(file, mimeType);
 }
 
 export async function readAssetBase64(moduleId: number): Promise<string> {

@@ -4,13 +4,17 @@ import type { SharedFile } from './shared-file';
 
 const DOWNLOAD_STARTS_WITHIN_MS = 60_000;
 
-/** A browser downloads the file. */
-export async function shareFile({ name, mimeType, content }: SharedFile): Promise<void> {
+export function download(name: string, content: Blob): void {
   const link = document.createElement('a');
-  link.href = URL.createObjectURL(new Blob([content as BlobPart], { type: mimeType }));
+  link.href = URL.createObjectURL(content);
   link.download = name;
   link.click();
   setTimeout(() => URL.revokeObjectURL(link.href), DOWNLOAD_STARTS_WITHIN_MS);
+}
+
+/** A browser downloads the file. */
+export async function shareFile({ name, mimeType, content }: SharedFile): Promise<void> {
+  download(name, new Blob([content as BlobPart], { type: mimeType }));
 }
 
 export async function readAsset(moduleId: number): Promise<Uint8Array> {

@@ -1,7 +1,7 @@
 import { describe, expect, test, vi } from 'vitest';
 import { saveNotes } from '../alignment-detail';
 import { deleteAlignment } from '../alignments';
-import { deleteCustomer, findOrAddCustomer } from '../customers';
+import { addCustomer, deleteCustomer } from '../customers';
 import { sampleMeasurement } from '../dev/sample-data';
 import { SAMPLE_PHONE } from '../dev/shop-data';
 import { addRimCheck, beginLap, completeLap } from '../laps';
@@ -9,6 +9,7 @@ import { saveNow } from '../persistence/session';
 import { addVehicle, deleteVehicle } from '../vehicles';
 import {
   CAR,
+  CUSTOMER,
   data,
   disk,
   launch,
@@ -31,7 +32,8 @@ const CHANGES = {
     completeLap(id, sampleMeasurement());
   },
   'a vehicle and its lap in one go': () => measure(addVehicle(CAR)),
-  'a vehicle with a new customer': () => addVehicle({ ...CAR, customerId: findOrAddCustomer('Customer B') }),
+  'a vehicle with a new customer': () =>
+    addVehicle({ ...CAR, customerId: addCustomer({ ...CUSTOMER, name: 'Customer B' }) }),
   'a rim check': () => addRimCheck(lastLap(), shaky()),
   'notes and a label': () => saveNotes(lastLap(), { notes: 'New tie rod ends', label: 'after' }),
   'deleting an alignment': () => deleteAlignment(lastLap()),

@@ -1,5 +1,8 @@
 import { afterEach, vi } from 'vitest';
+import { incomingBlob } from '@/services/files/incoming-blob';
 import { loadDetail } from '../alignment-detail';
+import { inspectBackup } from '../backup/inspect';
+import { restoreBackup } from '../backup/restore';
 import { carAccount } from '../car-account';
 import { addCustomer } from '../customers';
 import { MemoryPlatform } from '../dev/memory-platform';
@@ -78,6 +81,18 @@ export async function shopValues() {
   await saveNow();
   return phone.contents();
 }
+
+/** The text of the file that `write` shares. */
+export async function sharedText(write) {
+  const parts = [];
+  let shared;
+  await write({ append: (text) => parts.push(text), share: async () => (shared = parts.join('')) }, () => {});
+  return shared;
+}
+
+export const inspect = (content) => inspectBackup(incomingBlob(new Blob([content])), () => {});
+
+export const restore = async (content) => restoreBackup(await inspect(content), () => {});
 
 /** All that the user can see, by name or id. */
 export async function visibleRecords() {

@@ -32,6 +32,12 @@ export class MemoryPlatform implements Platform {
   readonly storage = this.store(false);
   readonly secureStorage = this.store(true);
   readonly secondCopy = this.copyStore();
+  private readonly logoFiles: string[] = [];
+  readonly logos = {
+    keep: (logo: string): string => `logo-${this.logoFiles.push(logo) - 1}`,
+    read: async (name: string | null): Promise<string | null> =>
+      this.logoFiles.find((_, index) => name === `logo-${index}`) ?? null,
+  };
   appStore: TestStore | null = new TestStore(this.storage);
   simulatedLapsCount = false;
 

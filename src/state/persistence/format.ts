@@ -11,7 +11,6 @@ import {
   upkeepSchema,
   vehicleSchema,
   type Alignment,
-  type AlignmentDetail,
 } from '../records';
 import type { Platform } from '../platform';
 import type { Collections, Singles } from '../store';
@@ -69,7 +68,7 @@ export const detailIds = (keys: readonly string[]): string[] =>
 /** From format 3 a lap's detail repeats its summary, so that the lap can be recovered from this one value. */
 export const storedDetailSchema = alignmentDetailSchema.extend({ summary: alignmentSchema.optional() });
 
-export const encodeDetail = (detail: AlignmentDetail, summary: Alignment | undefined): string =>
+export const encodeDetail = (detail: object, summary: Alignment | undefined): string =>
   encode({ ...detail, summary });
 
 export const setAsideKey = (index: number, fromKey: string): string => `set-aside/${index}/${fromKey}`;
