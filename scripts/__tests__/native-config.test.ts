@@ -6,6 +6,7 @@ import { join } from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
 
 import withOfflineRelease from '../../plugins/with-offline-release';
+import withSecondCopy from '../../plugins/with-second-copy';
 
 const config = JSON.parse(
   execFileSync(process.execPath, ['node_modules/expo/bin/cli', 'config', '--type', 'introspect', '--json'], {
@@ -72,6 +73,18 @@ test('an Android release build has no INTERNET permission', async () => {
   expect(readFileSync(join(platformProjectRoot, 'app/src/release/AndroidManifest.xml'), 'utf8')).toContain(
     '"android.permission.INTERNET" tools:node="remove"',
   );
+});
+
+test('iOS keeps the second copy of the records out of cloud backups, before the app starts', async () => {
+  expect(config.plugins).toContain('./plugins/with-second-copy');
+  const template = ['-xzOf', 'node_modules/expo/template.tgz', 'package/ios/HelloWorld/AppDelegate.swift'];
+  const prebuild = async (contents) =>
+    (await withSecondCopy({}).mods.ios.appDelegate({ modRequest: {}, modResults: { contents } })).modResults
+      .contents;
+  const twice = await prebuild(await prebuild(execFileSync('tar', template, { encoding: 'utf8' })));
+  expect(twice.match(/isExcludedFromBackup = true/g)).toHaveLength(1);
+  expect(twice).toMatch(/"second-copy".*isExcludedFromBackup.*startReactNative/s);
+  expect(readFileSync('src/services/storage/second-copy.ts', 'utf8')).toContain("'second-copy'");
 });
 
 test('the installed AsyncStorage has the patch that keeps it from dropping data', () => {
