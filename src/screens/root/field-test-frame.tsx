@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/app-text';
 import { tones } from '@/constants/tokens';
@@ -17,7 +17,7 @@ export function FieldTestFrame({ children }: { children: ReactElement }): ReactN
           Field test build: plans cost nothing
         </AppText>
       </View>
-      <SafeAreaInsetsContext value={{ ...insets, top: 0 }}>{children}</SafeAreaInsetsContext>
+      <SafeAreaProvider>{children}</SafeAreaProvider>
     </View>
   );
 }

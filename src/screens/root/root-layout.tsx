@@ -14,6 +14,7 @@ import { PaperProvider } from 'react-native-paper';
 import { ConfirmDialog } from '@/components/confirm-dialog';
 import { StorageGate } from '@/components/storage-gate';
 import { ToastHost } from '@/components/toast-host';
+import { usePlanExpiry } from '@/hooks/use-plan-expiry';
 import { useData } from '@/state/store';
 
 import { FieldTestFrame } from './field-test-frame';
@@ -24,6 +25,7 @@ const FONTS = { BebasNeue_400Regular, Inter_400Regular, Inter_500Medium, Inter_7
 void SplashScreen.preventAutoHideAsync();
 
 export function RootLayout(): ReactElement | null {
+  usePlanExpiry();
   const [fontsLoaded, fontError] = useFonts(FONTS);
   const ready = fontsLoaded || fontError !== null;
   const loading = useData((data) => data.status === 'loading');
