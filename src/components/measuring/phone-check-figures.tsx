@@ -4,13 +4,32 @@ import { View } from 'react-native';
 import { expectedTotalToeErrorDeg } from '@/lib/lap/expected-error';
 import { formatInterval } from '@/lib/alignment/format';
 import { criteriaOf } from '@/lib/phone-check/criteria';
-import type { PhoneCheckResult } from '@/lib/phone-check/result';
+import { type Feedback, FEEDBACKS, type PhoneCheckResult } from '@/lib/phone-check/result';
 
 import { AppText } from '../app-text';
 import { Card } from '../card';
 import { Notice } from '../notice';
 import { Row } from '../row';
 import { Tag } from '../tag';
+import { ValueRow } from '../value-row';
+
+const FEEDBACK_NAMES: Record<Feedback, string> = { tap: 'Tap', tones: 'Tones', speech: 'Speech' };
+
+function Disturbances({ found }: { found: PhoneCheckResult['disturbances'] }): ReactElement {
+  if (!found)
+    return <Notice message="The tap is off until a new check shows that it leaves the gyroscope alone." />;
+  return (
+    <Card>
+      {FEEDBACKS.map((feedback) => (
+        <ValueRow
+          key={feedback}
+          label={FEEDBACK_NAMES[feedback]}
+          value={found.includes(feedback) ? 'Off: shakes the gyroscope' : 'Does not disturb'}
+        />
+      ))}
+    </Card>
+  );
+}
 
 /** What a Phone Check means for the user, then each figure with its limit and verdict. */
 export function PhoneCheckFigures({ result }: { result: PhoneCheckResult }): ReactElement {
@@ -48,6 +67,7 @@ export function PhoneCheckFigures({ result }: { result: PhoneCheckResult }): Rea
           </Row>
         ))}
       </Card>
+      {verdict === 'pass' && <Disturbances found={result.disturbances} />}
     </>
   );
 }

@@ -7,6 +7,9 @@ const AXES = [0, 1, 2];
 
 const change = (from: number[], to: number[]): number[] => AXES.map((axis) => to[axis] - from[axis]);
 
+export const hasTilted = (last: Second, next: Second): boolean =>
+  Math.hypot(...change(last.meanGravityMS2, next.meanGravityMS2)) > CHECK_TUNING.gravityChangeMS2;
+
 /** Whether `next` shows motion, judged against the seconds of rest before it. */
 export function showsMotion(atRest: Second[], next: Second): boolean {
   if (next.noiseDegPerS > CHECK_TUNING.motionDegPerS) return true;
@@ -16,7 +19,7 @@ export function showsMotion(atRest: Second[], next: Second): boolean {
   return (
     next.noiseDegPerS > Math.max(CHECK_TUNING.bumpFloorDegPerS, CHECK_TUNING.bumpRatio * usualNoise) ||
     Math.hypot(...change(last.meanRateDegPerS, next.meanRateDegPerS)) > CHECK_TUNING.rateChangeDegPerS ||
-    Math.hypot(...change(last.meanGravityMS2, next.meanGravityMS2)) > CHECK_TUNING.gravityChangeMS2
+    hasTilted(last, next)
   );
 }
 

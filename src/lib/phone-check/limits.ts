@@ -34,4 +34,18 @@ export const CHECK_TUNING = {
   stepFloorDegPerS: 0.015,
   /** More steps than this are not the system correcting its bias: something shook the phone. */
   mostSteps: 6,
+  /** Times that the tap, the tones and speech are each played at the end of the check. */
+  plays: 5,
+  /** A turn of a few times this costs a lap nothing, however clearly a quiet gyroscope shows it. */
+  leastTurnSigmaDeg: 0.003,
+} as const;
+
+/**
+ * The seconds that each play gets, and the limit on its median turn, as a χ² on three axes. The tap's is the
+ * stricter since a user misses it least.
+ */
+export const TRIALS = {
+  tap: { playsS: 1, chiSquareLimit: 7 },
+  tones: { playsS: 1, chiSquareLimit: 12 },
+  speech: { playsS: 3, chiSquareLimit: 12 },
 } as const;

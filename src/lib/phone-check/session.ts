@@ -1,10 +1,11 @@
 import type { Cue, Session } from '../capture/view';
 import type { SampleListener } from '../inertial/sample';
 import { judge } from './criteria';
-import { figuresOf, showsMotion } from './figures';
+import { figuresOf, hasTilted, showsMotion } from './figures';
 import { CHECK_TUNING } from './limits';
-import type { PhoneCheckResult } from './result';
+import type { Feedback, PhoneCheckResult } from './result';
 import { type Second, summariseSeconds } from './seconds';
+import { disturbancesIn, playingAt, QUIET_S, trialStartS } from './trials';
 
 export interface PhoneCheckView {
   /** The phone has not yet come to rest. */
@@ -12,6 +13,8 @@ export interface PhoneCheckView {
   /** 0 to 1. */
   progress: number;
   secondsLeft: number;
+  /** What the screen must play now, so that its effect on the gyroscope can be measured. */
+  playing: Feedback | null;
   outcome: PhoneCheckResult | null;
 }
 
@@ -24,6 +27,8 @@ const RETRY = {
 /** Judges a phone's gyroscope from two minutes of lying still. */
 export class PhoneCheckSession implements Session<PhoneCheckView> {
   private atRest: Second[] = [];
+  /** The first second that the trials shook, if any did. */
+  private shakenS = Infinity;
   private waitedS = 0;
   private waiting = true;
   private lastT: number | null = null;
@@ -51,6 +56,7 @@ export class PhoneCheckSession implements Session<PhoneCheckView> {
       waiting: this.waiting,
       progress: doneS / CHECK_TUNING.durationS,
       secondsLeft: CHECK_TUNING.durationS - doneS,
+      playing: this.outcome ? null : playingAt(doneS),
       outcome: this.outcome,
     };
   }
@@ -71,15 +77,24 @@ export class PhoneCheckSession implements Session<PhoneCheckView> {
   }
 
   private count(second: Second): void {
-    if (showsMotion(this.atRest, second)) return this.finish(RETRY.moved);
+    const doneS = this.atRest.length;
+    if (showsMotion(this.atRest, second)) {
+      if (doneS < QUIET_S || hasTilted(this.atRest[doneS - 1], second)) return this.finish(RETRY.moved);
+      this.shakenS = Math.min(this.shakenS, doneS);
+    }
     this.atRest.push(second);
     if (this.atRest.length >= CHECK_TUNING.durationS) this.finish(null);
   }
 
   private finish(retryReason: string | null): void {
-    const { figures, steps } = figuresOf(this.atRest);
+    const disturbances =
+      this.atRest.length === CHECK_TUNING.durationS ? disturbancesIn(this.atRest) : undefined;
+    const calmS = Math.min(this.shakenS, ...(disturbances ?? []).map(trialStartS));
+    const { figures, steps } = figuresOf(this.atRest.slice(0, calmS));
     const reason = retryReason ?? (steps > CHECK_TUNING.mostSteps ? RETRY.moved : null);
-    this.outcome = reason ? { ...figures, verdict: 'retry', reasons: [reason] } : judge(figures);
+    this.outcome = reason
+      ? { ...figures, verdict: 'retry', reasons: [reason] }
+      : judge({ ...figures, disturbances });
     this.onCue?.(this.outcome.verdict === 'pass' ? 'finished' : 'trouble');
   }
 }

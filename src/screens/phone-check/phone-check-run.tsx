@@ -8,8 +8,30 @@ import { INTERRUPTIONS, StoppedPage } from '@/components/measuring/stopped-page'
 import { Page } from '@/components/page';
 import { palette } from '@/constants/tokens';
 import { useRun } from '@/hooks/use-run';
-import type { PhoneCheckResult } from '@/lib/phone-check/result';
+import type { Feedback, PhoneCheckResult } from '@/lib/phone-check/result';
 import { PhoneCheckSession, type PhoneCheckView } from '@/lib/phone-check/session';
+import { giveTap, playTone } from '@/services/feedback/cues';
+import { hush, say } from '@/services/feedback/speech';
+import { keepPhoneCheck } from '@/services/recordings';
+import { sensors } from '@/services/sensors';
+
+const STOP_QUESTION = {
+  title: 'Stop Phone Check?',
+  message: 'It starts from the beginning next time.',
+  confirmLabel: 'Stop',
+  cancelLabel: 'Keep going',
+  destructive: true,
+};
+
+/** Each plays as it does in a run, whatever the settings, and may give the function that stops it. */
+const PLAYERS: Record<Feedback, () => void | (() => void)> = {
+  tap: giveTap,
+  tones: () => playTone('done'),
+  speech() {
+    say('Testing the speaker. Leave the phone still.');
+    return () => void hush();
+  },
+};
 
 const RING = { size: 250, radius: 118, width: 10 };
 const RING_LENGTH = 2 * Math.PI * RING.radius;
@@ -54,16 +76,22 @@ interface PhoneCheckRunProps {
 }
 
 export function PhoneCheckRun({ onResult, onAgain }: PhoneCheckRunProps): ReactElement {
-  const { view, interruption } = useRun<PhoneCheckSession, PhoneCheckView>(
+  const { view, interruption, recording } = useRun<PhoneCheckSession, PhoneCheckView>(
     (onCue) => new PhoneCheckSession(onCue),
     {
-      activity: () => ({ kind: 'phone-check' }),
+      activity: (session) => ({ kind: 'phone-check', view: () => session.view() }),
       isOver: ({ outcome }) => outcome !== null,
+      leaveQuestion: STOP_QUESTION,
     },
   );
+  const playing = interruption ? null : view.playing;
+  useEffect(() => (playing && sensors.isRealTime() ? PLAYERS[playing]() : undefined), [playing]);
+
   useEffect(() => {
-    if (view.outcome && !interruption) onResult(view.outcome);
-  }, [view.outcome, interruption, onResult]);
+    if (!view.outcome || interruption) return;
+    keepPhoneCheck(recording);
+    onResult(view.outcome);
+  }, [view.outcome, interruption, recording, onResult]);
 
   if (interruption) {
     return (
@@ -85,7 +113,7 @@ export function PhoneCheckRun({ onResult, onAgain }: PhoneCheckRunProps): ReactE
       intro={
         view.waiting
           ? 'The check starts once the phone is at rest.'
-          : 'Measuring the gyroscope’s noise, drift and rate.'
+          : 'Measuring the gyroscope. Toward the end the phone taps, beeps and speaks: leave it be.'
       }
     >
       <Countdown {...view} />

@@ -23,11 +23,15 @@ const STEPS: ListPoint[] = [
     title: 'Lay the phone on a hard floor',
     detail: 'Unplugged, screen up. It needs no bracket.',
   },
-  { icon: 'bell-off', title: 'Turn on Do Not Disturb', detail: 'A buzz or a bump means starting again.' },
+  {
+    icon: 'bell-off',
+    title: 'Do Not Disturb on, volume up',
+    detail: 'It tries its own tap, tones and speech. Any other buzz means starting again.',
+  },
   {
     icon: 'clock',
     title: 'Leave it for two minutes',
-    detail: 'It starts by itself once it is still, and chimes at the end.',
+    detail: 'It starts by itself once it is still.',
   },
 ];
 
