@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { COPY_KEY, keyKind, SENSOR_KEYS } from '@/state/persistence/format';
 import { saveNow } from '@/state/persistence/session';
 import { updateSettings } from '@/state/settings';
-import { type Collections, INITIAL_DATA, type Singles, useData } from '@/state/store';
+import { type Collections, type Singles, useData } from '@/state/store';
 
 import { Button } from './button';
 import { Notice } from './notice';
@@ -34,7 +34,7 @@ export const unreadAdvice = (keys: string[]): string =>
 function RestoredNotice(): ReactElement | null {
   const kinds = useData((data) => data.restoredKinds);
   const isBehind = useData((data) => data.restoredBehind);
-  const lacksPlan = useData((data) => data.entitlement === INITIAL_DATA.entitlement);
+  const isFree = useData((data) => data.entitlement?.plan === 'free');
   const hasOtherTrouble = useData(
     (data) =>
       data.unreadKeys.length + data.unfinishedSaves > 0 ||
@@ -44,8 +44,8 @@ function RestoredNotice(): ReactElement | null {
   const sentences = [
     `Restored: ${describeKeys(kinds)}.`,
     isBehind && 'The last change before the app closed may be missing.',
-    !isBehind && !hasOtherTrouble && 'No record was lost.',
-    lacksPlan && 'The copy holds no plan: if you bought one, restore it under Plans.',
+    !isBehind && !hasOtherTrouble && 'Nothing else was found missing.',
+    isFree && 'The copy holds no plan: if you bought one, restore it under Plans.',
   ];
   return (
     <Notice
@@ -112,7 +112,7 @@ export function StorageNotice(): ReactElement {
         <Notice
           tone="caution"
           title="Damaged data was set aside"
-          message={`Not restored: ${describeKeys(damaged)}. The damaged part had no sound copy, and is kept but not shown. The rest is intact.${planAdvice}`}
+          message={`Not restored: ${describeKeys(damaged)}. The damaged part is kept but not shown. Records that are in a backup can be restored under More.${planAdvice}`}
         >
           <Button
             label="Dismiss"

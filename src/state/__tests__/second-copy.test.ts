@@ -2,7 +2,7 @@ import { beforeEach, describe, expect, test } from 'vitest';
 import { saveNotes } from '../alignment-detail';
 import { deleteCustomer } from '../customers';
 import { loadData } from '../launch';
-import { saveNow } from '../persistence/session';
+import { commit, saveNow } from '../persistence/session';
 import { addVehicle, deleteVehicle, updateVehicle } from '../vehicles';
 import { CAR, data, disk, launch, launchFrom, relaunch, shopValues, visibleRecords, wiped } from './phone';
 
@@ -154,6 +154,14 @@ describe('while the copy cannot be written', () => {
     expect(data()).toMatchObject({ ...UNTROUBLED, restoredKinds: [] });
     await launchFrom(wiped(disk(mended)));
     expect(await visibleRecords()).toEqual(after);
+  });
+
+  test('a calibration that has been ended does not come back as valid', async () => {
+    const phone = await launchFrom(sound, (each) => (each.copyFails = (operation) => operation === 'set'));
+    commit({ calibration: { ...data().calibration, voidedBy: 'phone-removed' } });
+    await saveNow();
+    await launchFrom({ ...disk(phone), values: damaged(phone.contents(), 'calibration', DAMAGE.emptied) });
+    expect(data()).toMatchObject({ calibration: null, setAsideFrom: ['calibration'] });
   });
 
   test('a damaged value is restored as it last was, and said to be behind', async () => {

@@ -1,6 +1,6 @@
 import type { KeyValueStore, ListableStore } from '@/services/storage/key-value-store';
 import type { Platform } from '../platform';
-import { decode, isCopiedKey, sealed, unsealed } from './format';
+import { decode, isCopiedKey, sealed, SENSOR_KEYS, unsealed } from './format';
 
 /** `copy-behind/<key>` is stored before the key changes, and removed once its copy has followed. */
 const MARK = 'copy-behind/';
@@ -160,9 +160,11 @@ export class CopiedStore implements ListableStore {
       storage.get(key).catch(() => undefined),
       this.copied?.has(key) ? secondCopy.get(key).catch(() => undefined) : null,
     ]);
-    const sound = file ? await unsealed(file, checksum) : null;
-    const copy = sound ?? file;
     const mark = this.marks.get(key);
+    // A calibration that has since been ended or replaced would give wrong angles.
+    const isOutdated = mark !== undefined && SENSOR_KEYS.includes(key);
+    const sound = file && !isOutdated ? await unsealed(file, checksum) : null;
+    const copy = sound ?? file;
     if (first === null && mark === 'removed') return { value: null, first, copy };
 
     if (sound !== null && sound !== first) {
