@@ -5,7 +5,7 @@ export const mean = (values: readonly number[]): number =>
 export const rms = (values: readonly number[]): number => Math.sqrt(mean(values.map((value) => value ** 2)));
 
 export function median(values: readonly number[]): number {
-  const sorted = [...values].sort((a, b) => a - b);
+  const sorted = new Float64Array(values).sort();
   return (sorted[(sorted.length - 1) >> 1] + sorted[sorted.length >> 1]) / 2;
 }
 

@@ -71,3 +71,15 @@ export function shortestTurn(from: Vec3, to: Vec3): Vec3 {
   const axis = cross(from, to);
   return scale(norm(axis) < 1e-12 ? perpendicularTo(from) : unit(axis), angleBetweenRad(from, to));
 }
+
+/** The attitude that share of the way from `a` to `b`, at a steady turn. */
+export const partWay = (a: Mat3, b: Mat3, share: number): Mat3 =>
+  multiply(a, fromRotationVector(scale(toRotationVector(multiply(transpose(a), b)), share)));
+
+/** The matrix of `cross(v, …)`. */
+export const crossMatrix = ([x, y, z]: Vec3): Mat3 => [0, -z, y, z, 0, -x, -y, x, 0];
+
+/** The bracket's axes, as columns of a rotation from its frame. */
+export const X = 0;
+export const Y = 1;
+export const Z = 2;

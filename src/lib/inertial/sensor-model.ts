@@ -1,6 +1,6 @@
-import { apply, type Mat3 } from './rotation';
+import { apply, IDENTITY, type Mat3 } from './rotation';
 import { GRAVITY_M_S2 } from './sample';
-import { add, scale, subtract, type Vec3 } from './vector';
+import { scale, subtract, type Vec3 } from './vector';
 
 /**
  * Where each unknown stands in the fit's state. The first `MODEL_SIZE` are what a calibration stores:
@@ -39,27 +39,43 @@ export const vectorAt = (values: ArrayLike<number>, at: number): Vec3 => [
   values[at + 2],
 ];
 
-export const matrixAt = (values: ArrayLike<number>, at: number): Mat3 => [
-  ...vectorAt(values, at),
-  ...vectorAt(values, at + 3),
-  ...vectorAt(values, at + 6),
+export const matrixAt = (m: ArrayLike<number>, at: number): Mat3 => [
+  m[at],
+  m[at + 1],
+  m[at + 2],
+  m[at + 3],
+  m[at + 4],
+  m[at + 5],
+  m[at + 6],
+  m[at + 7],
+  m[at + 8],
 ];
+
+/** I + accelMatrix, from its six entries. */
+export const accelGainOf = (entries: readonly number[]): Mat3 =>
+  matrixAt(
+    SYMMETRIC_ENTRY.map((entry, at) => entries[entry] + IDENTITY[at]),
+    0,
+  );
 
 /** The corrections that one set of model values makes to raw samples. */
 export class SensorModel {
   readonly accelBias: Vec3;
-  private readonly gyroMatrix: Mat3;
-  private readonly gSensitivity: Mat3;
-  private readonly accelMatrix: Mat3;
+  readonly gyroMatrix: Mat3;
+  /** I + gyroMatrix. */
+  readonly gyroGain: Mat3;
+  readonly gSensitivity: Mat3;
+  private readonly accelGain: Mat3;
 
   constructor(readonly values: readonly number[] = new Array<number>(MODEL_SIZE).fill(0)) {
     this.gyroMatrix = matrixAt(values, STATE.gyroMatrix);
     this.gSensitivity = matrixAt(values, STATE.gSensitivity);
     this.accelBias = vectorAt(values, STATE.accelBias);
-    this.accelMatrix = matrixAt(
-      SYMMETRIC_ENTRY.map((entry) => values[STATE.accelMatrix + entry]),
+    this.gyroGain = matrixAt(
+      this.gyroMatrix.map((entry, at) => entry + IDENTITY[at]),
       0,
     );
+    this.accelGain = accelGainOf(values.slice(STATE.accelMatrix));
   }
 
   /** The gyroscope's reading without the part that the accelerometer's explains. */
@@ -69,11 +85,18 @@ export class SensorModel {
 
   /** Applies the gyroscope's matrix to a bias-free rate or angle. */
   scaled(turn: Vec3): Vec3 {
-    return add(turn, apply(this.gyroMatrix, turn));
+    return apply(this.gyroGain, turn);
   }
 
   force(accel: Vec3): Vec3 {
-    const centred = subtract(accel, this.accelBias);
-    return add(centred, apply(this.accelMatrix, centred));
+    return apply(this.accelGain, subtract(accel, this.accelBias));
   }
 }
+
+/** Where `gyroMatrix`, `gSensitivity`, `accelBias` and `accelMatrix` start and end among a model's values. */
+export const MODEL_PARTS = [
+  [STATE.gyroMatrix, STATE.gSensitivity],
+  [STATE.gSensitivity, STATE.accelBias],
+  [STATE.accelBias, STATE.accelMatrix],
+  [STATE.accelMatrix, STATE.mount],
+] as const;
