@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { sensorCalibrationSchema } from '@/lib/calibration/record';
+import { noiseModelSchema } from '@/lib/estimator/noise-model';
 import { phoneCheckResultSchema } from '@/lib/phone-check/result';
 import { id, moment } from './fields';
 
@@ -9,6 +10,9 @@ export type Device = z.infer<typeof deviceSchema>;
 
 export const phoneCheckSchema = phoneCheckResultSchema.extend({ ...deviceSchema.shape, takenAt: moment });
 export type PhoneCheck = z.infer<typeof phoneCheckSchema>;
+
+export const sensorNoiseSchema = noiseModelSchema.extend(deviceSchema.shape);
+export type SensorNoise = z.infer<typeof sensorNoiseSchema>;
 
 export const calibrationSchema = sensorCalibrationSchema.extend({
   ...deviceSchema.shape,
