@@ -42,10 +42,10 @@ export function coverEachTap() {
 /** Two touches on a button's spot, whatever has come under the finger by the second. */
 export async function doubleTap(page: Page, name: Words, apartMs = 130) {
   const button = await control(page, name, 'button');
+  await page.evaluate('doubleTapping = true');
   await button.click({ trial: true });
   const { x, y, width, height } = (await button.boundingBox())!;
   const session = await page.context().newCDPSession(page);
-  await page.evaluate('doubleTapping = true');
   // The touches carry their own times, so that a slow machine cannot pull them apart.
   const start = Date.now();
   for (const afterMs of [0, apartMs]) {

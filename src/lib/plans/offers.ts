@@ -13,8 +13,10 @@ function meets(
   vehicleCount: number,
   rights: PlanRights,
 ): boolean {
-  if (product === 'extra_vehicle') return need === 'vehicle' && rights.vehicleLimit + 1 > vehicleCount;
-  const { mechanicTools, vehicles } = PLANS[product];
+  const { mechanicTools, vehicles } =
+    product === 'extra_vehicle'
+      ? { mechanicTools: false, vehicles: rights.vehicleLimit + 1 }
+      : PLANS[product];
   return need === 'mechanic' ? mechanicTools : need !== 'vehicle' || vehicles > vehicleCount;
 }
 

@@ -90,7 +90,9 @@ export function HomeScreen(): ReactElement {
           icon="disc"
           title="Add your first vehicle"
           message="Then measure its toe, camber and thrust angle in one lap of about four minutes."
-        />
+        >
+          <Button label="Restore a backup" kind="outline" onPress={() => router.push('/backup')} />
+        </EmptyState>
       )}
     </ListPage>
   );
