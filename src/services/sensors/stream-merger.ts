@@ -13,7 +13,8 @@ const LONGEST_BRIDGE_S = 0.25;
 export class StreamMerger {
   private readonly rates = new TimeQueue();
   private readonly forces = new TimeQueue();
-  private passedS = NaN;
+  private startS = NaN;
+  private passedS = -Infinity;
 
   /** Nothing is passed on from the first `warmUpS`. */
   constructor(
@@ -22,7 +23,7 @@ export class StreamMerger {
   ) {}
 
   gyroscope(t: number, x: number, y: number, z: number): void {
-    if (Number.isNaN(this.passedS)) this.passedS = t + this.warmUpS;
+    if (Number.isNaN(this.startS)) this.startS = t + this.warmUpS;
     this.rates.insert(t, x, y, z);
     this.release();
   }
@@ -34,7 +35,7 @@ export class StreamMerger {
 
   /** No more readings will come, so the last ones need not wait. */
   end(): void {
-    this.release(0);
+    this.release(-Infinity);
   }
 
   private release(waitS = REORDER_S): void {
@@ -43,7 +44,7 @@ export class StreamMerger {
     while (rates.length > 0 && rates.at(0, 0) < settledS) {
       const t = rates.at(0, 0);
       while (forces.length > 2 && forces.at(1, 0) <= t) forces.dropFirst();
-      if (t > this.passedS && forces.length > 1) this.pass(t);
+      if (t >= this.startS && t > this.passedS && forces.length > 1) this.pass(t);
       rates.dropFirst();
     }
   }

@@ -46,6 +46,7 @@ describe('the reader', () => {
   it.each([
     ['plain', CLEAN],
     ['Windows line ends and a byte-order mark', `\ufeff${CLEAN.replaceAll('\n', '\r\n')}`],
+    ['a last line that was half written', `${CLEAN}0.02,0.1,-`],
     ['mixed line ends', CLEAN.replace('\n', '\r\n')],
     ['semicolons and decimal commas', CLEAN.replaceAll(',', ';').replaceAll('.', ',')],
     ['a title and empty rows', `Lap one\n\n${CLEAN},,,,,,\n\n`],
@@ -67,6 +68,7 @@ describe('the reader', () => {
     [`${CLEAN}0.02,0,,0,0,0,9.8\n`, /Line 4: gy is empty/],
     [`${CLEAN}0.02,0,0x10,0,0,0,9.8\n`, /Line 4: gy is "0x10"/],
     [`${CLEAN}0.02,0,95,0,0,0,9.8\n`, /Line 4: .*rad\/s/],
+    [`${CLEAN}0.02,"0,0,0,0,0,9.8\n0.03,0,0,0,0,0,9.8\n`, /Line 4 has 2 values/],
     [CLEAN.replace('0.01', '10'), /line 2: .*in seconds/],
     [CLEAN.replace('0.01', '-0.01'), /line 2: t does not rise/],
     [CLEAN.replaceAll('9.8', '1'), /line 2: .*m\/s²/],
@@ -78,7 +80,30 @@ describe('the reader', () => {
     expect(() => read(text)).toThrow(message);
   });
 
-  it('refuses a gzip file that was cut short', () => {
-    expect(() => readRecording(gzipSync(strToU8(CLEAN)).slice(0, -12))).toThrow(/cut short/);
+  it('counts lines across blocks, whatever ends them', () => {
+    const rows = Array.from({ length: 20_000 }, (_, i) => `${i / 100},0,0,0,0,0,9.8`);
+    for (const end of ['\n', '\r\n', '\r']) {
+      const text = [HEADER.trim(), ...rows, 'end', ''].join(end);
+      expect(() => read(text)).toThrow(/^Line 20002 has 1 values/);
+    }
+  });
+
+  it.each([
+    ['was cut short', (file) => file.slice(0, -12)],
+    ['has a wrong checksum', (file) => file.with(-8, file.at(-8) ^ 1)],
+    ['misstates its size', (file) => file.with(-4, file.at(-4) ^ 1)],
+  ])('refuses a gzip file that %s', (_, damage) => {
+    expect(() => readRecording(damage(gzipSync(strToU8(CLEAN))))).toThrow(/damaged or cut short/);
+  });
+
+  // The file's end is broken, so any other message shows that the reader stopped before it got there.
+  it.each([
+    ['digits', '1', /Line 4 is over 2000 characters/],
+    ['commas', ',', /Line 4 is over 2000 characters/],
+    ['blank lines', '\n', /more blank lines than samples/],
+    ['empty rows', ',,,,,,\n', /more blank lines than samples/],
+  ])('refuses a flood of %s as soon as it begins', (_, filler, message) => {
+    const file = gzipSync(strToU8(CLEAN + filler.repeat(400_000)));
+    expect(() => readRecording(file.slice(0, -8))).toThrow(message);
   });
 });
