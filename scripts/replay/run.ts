@@ -1,16 +1,15 @@
-import { existsSync, readFileSync, statSync } from 'node:fs';
-import { join } from 'node:path';
-import { unzipSync } from 'fflate';
+import type { z } from 'zod';
+import type { SensorCalibration } from '@/lib/calibration/record';
 import { CalibrationSession } from '@/lib/calibration/session';
 import type { CalibrationOutcome } from '@/lib/calibration/view';
 import type { Session } from '@/lib/capture/view';
+import type { NoiseModel } from '@/lib/estimator/noise-model';
 import type { LapOutcome } from '@/lib/lap/measurement';
 import { LapSession } from '@/lib/lap/session';
-import type { PhoneCheckResult } from '@/lib/phone-check/result';
-import { PhoneCheckSession } from '@/lib/phone-check/session';
-import { RecordingError } from '@/lib/recording/csv-rows';
-import { readRecording } from '@/lib/recording/read-csv';
+import { lapSetupSchema } from '@/lib/lap/setup';
 import type { Recording } from '@/lib/recording/recording';
+import { RecordingError } from '@/lib/recording/recording-error';
+import { openInput, type Input, type RecordedRun } from './input';
 
 /** Every session has an outcome once it has been ended. */
 function play<Outcome>(recording: Recording, session: Session<{ outcome: Outcome | null }>): Outcome {
@@ -19,55 +18,53 @@ function play<Outcome>(recording: Recording, session: Session<{ outcome: Outcome
   return session.view().outcome!;
 }
 
-/** From a folder, or from the archive that the app shares. */
-function readNamed(source: string, name: 'calibration' | 'lap'): Recording {
-  const fileNames = [`${name}.csv.gz`, `${name}.csv`];
-  const archive = statSync(source).isDirectory() ? null : unzipSync(readFileSync(source));
-  const fileName = fileNames.find((each) => (archive ? each in archive : existsSync(join(source, each))));
-  if (!fileName) throw new RecordingError(`There is no ${fileNames.join(' or ')} in ${source}.`);
+/** Undefined for a recording that came without one. */
+function setupOf<Setup>({ setup }: RecordedRun, schema: z.ZodType<Setup>): Setup | undefined {
+  const { data, success } = schema.optional().safeParse(setup);
+  if (!success) throw new RecordingError('The .json file beside a recording is not one that the app wrote.');
+  return data;
+}
+
+function calibrate(run: RecordedRun): CalibrationOutcome {
+  const setup = setupOf(run, lapSetupSchema.pick({ noise: true }));
+  return play(run.recording, new CalibrationSession(undefined, setup?.noise));
+}
+
+function orUnread<Result>(replay: () => Result, unread: (reasons: string[]) => Result): Result {
   try {
-    return readRecording(archive ? archive[fileName] : readFileSync(join(source, fileName)));
+    return replay();
   } catch (error) {
-    throw new RecordingError(`${fileName}: ${(error as Error).message}`);
+    if (error instanceof RecordingError) return unread([error.message]);
+    throw error;
   }
 }
 
-export function replayLap(source: string): LapOutcome {
-  let recordings: Recording[];
-  try {
-    recordings = [readNamed(source, 'calibration'), readNamed(source, 'lap')];
-  } catch (error) {
-    return { state: 'failed', reasons: [unreadable(source, error, 'a folder or zip of recordings')] };
-  }
-  const calibrated = play(recordings[0], new CalibrationSession());
-  if (calibrated.state === 'complete') return play(recordings[1], new LapSession(calibrated.calibration));
-  return { state: 'failed', reasons: ['The calibration was refused.', ...calibrated.reasons] };
+export interface ReplayedLap {
+  outcome: LapOutcome;
+  /** What a run after the lap starts from. Absent if no lap was played. */
+  after?: { input: Input; calibration: SensorCalibration; noise: NoiseModel | null };
 }
 
-/** Plays one file through a session; `unread` gives the outcome for a file that is no recording. */
-function replayFile<Outcome>(
-  file: string,
-  session: Session<{ outcome: Outcome | null }>,
-  unread: (reasons: string[]) => Outcome,
-): Outcome {
-  let recording: Recording;
-  try {
-    recording = readRecording(readFileSync(file));
-  } catch (error) {
-    return unread([unreadable(file, error, 'a recording')]);
-  }
-  return play(recording, session);
-}
+const unplayed = (reasons: string[]): ReplayedLap => ({ outcome: { state: 'cancelled', reasons } });
 
-export const replayCalibration = (file: string): CalibrationOutcome =>
-  replayFile<CalibrationOutcome>(file, new CalibrationSession(), (reasons) => ({ state: 'failed', reasons }));
+export const replayRuns = (path: string): ReplayedLap =>
+  orUnread(() => {
+    const input = openInput(path);
+    const [calibrationRun, lap] = [input.run('calibration'), input.run('lap')];
+    const calibrated = calibrate(calibrationRun);
+    if (calibrated.state !== 'complete')
+      return unplayed(['The calibration was refused.', ...calibrated.reasons]);
+    const setup = setupOf(lap, lapSetupSchema) ?? { noise: calibrated.noise };
+    const session = new LapSession(calibrated.calibration, undefined, setup);
+    const outcome = play(lap.recording, session);
+    const { noise, seatMovedDeg } = session.learnt();
+    return { outcome, after: { input, calibration: { ...calibrated.calibration, seatMovedDeg }, noise } };
+  }, unplayed);
 
-type PhoneCheckOutcome = Pick<PhoneCheckResult, 'verdict' | 'reasons'> & Partial<PhoneCheckResult>;
+export const replayLap = (path: string): LapOutcome => replayRuns(path).outcome;
 
-export const replayPhoneCheck = (file: string): PhoneCheckOutcome =>
-  replayFile<PhoneCheckOutcome>(file, new PhoneCheckSession(), (reasons) => ({ verdict: 'retry', reasons }));
-
-function unreadable(path: string, error: unknown, wanted: string): string {
-  const { message } = error as Error;
-  return error instanceof RecordingError ? message : `${path} cannot be read as ${wanted} (${message}).`;
-}
+export const replayCalibration = (path: string): CalibrationOutcome =>
+  orUnread(
+    () => calibrate(openInput(path).only('calibration')),
+    (reasons) => ({ state: 'failed', reasons }),
+  );

@@ -1,15 +1,17 @@
 import type { ReactElement, ReactNode } from 'react';
 
+import type { Remedy } from '@/lib/lap/measurement';
+
 import { AppText } from './app-text';
 import { Button } from './button';
+import { RemedyButton } from './measuring/blocked-page';
 import { Notice } from './notice';
 import { PageHeading } from './page-heading';
 
 interface FailedLapPanelProps {
   reasons: readonly string[];
   onRemeasure: () => void;
-  /** Given when another round can still mend the lap. */
-  onOneMoreRound?: () => void;
+  remedy?: Remedy;
   /** Further buttons. */
   children?: ReactNode;
 }
@@ -18,7 +20,7 @@ interface FailedLapPanelProps {
 export function FailedLapPanel({
   reasons,
   onRemeasure,
-  onOneMoreRound,
+  remedy = 'remeasure',
   children,
 }: FailedLapPanelProps): ReactElement {
   return (
@@ -36,19 +38,11 @@ export function FailedLapPanel({
           </AppText>
         ))}
       </Notice>
-      {onOneMoreRound && (
-        <>
-          <Button label="One more round" icon="rotate-ccw" onPress={onOneMoreRound} />
-          <AppText variant="small" tone="muted">
-            If the steering wheel is still centered, walk on around the car. The last two rounds then make the
-            lap.
-          </AppText>
-        </>
-      )}
+      {remedy !== 'remeasure' && <RemedyButton remedy={remedy} onOpen={onRemeasure} />}
       <Button
         label="Re-measure"
         icon="refresh-cw"
-        kind={onOneMoreRound ? 'outline' : 'primary'}
+        kind={remedy === 'remeasure' ? 'primary' : 'outline'}
         onPress={onRemeasure}
       />
       {children}

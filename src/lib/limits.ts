@@ -4,7 +4,10 @@ export const LIMITS = {
   levelDeg: 1,
   /** The tilt being measured need only be plausible. */
   wheelTiltDeg: 8,
+  sillTiltDeg: 35,
   floorTiltDeg: 5,
+  /** The farthest that a wheel may point from straight ahead, with room for the error of one at 8°. */
+  toeDeg: 9,
   /** Still means a bias-free, smoothed rate under this. */
   stillDegPerS: 0.3,
   /** Still for this long gives the beep. */
@@ -19,6 +22,8 @@ export const LIMITS = {
   spreadDeg: 0.1,
   /** Largest drift residual. */
   closureDeg: 0.08,
+  /** Two rounds make a lap. Noise may call for this many. */
+  mostRounds: 3,
 
   calibrationDays: 30,
   /** High confidence needs these; Medium allows twice as much. */

@@ -1,10 +1,20 @@
 import { addMinutes, differenceInDays, isAfter } from 'date-fns';
-import type { ProngMark } from '@/lib/bracket/dimensions';
 import type { SensorCalibration } from '@/lib/calibration/record';
+import { noiseModelSchema, type NoiseModel } from '@/lib/estimator/noise-model';
+import type { LapOutcome } from '@/lib/lap/measurement';
+import type { Learnt } from '@/lib/lap/setup';
 import { LIMITS } from '@/lib/limits';
 import type { PhoneCheckResult } from '@/lib/phone-check/result';
 import { commit, platform } from './persistence/session';
-import { calibrationSchema, phoneCheckSchema, type Calibration, type Device } from './records';
+import {
+  calibrationSchema,
+  phoneCheckSchema,
+  sensorNoiseSchema,
+  type Calibration,
+  type Device,
+  type SensorNoise,
+  type Settings,
+} from './records';
 import { useData } from './store';
 
 /** A clock that has just synced may step back a little. */
@@ -34,8 +44,7 @@ export function calibrationState(
 
 export const CALIBRATION_MESSAGES: Record<Exclude<CalibrationState, 'valid'>, string> = {
   none: 'Calibrate the phone in its bracket before you measure.',
-  'prong-moved': 'The center prong has been moved since the calibration. Calibrate again.',
-  'phone-removed': 'The phone has been out of the bracket since it was calibrated. Calibrate again.',
+  evidence: 'The last lap showed that the calibration no longer fits. Calibrate again.',
   'other-device': 'The calibration was made on a different phone. Calibrate this one.',
   future: 'The calibration is dated in the future. Check the phone’s date, then calibrate again.',
   overdue: `The calibration is over ${LIMITS.calibrationDays} days old. Calibrate again before you measure.`,
@@ -51,18 +60,47 @@ export function saveCalibration(result: SensorCalibration, device: Device): void
   commit({ calibration: calibrationSchema.parse({ ...result, ...device, ...fields }) });
 }
 
-/** For when the phone has been taken out of the bracket: no lap starts until it is calibrated again. */
-export function voidCalibration(): void {
+/** For a prong that was moved or tightened, or another bracket. Toe is not affected; camber's ± allows for it. */
+export function markSeatMoved(): void {
   const { calibration } = useData.getState();
-  if (calibration !== null) commit({ calibration: { ...calibration, voidedBy: 'phone-removed' } });
+  commit({ calibration: calibration && { ...calibration, seatMovedDeg: calibration.seatMovedDeg ?? 0 } });
 }
 
-/** Moving the center prong can tilt the prong plane, so it ends the calibration. */
-export function setProngMark(prongMark: ProngMark): void {
-  const { calibration, settings } = useData.getState();
-  if (prongMark === settings.prongMark) return;
+let sensorNoise: SensorNoise | undefined;
+
+/** What earlier runs found of this phone's noise. */
+export function noiseOf(device: Device): NoiseModel | null {
+  return sensorNoise && isSameDevice(sensorNoise, device) ? noiseModelSchema.parse(sensorNoise) : null;
+}
+
+export function saveNoise(noise: NoiseModel | null, { deviceModel, simulated }: Device): void {
+  sensorNoise = sensorNoiseSchema.safeParse({ ...noise, deviceModel, simulated }).data ?? sensorNoise;
+}
+
+/** Acts on what a lap, however it ended, showed of the phone and of the calibration that it started from. */
+export function learnFromLap(
+  calibrationId: string,
+  { noise, seatMovedDeg }: Learnt,
+  outcome: LapOutcome | null,
+): void {
+  const { calibration } = useData.getState();
+  if (calibration?.id !== calibrationId) return;
+  saveNoise(noise, calibration);
+  const isEnded = outcome?.state === 'failed' && outcome.remedy === 'calibrate';
   commit({
-    ...(calibration && { calibration: { ...calibration, voidedBy: 'prong-moved' } }),
-    settings: { ...settings, prongMark },
+    calibration: {
+      ...calibration,
+      ...(Number.isFinite(seatMovedDeg) && { seatMovedDeg }),
+      ...(isEnded && { voidedBy: 'evidence' }),
+    },
   });
+}
+
+export const voidCalibration = markSeatMoved;
+
+export function setProngMark(prongMark: Settings['prongMark']): void {
+  const { settings } = useData.getState();
+  if (prongMark === settings.prongMark) return;
+  markSeatMoved();
+  commit({ settings: { ...settings, prongMark } });
 }

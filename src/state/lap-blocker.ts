@@ -1,8 +1,9 @@
 import { isViewOnlyVehicle, planRights } from '@/lib/plans/rights';
+import { rimCheckRefusal } from './car-account';
 import { CALIBRATION_MESSAGES, calibrationState, isSameDevice } from './gauge';
 import type { Device, PhoneCheck } from './records';
-import { rimCheckRefusal } from './since-lap';
 import type { DataState } from './store';
+import { placeInPlan } from './vehicles';
 
 interface LapRequest {
   vehicleId: string;
@@ -15,6 +16,8 @@ export interface LapBlocker {
   /** The screen that clears it, if there is one. */
   remedy: 'phone-check' | 'calibrate' | 'plans' | null;
   message: string;
+  /** The vehicle that a plan is needed for. */
+  vehicleId?: string;
 }
 
 /** Why this phone can neither measure nor be calibrated, or null if it can. */
@@ -52,14 +55,14 @@ function gaugeBlocker(
   isNewLap: boolean,
   now: Date,
 ): LapBlocker | null {
-  const position = data.vehicles.findIndex(({ id }) => id === vehicleId);
+  const position = placeInPlan(data.vehicles, vehicleId);
   if (position < 0) return { remedy: null, message: 'This vehicle is no longer on the phone.' };
 
   const ofPhone = phoneBlocker(data.phoneCheck, device);
   if (ofPhone !== null) return ofPhone;
 
   const message = planRefusal(data, position, isNewLap, now);
-  if (message !== null) return { remedy: 'plans', message };
+  if (message !== null) return { remedy: 'plans', message, vehicleId };
 
   const state = calibrationState(data.calibration, device, now);
   return state === 'valid' ? null : { remedy: 'calibrate', message: CALIBRATION_MESSAGES[state] };
@@ -70,7 +73,7 @@ export function lapBlocker(data: DataState, request: LapRequest, now = new Date(
   const { vehicleId, rimCheckOf } = request;
   if (rimCheckOf === undefined) return gaugeBlocker(data, request, true, now);
   const alignments = data.alignments.filter((alignment) => alignment.vehicleId === vehicleId);
-  const message = rimCheckRefusal({ alignments }, rimCheckOf, now);
+  const message = rimCheckRefusal({ ...data, alignments }, rimCheckOf, now);
   return message === null ? gaugeBlocker(data, request, false, now) : { remedy: null, message };
 }
 

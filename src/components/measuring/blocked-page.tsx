@@ -15,6 +15,23 @@ const REMEDIES = {
   plans: { title: 'Choose a plan', action: 'See plans', icon: 'unlock' },
 } as const;
 
+interface RemedyButtonProps {
+  remedy: keyof typeof REMEDIES;
+  /** The vehicle that a purchase is to cover. */
+  vehicleId?: string;
+  /** Readies the page that the remedy comes back to. */
+  onOpen?: () => void;
+}
+
+/** Opens the screen that clears a blocker or a failed lap. */
+export function RemedyButton({ remedy, vehicleId, onOpen }: RemedyButtonProps): ReactElement {
+  function open(): void {
+    onOpen?.();
+    router.push({ pathname: `/${remedy}`, params: vehicleId ? { vehicleId } : {} });
+  }
+  return <Button label={REMEDIES[remedy].action} icon={REMEDIES[remedy].icon} onPress={open} />;
+}
+
 interface BlockedPageProps {
   eyebrow: string;
   blocker: LapBlocker;
@@ -25,15 +42,11 @@ interface BlockedPageProps {
 /** Stands in for a screen until its remedy is done. The remedy opens on top, so it comes back here. */
 export function BlockedPage({
   eyebrow,
-  blocker: { remedy, message },
+  blocker: { remedy, message, vehicleId },
   action,
 }: BlockedPageProps): ReactElement {
   const button = remedy ? (
-    <Button
-      label={REMEDIES[remedy].action}
-      icon={REMEDIES[remedy].icon}
-      onPress={() => router.push(`/${remedy}`)}
-    />
+    <RemedyButton remedy={remedy} vehicleId={vehicleId} />
   ) : (
     (action ?? <Button label="Go back" icon="arrow-left" onPress={goBack} />)
   );

@@ -1,4 +1,4 @@
-import type { Pose } from '../capture/attitude-tracker';
+import type { Pose } from '../front-end/attitude-tracker';
 import { apply, fromColumns, transpose, type Mat3 } from '../inertial/rotation';
 import { angleBetweenRad, cross, DEG_PER_RAD, dot, scale, unit, type Vec3 } from '../inertial/vector';
 import type { CalibrationHold } from './view';
@@ -21,13 +21,15 @@ export function roughMount(floor: Pose, wall: Pose): Mat3 {
   return fromColumns(x, cross(floor.up, x), floor.up);
 }
 
+/** Not on the surface that `floor` was on. */
+export const isElsewhere = (pose: Pose, floor: Pose): boolean => apartDeg(pose.up, floor.up) >= FLAT_DEG;
+
 /** What is wrong with a pose for this hold, judged against the holds before it, since the mount is not known yet. */
 export function judgePose(hold: CalibrationHold, pose: Pose, taken: TakenPoses): string | null {
   const { floor, wall } = taken;
   if (!floor) return null;
-  const flat = apartDeg(pose.up, floor.up) < FLAT_DEG;
   if (hold === 'floor' || hold === 'floor-half-turn') {
-    if (!flat) return 'Stand the bracket on its prongs, screen up.';
+    if (isElsewhere(pose, floor)) return 'Stand the bracket on its prongs, screen up.';
     if (hold === 'floor') return null;
     const turn = apply(
       transpose(floor.worldFromPhone),

@@ -1,9 +1,11 @@
 import { FAULT_REASONS } from '../capture/faults';
-import { HoldCapture, type Hold } from '../capture/hold-capture';
 import type { Cue, Session } from '../capture/view';
+import type { NoiseModel } from '../estimator/noise-model';
+import type { Pose } from '../front-end/attitude-tracker';
+import { HoldCapture, type Hold } from '../front-end/hold-capture';
 import type { SampleListener } from '../inertial/sample';
 import { SensorModel } from '../inertial/sensor-model';
-import { judgePose, type TakenPoses } from './poses';
+import { isElsewhere, judgePose, type TakenPoses } from './poses';
 import { solveCalibration } from './solve';
 import {
   CALIBRATION_HOLDS,
@@ -11,8 +13,13 @@ import {
   type CalibrationOutcome,
   type CalibrationView,
 } from './view';
+import { CALIBRATION_REASONS } from './wording';
 
 const MOST_REPEATS = 3;
+
+type Stage =
+  | { name: 'holds'; wanted: CalibrationHold[]; repeatReason: string | null }
+  | { name: 'over'; wanted: CalibrationHold[]; repeatReason: string | null; outcome: CalibrationOutcome };
 
 /** Guides the nine holds, fits them, and asks again for any that spoil the fit. */
 export class CalibrationSession implements Session<CalibrationView> {
@@ -20,17 +27,19 @@ export class CalibrationSession implements Session<CalibrationView> {
   private readonly capture: HoldCapture;
   private readonly holds: Partial<Record<CalibrationHold, Hold>> = {};
   private readonly poses: TakenPoses = {};
-  private wanted: CalibrationHold[] = [...CALIBRATION_HOLDS];
+  private stage: Stage = { name: 'holds', wanted: [...CALIBRATION_HOLDS], repeatReason: null };
   private repeats = 0;
-  private repeatReason: string | null = null;
   private lastRefusal: string | null = null;
-  private outcome: CalibrationOutcome | null = null;
 
-  constructor(private readonly onCue: (cue: Cue) => void = () => {}) {
+  /** `noise` is what earlier runs found of this phone's. */
+  constructor(
+    private readonly onCue: (cue: Cue) => void = () => {},
+    private readonly noise: NoiseModel | null = null,
+  ) {
     this.capture = new HoldCapture(
       new SensorModel(),
       {
-        judge: (pose) => judgePose(this.wanted[0], pose, this.poses),
+        judge: (pose) => judgePose(this.holdFor(pose), pose, this.isFirstAgain(pose) ? {} : this.poses),
         refused: () => (this.lastRefusal ??= this.capture.view().nudge),
         taken: (hold) => this.take(hold),
         fault: (fault) => this.finish({ state: 'failed', reasons: [FAULT_REASONS[fault]] }),
@@ -41,45 +50,67 @@ export class CalibrationSession implements Session<CalibrationView> {
   }
 
   view(): CalibrationView {
+    const { stage } = this;
     return {
       ...this.capture.view(),
-      hold: this.wanted[0] ?? 'wall-upside-down-wedge',
+      hold: stage.wanted[0] ?? 'wall-upside-down-wedge',
       holdsTaken: this.capture.holdsTaken,
-      holdsDone: CALIBRATION_HOLDS.length - this.wanted.length,
-      repeatReason: this.repeatReason,
-      outcome: this.outcome,
+      holdsDone: CALIBRATION_HOLDS.length - stage.wanted.length,
+      repeatReason: stage.repeatReason,
+      outcome: stage.name === 'over' ? stage.outcome : null,
     };
   }
 
   end(): void {
     this.capture.flush();
-    if (this.outcome) return;
+    const { name, repeatReason } = this.stage;
+    if (name === 'over') return;
     const reasons = [
       `Calibration stopped with ${this.view().holdsDone} of its ${CALIBRATION_HOLDS.length} holds.`,
     ];
-    if (this.repeatReason) reasons.push(this.repeatReason);
+    if (repeatReason) reasons.push(repeatReason);
     if (this.lastRefusal) reasons.push(`The next hold was in the wrong pose. ${this.lastRefusal}`);
     this.finish({ state: 'failed', reasons });
   }
 
+  /**
+   * The mount may be at any angle, so nothing shows that the first hold was flat but a second that agrees with it.
+   * One that does not takes its place.
+   */
+  private isFirstAgain(pose: Pose): boolean {
+    return (
+      this.stage.wanted[0] === 'floor-half-turn' && !this.poses.wall && isElsewhere(pose, this.poses.floor!)
+    );
+  }
+
+  private holdFor(pose: Pose): CalibrationHold {
+    return this.isFirstAgain(pose) ? 'floor' : this.stage.wanted[0];
+  }
+
   private take(hold: Hold): void {
-    const [name, ...later] = this.wanted;
+    const name = this.holdFor(hold.pose);
+    const wanted = this.stage.wanted.filter((each) => each !== name);
     this.holds[name] = hold;
     this.poses[name] = hold.pose;
-    this.wanted = later;
+    this.stage = { ...this.stage, wanted };
     this.lastRefusal = null;
-    if (later.length) return;
+    if (wanted.length > 0) return;
 
-    const verdict = solveCalibration(this.capture, this.holds as Record<CalibrationHold, Hold>);
-    if (verdict.state !== 'repeat') return this.finish(verdict);
-    if (++this.repeats > MOST_REPEATS) return this.finish({ state: 'failed', reasons: [verdict.reason] });
-    this.wanted = verdict.holds;
-    this.repeatReason = verdict.reason;
+    const verdict = solveCalibration(
+      this.capture.frontEnd,
+      this.holds as Record<CalibrationHold, Hold>,
+      this.noise,
+    );
+    if (verdict.state === 'complete') return this.finish(verdict);
+    const reason = CALIBRATION_REASONS[verdict.finding];
+    if (verdict.state === 'failed' || ++this.repeats > MOST_REPEATS)
+      return this.finish({ state: 'failed', reasons: [reason] });
+    this.stage = { name: 'holds', wanted: verdict.holds, repeatReason: reason };
     this.onCue('trouble');
   }
 
   private finish(outcome: CalibrationOutcome): void {
-    this.outcome = outcome;
+    this.stage = { ...this.stage, name: 'over', outcome };
     this.capture.stop();
     this.onCue(outcome.state === 'complete' ? 'finished' : 'trouble');
   }

@@ -1,80 +1,80 @@
-import { SENSORS_DISAGREE } from '../capture/faults';
-import type { Hold, HoldCapture } from '../capture/hold-capture';
-import { X } from '../inertial/bracket-attitude';
-import { fitSegments, sensorsAgree } from '../inertial/fit';
-import { halfWidthDeg } from '../inertial/gaussian';
-import { column, fromRotationVector, multiply } from '../inertial/rotation';
-import { measureRoughness, USUAL_ROUGHNESS } from '../inertial/roughness';
-import { MODEL_SIZE, SensorModel, STATE, vectorAt } from '../inertial/sensor-model';
+import type { NoiseModel } from '../estimator/noise-model';
+import { halfWidthDeg } from '../estimator/posterior';
+import { Smoother, type SensorFit } from '../estimator/smoother';
+import type { FrontEnd } from '../front-end/front-end';
+import type { Hold } from '../front-end/hold-capture';
+import { column, X, type Mat3 } from '../inertial/rotation';
 import { angleBetweenRad, DEG_PER_RAD } from '../inertial/vector';
+import { rms } from '../statistics';
+import { CALIBRATION } from '../tuning';
 import { offsetsOf } from './mount';
 import { roughMount } from './poses';
-import { POSE_DOUBT, UNCALIBRATED } from './priors';
-import { tieToSurfaces } from './surfaces';
-import { CALIBRATION_HOLDS, type CalibrationHold, type CalibrationOutcome } from './view';
+import { uncalibrated } from './priors';
+import type { SensorCalibration } from './record';
+import { tieToSurfaces, type Surfaces } from './surfaces';
+import { CALIBRATION_HOLDS, type CalibrationHold } from './view';
 
-export type Verdict = CalibrationOutcome | { state: 'repeat'; holds: CalibrationHold[]; reason: string };
+export type CalibrationFinding =
+  'sensors-disagree' | 'floor-missed' | 'wall-missed' | 'wedge-askew' | 'uneven';
 
-/** The model starts percent away from the truth; each pass integrates the moves again with the last one's. */
-const PASSES = 3;
-/** 95% half-widths of the camber zero. */
-const GOOD_ZERO_DEG = 0.15;
-const USABLE_ZERO_DEG = 0.4;
-/** The wedge finds X; nobody holds "upright" farther from it than this. */
-const UPRIGHT_DEG = 15;
-/** No working gyroscope is off by more. */
-const LARGEST_GYRO_ERROR = 0.08;
+export type Verdict =
+  | { state: 'complete'; calibration: SensorCalibration; noise: NoiseModel | null }
+  | { state: 'repeat'; holds: CalibrationHold[]; finding: CalibrationFinding }
+  | { state: 'failed'; finding: CalibrationFinding };
 
-export function solveCalibration(capture: HoldCapture, taken: Record<CalibrationHold, Hold>): Verdict {
-  const holds = CALIBRATION_HOLDS.map((hold) => taken[hold]);
-  const rough = roughMount(taken.floor.pose, taken.wall.pose);
-  let mount = rough;
-  let model = new SensorModel();
+/** Fits the nine holds, integrating them anew with each pass's model. */
+function fitHolds(smoother: Smoother, holds: Hold[]): { fit: SensorFit; surfaces: Surfaces } {
   for (let pass = 1; ; pass++) {
-    const run = capture.evidence.segments(holds, capture.openRest, model, POSE_DOUBT.uncalibrated);
-    const fit = fitSegments(
-      run,
-      UNCALIBRATED,
-      pass < PASSES ? USUAL_ROUGHNESS : measureRoughness(run, UNCALIBRATED),
-    );
-    const surfaces = tieToSurfaces(fit, mount);
-    const { belief } = surfaces;
-    mount = multiply(mount, fromRotationVector(vectorAt(belief.mean, STATE.mount)));
-    model = new SensorModel([...belief.mean.subarray(0, STATE.mount), 0, 0, 0]);
-    if (pass < PASSES) continue;
+    if (pass === CALIBRATION.passes) smoother.learnNoise();
+    const fit = smoother.fit(holds, { poseSize: 3 });
+    const surfaces = tieToSurfaces(fit);
+    if (pass === CALIBRATION.passes) return { fit, surfaces };
+    const { posterior } = surfaces;
+    smoother.restart(uncalibrated(posterior.get(fit.state.calibratedMount)), fit.state.modelIn(posterior));
+  }
+}
 
-    const gyroError = Math.max(...model.values.slice(STATE.gyroMatrix, STATE.gSensitivity).map(Math.abs));
-    if (!(sensorsAgree(fit) && gyroError < LARGEST_GYRO_ERROR)) {
-      return { state: 'failed', reasons: [SENSORS_DISAGREE] };
-    }
-    if (surfaces.missed.length) {
-      const reason = surfaces.missed.includes('floor')
-        ? 'The floor holds disagree with the wall. Use a hard, smooth spot that does not rock.'
-        : 'This hold disagrees with the others. All three prongs must touch the wall.';
-      return { state: 'repeat', holds: surfaces.missed, reason };
-    }
-    if (angleBetweenRad(column(mount, X), column(rough, X)) * DEG_PER_RAD > UPRIGHT_DEG) {
-      const reason = 'With the wedge on the center prong, both outer prongs must touch the wall.';
-      return { state: 'repeat', holds: ['wall-upside-down-wedge'], reason };
-    }
-    const camberZeroIntervalDeg = halfWidthDeg(
-      belief.varianceOf({ value: 0, index: [STATE.mount], weight: [1] }),
-    );
-    if (camberZeroIntervalDeg > USABLE_ZERO_DEG) {
-      const reason =
-        'The floor or the wall is too uneven to calibrate on. Try a smooth door or a sheet of glass.';
-      return { state: 'failed', reasons: [reason] };
-    }
+export function solveCalibration(
+  frontEnd: FrontEnd,
+  taken: Record<CalibrationHold, Hold>,
+  earlier: NoiseModel | null,
+): Verdict {
+  const rough: Mat3 = roughMount(taken.floor.pose, taken.wall.pose);
+  const smoother = new Smoother(frontEnd, uncalibrated(rough), earlier);
+  const { fit, surfaces } = fitHolds(
+    smoother,
+    CALIBRATION_HOLDS.map((hold) => taken[hold]),
+  );
+  const { posterior, missed } = surfaces;
+  const [model, mount] = [fit.state.modelIn(posterior), posterior.get(fit.state.calibratedMount)];
+  const camberZeroIntervalDeg = halfWidthDeg(posterior.between(fit.state.calibratedMount, X));
+
+  if (!(
+    fit.sensorsAgree && model.gyroMatrix.every((entry) => Math.abs(entry) < CALIBRATION.largestGyroError)
+  )) {
+    return { state: 'failed', finding: 'sensors-disagree' };
+  }
+  if (missed.length > 0) {
     return {
-      state: 'complete',
-      calibration: {
-        ...offsetsOf(mount),
-        model: [...model.values],
-        covariance: Array.from(belief.covariance.subarray(0, (MODEL_SIZE * (MODEL_SIZE + 1)) / 2)),
-        gyroNoiseDegPerS: run.noise * DEG_PER_RAD,
-        camberZeroIntervalDeg,
-        quality: camberZeroIntervalDeg <= GOOD_ZERO_DEG && !surfaces.rough ? 'good' : 'fair',
-      },
+      state: 'repeat',
+      holds: missed,
+      finding: missed.includes('floor') ? 'floor-missed' : 'wall-missed',
     };
   }
+  if (angleBetweenRad(column(mount, X), column(rough, X)) > CALIBRATION.uprightRad) {
+    return { state: 'repeat', holds: ['wall-upside-down-wedge'], finding: 'wedge-askew' };
+  }
+  if (camberZeroIntervalDeg > CALIBRATION.usableZeroDeg) return { state: 'failed', finding: 'uneven' };
+  return {
+    state: 'complete',
+    calibration: {
+      ...offsetsOf(mount),
+      model: [...model.values],
+      covariance: Array.from(posterior.covariance),
+      gyroNoiseDegPerS: rms(smoother.levels().white) * DEG_PER_RAD,
+      camberZeroIntervalDeg,
+      quality: camberZeroIntervalDeg <= CALIBRATION.goodZeroDeg && !surfaces.rough ? 'good' : 'fair',
+    },
+    noise: smoother.noise(),
+  };
 }

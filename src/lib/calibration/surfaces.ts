@@ -1,10 +1,13 @@
-import { BracketAttitude, X, Y, Z } from '../inertial/bracket-attitude';
-import type { Fit } from '../inertial/fit';
-import type { Gaussian } from '../inertial/gaussian';
-import { perpendicularTo, type Mat3 } from '../inertial/rotation';
-import { likeliestLevels } from '../inertial/roughness';
-import { FLOOR_SEAT_MM, seatVariance } from '../inertial/seating';
-import { add, cross, dot, RAD_PER_DEG, unit } from '../inertial/vector';
+import type { Factor } from '../estimator/factor';
+import { planeFactor } from '../estimator/factors/bracket';
+import { startFactor } from '../estimator/factors/linear';
+import { learnLevels } from '../estimator/levels';
+import type { Posterior } from '../estimator/posterior';
+import { Problem } from '../estimator/problem';
+import type { SensorFit } from '../estimator/smoother';
+import { frameVariable } from '../estimator/variables';
+import { X, Y } from '../inertial/rotation';
+import { CALIBRATION, CAR } from '../tuning';
 import { CALIBRATION_HOLDS, type CalibrationHold } from './view';
 
 const FLOOR: CalibrationHold[] = ['floor', 'floor-half-turn'];
@@ -17,51 +20,46 @@ const WALL: CalibrationHold[] = [
 ];
 const WEDGE: CalibrationHold = 'wall-upside-down-wedge';
 
-const UNKNOWN_NORMAL = (10 * RAD_PER_DEG) ** 2;
-/** 1σ of a prong that missed its surface. */
-const MISSED_MM = 3;
-/** A miss must be this much likelier, as a logarithm, than a rough surface. */
-const MISS_ODDS = 2;
+interface Seating {
+  seatMm: number;
+  missed?: CalibrationHold[];
+}
 
 export interface Surfaces {
-  /** The fit, told that the floor holds share one plane and the wall holds another. */
-  belief: Gaussian;
+  /** Of the variables that a calibration stores. */
+  posterior: Posterior;
   /** Holds that did not touch their surface with all three prongs. Either floor hold needs the other. */
   missed: CalibrationHold[];
   rough: boolean;
 }
 
-export function tieToSurfaces(fit: Fit, phoneFromBracket: Mat3): Surfaces {
-  const attitude = (hold: CalibrationHold): BracketAttitude =>
-    new BracketAttitude(fit, CALIBRATION_HOLDS.indexOf(hold), phoneFromBracket);
-  const tie = (seatMm: number, missed: CalibrationHold[] = []): Gaussian => {
-    const belief = fit.belief.copy();
-    for (const surface of [FLOOR, WALL]) {
-      const normal = unit(surface.map((hold) => attitude(hold).axis(Z)).reduce(add));
-      const tangent = perpendicularTo(normal);
-      const tangents = [tangent, cross(normal, tangent)];
-      const tilts = tangents.map(() => belief.append(0, UNKNOWN_NORMAL));
-      for (const hold of surface === WALL ? [...WALL, WEDGE] : FLOOR) {
-        // On the wedge only the outer prongs touch.
-        for (const axis of hold === WEDGE ? [X] : [X, Y]) {
-          const height = attitude(hold).along(axis, normal);
-          height.index.push(...tilts);
-          height.weight.push(...tangents.map((direction) => dot(attitude(hold).axis(axis), direction)));
-          belief.observeZero(height, seatVariance(axis, missed.includes(hold) ? MISSED_MM : seatMm));
-        }
-      }
-    }
-    return belief;
-  };
-
-  const { seatMm } = likeliestLevels({ seatMm: FLOOR_SEAT_MM }, (levels: { seatMm: number }) => {
-    return tie(levels.seatMm).logLikelihood;
+/** The floor holds share one plane and the wall holds another. On the wedge only the outer prongs touch. */
+function calibrationFactors({ poses, posterior }: SensorFit): Factor<Seating>[] {
+  const poseOf = (hold: CalibrationHold): (typeof poses)[0] => poses[CALIBRATION_HOLDS.indexOf(hold)];
+  return [FLOOR, [...WALL, WEDGE]].flatMap((holds) => {
+    const surface = frameVariable(posterior.get(poseOf(holds[0])), 2);
+    return [
+      startFactor(surface, [CAR.unknownRad, CAR.unknownRad]),
+      ...holds.map((hold) =>
+        planeFactor<Seating>(poseOf(hold), surface, hold === WEDGE ? [X] : [X, Y], ({ seatMm, missed }) =>
+          missed?.includes(hold) ? CALIBRATION.missedMm : seatMm,
+        ),
+      ),
+    ];
   });
-  const belief = tie(seatMm);
-  let likeliest = { missed: [] as CalibrationHold[], score: belief.logLikelihood + MISS_ODDS };
+}
+
+export function tieToSurfaces(fit: SensorFit): Surfaces {
+  const problem = new Problem(calibrationFactors(fit), fit.state.stored, fit.posterior);
+  const tie = (seating: Seating): Posterior => problem.solve(seating).posterior;
+  const { likeliest, expected } = learnLevels(
+    { seatMm: CALIBRATION.seatMm },
+    (levels) => tie(levels).logLikelihood,
+  );
+  let best = { missed: [] as CalibrationHold[], score: tie(likeliest).logLikelihood + CALIBRATION.missOdds };
   for (const missed of [FLOOR, ...WALL.map((hold) => [hold])]) {
-    const score = tie(FLOOR_SEAT_MM[0], missed).logLikelihood;
-    if (score > likeliest.score) likeliest = { missed, score };
+    const score = tie({ seatMm: CALIBRATION.seatMm.usual, missed }).logLikelihood;
+    if (score > best.score) best = { missed, score };
   }
-  return { belief, missed: likeliest.missed, rough: seatMm > FLOOR_SEAT_MM[1] };
+  return { posterior: tie(expected), missed: best.missed, rough: likeliest.seatMm > CALIBRATION.roughMm };
 }

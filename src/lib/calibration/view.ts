@@ -1,4 +1,5 @@
 import type { CaptureView } from '../capture/view';
+import type { NoiseModel } from '../estimator/noise-model';
 import type { SensorCalibration } from './record';
 
 export const CALIBRATION_HOLDS = [
@@ -15,7 +16,8 @@ export const CALIBRATION_HOLDS = [
 export type CalibrationHold = (typeof CALIBRATION_HOLDS)[number];
 
 export type CalibrationOutcome =
-  { state: 'complete'; calibration: SensorCalibration } | { state: 'failed'; reasons: string[] };
+  | { state: 'complete'; calibration: SensorCalibration; noise: NoiseModel | null }
+  | { state: 'failed'; reasons: string[] };
 
 export interface CalibrationView extends CaptureView {
   hold: CalibrationHold;

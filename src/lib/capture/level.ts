@@ -6,12 +6,14 @@ export type Stance = 'wheel' | 'sill' | 'floor';
 
 const TILT_LIMITS_DEG: Record<Stance, [side: number, lean: number]> = {
   wheel: [LIMITS.levelDeg, LIMITS.wheelTiltDeg],
-  sill: [LIMITS.levelDeg, LIMITS.levelDeg],
+  sill: [LIMITS.levelDeg, LIMITS.sillTiltDeg],
   floor: [LIMITS.floorTiltDeg, LIMITS.floorTiltDeg],
 };
 
-/** Farther out than this it is another pose, not a matter of levelling. */
-const OTHER_POSE_DEG = 25;
+/** This far past a limit it is another pose, not a matter of levelling. */
+const OTHER_POSE_DEG = 20;
+
+const UPSIDE_DOWN = 'Center prong up. If it is, put the phone in the way round that it was calibrated.';
 
 /** `up` is in the bracket's axes. */
 export function levelOf([x, y, z]: Vec3, stance: Stance): LevelView {
@@ -24,8 +26,8 @@ export function levelOf([x, y, z]: Vec3, stance: Stance): LevelView {
   };
 }
 
-export function isOtherPose({ sideDeg, leanDeg }: LevelView): boolean {
-  return Math.hypot(sideDeg, leanDeg) > OTHER_POSE_DEG;
+export function isOtherPose({ sideDeg, sideLimitDeg, leanDeg, leanLimitDeg }: LevelView): boolean {
+  return Math.max(Math.abs(sideDeg) - sideLimitDeg, Math.abs(leanDeg) - leanLimitDeg) > OTHER_POSE_DEG;
 }
 
 export function levelNudge(up: Vec3, stance: Stance): string | null {
@@ -38,8 +40,10 @@ export function levelNudge(up: Vec3, stance: Stance): string | null {
       ? 'Lay the bracket on its prongs beside the tire.'
       : 'The floor is too steep here.';
   }
+  if (Math.abs(level.leanDeg) > 180 - OTHER_POSE_DEG) return UPSIDE_DOWN;
   if (isOtherPose(level)) return `Hold the bracket upright on the ${stance}.`;
   if (sideOff) return `Lower the ${level.sideDeg > 0 ? 'right' : 'left'} end.`;
-  if (stance === 'wheel') return "Put all three prongs on the rim's lip.";
-  return level.leanDeg > 0 ? 'Tip the top toward you.' : 'Tip the top toward the car.';
+  return stance === 'wheel'
+    ? "Put all three prongs on the rim's lip."
+    : 'The sill leans too far here. Try higher up, or on the door.';
 }

@@ -18,6 +18,9 @@ export interface CaptureView {
   nudge: string | null;
 }
 
+/** Nothing may shake the phone now. */
+export const isHolding = ({ phase }: CaptureView): boolean => phase === 'settling' || phase === 'reading';
+
 /** A bubble: it floats to the high side. */
 export interface LevelView {
   /** Positive when the bracket's right end (+X) is high. */

@@ -1,51 +1,51 @@
-import { AXLE_WHEELS, isLeft, perAxle, perWheel, type Wheel } from '../alignment/wheels';
-import { halfWidthDeg } from '../inertial/gaussian';
-import type { LeastSquares } from '../inertial/least-squares';
-import { row, type Mat3 } from '../inertial/rotation';
+import { AXLE_WHEELS, perAxle, perWheel, type Wheel } from '../alignment/wheels';
+import type { Mixture } from '../estimator/mixture';
+import { halfWidthDeg, type Posterior, type Sum } from '../estimator/posterior';
+import { row } from '../inertial/rotation';
 import { DEG_PER_RAD } from '../inertial/vector';
+import type { CarState } from './car-graph';
 import type { Drift } from './drift';
-import { UNKNOWN, unknownOf } from './equations';
 import type { LapMeasurement } from './measurement';
+import { sideOf } from './mishaps';
 
-type Angles = Omit<LapMeasurement, keyof Drift | 'readings'>;
+export type Angles = Omit<LapMeasurement, keyof Drift | 'readings'>;
 
-/** Reads the alignment, and how well it is known, out of the car's fit. */
+/** Reads the alignment, and how well it is known, out of the car's fit. `floor` has the car's frame and its floor. */
 export function anglesOf(
-  fit: LeastSquares,
-  worldFromCar: Mat3,
+  fit: Pick<Mixture, 'of'>,
+  floor: Posterior,
+  car: CarState,
   repeatDiffDeg: Record<Wheel, number>,
 ): Angles {
-  const estimate = (...terms: [unknown: number, weight: number][]): { deg: number; intervalDeg: number } => {
-    const sum = fit.estimate({
-      index: terms.map(([index]) => index),
-      weight: terms.map(([, weight]) => weight),
-    });
-    return { deg: sum.mean * DEG_PER_RAD, intervalDeg: halfWidthDeg(sum.variance) };
-  };
-  const toe = (wheel: Wheel, weight = 1): [number, number] => [unknownOf(UNKNOWN.toe, wheel), weight];
-  const [noseUpDeg, leftUpDeg] = row(worldFromCar, 2).map((rise) => Math.asin(rise) * DEG_PER_RAD);
+  const deg = (sum: Sum): number => fit.of(sum).mean * DEG_PER_RAD;
+  const interval = (...sum: Sum): number => halfWidthDeg(fit.of(sum).variance);
+  const toe = (wheel: Wheel, weight = 1): Sum[number] => [car.toe[wheel], weight];
+  const thrust = (weight: number): Sum => [toe('RL', weight / 2), toe('RR', -weight / 2)];
+  const [noseUpRad, leftUpRad] = row(floor.get(car.frame), 2).map(Math.asin);
 
   return {
-    wheels: perWheel((wheel) => {
-      const side = isLeft(wheel) ? 1 : -1;
-      const uneven = unknownOf(UNKNOWN.unevenAcross, wheel);
-      const ownToe = estimate(toe(wheel));
-      const camber = estimate([unknownOf(UNKNOWN.camber, wheel), 1], [uneven, -side]);
-      return {
-        toeDeg: ownToe.deg,
-        toeIntervalDeg: ownToe.intervalDeg,
-        camberDeg: camber.deg,
-        camberIntervalDeg: camber.intervalDeg,
-        floorSlopeDeg: side * (estimate([uneven, 1], [UNKNOWN.car, -1]).deg - leftUpDeg),
-        repeatDiffDeg: repeatDiffDeg[wheel],
-      };
-    }),
-    floorPitchDeg: noseUpDeg - estimate([UNKNOWN.car + 1, 1]).deg,
-    totalToeIntervalDeg: perAxle(
-      (axle) => estimate(toe(AXLE_WHEELS[axle].left), toe(AXLE_WHEELS[axle].right)).intervalDeg,
+    wheels: perWheel((wheel) => ({
+      toeDeg: deg([toe(wheel)]),
+      toeIntervalDeg: interval(toe(wheel)),
+      camberDeg: deg([[car.camber[wheel], 1]]),
+      camberIntervalDeg: interval([car.camber[wheel], 1]),
+      floorSlopeDeg:
+        (sideOf(wheel) * (floor.get(car.across[wheel])[0] - leftUpRad) + floor.get(car.crown)[0]) *
+        DEG_PER_RAD,
+      repeatDiffDeg: repeatDiffDeg[wheel],
+    })),
+    floorPitchDeg: noseUpRad * DEG_PER_RAD,
+    totalToeIntervalDeg: perAxle((axle) =>
+      interval(toe(AXLE_WHEELS[axle].left), toe(AXLE_WHEELS[axle].right)),
     ),
-    thrustIntervalDeg: estimate(toe('RL', 0.5), toe('RR', -0.5)).intervalDeg,
-    steerAheadIntervalDeg: estimate(toe('FL', 0.5), toe('FR', -0.5), toe('RL', -0.5), toe('RR', 0.5))
-      .intervalDeg,
+    crossCamberIntervalDeg: perAxle((axle) =>
+      interval([car.camber[AXLE_WHEELS[axle].left], 1], [car.camber[AXLE_WHEELS[axle].right], -1]),
+    ),
+    thrustLineToeIntervalDeg: {
+      FL: interval(toe('FL'), ...thrust(-1)),
+      FR: interval(toe('FR'), ...thrust(1)),
+    },
+    thrustIntervalDeg: interval(...thrust(1)),
+    steerAheadIntervalDeg: interval(toe('FL', 0.5), toe('FR', -0.5), ...thrust(-1)),
   };
 }

@@ -1,7 +1,7 @@
 import Decimal from 'decimal.js';
 import { WHEELS } from '../alignment/wheels';
-import { LIMITS } from '../limits';
 import type { Reading } from './measurement';
+import { stanceOf } from './order';
 
 export interface Drift {
   driftRateDegPerS: number;
@@ -11,13 +11,11 @@ export interface Drift {
 
 const average = (values: Decimal.Value[]): Decimal => Decimal.sum(...values).div(values.length);
 
-/** Of the wheels that have been visited twice. `residualsDeg` are in the lap's order. */
-export function measureDrift(readings: readonly Reading[]): Drift & { residualsDeg: number[] } {
+/** Between two rounds, of the wheels that both have reached. */
+export function measureDrift(readings: readonly Reading[], rounds: readonly number[]): Drift {
   const changes = WHEELS.flatMap((wheel) => {
-    const [first, second] = [1, 2].map((visit) =>
-      readings.filter(
-        (it) => it.wheel === wheel && it.visit === visit && (it.kind === 'A' || it.kind === 'B'),
-      ),
+    const [first, second] = rounds.map((visit) =>
+      readings.filter((it) => it.wheel === wheel && it.visit === visit && stanceOf(it.kind) === 'wheel'),
     );
     const change = (field: 'headingDeg' | 't'): Decimal =>
       average(second.map((it) => it[field])).minus(average(first.map((it) => it[field])));
@@ -31,14 +29,5 @@ export function measureDrift(readings: readonly Reading[]): Drift & { residualsD
       .minus(Decimal.min(...residuals))
       .toNumber(),
     closureResidualDeg: Decimal.max(...residuals.map((residual) => residual.abs())).toNumber(),
-    residualsDeg: residuals.map((residual) => residual.toNumber()),
   };
 }
-
-/** The spread and closure gates. Empty when both pass. */
-export const driftReasons = ({ spreadDeg, closureResidualDeg }: Drift): string[] => [
-  ...(spreadDeg <= LIMITS.spreadDeg ? [] : ['The four wheels did not drift alike between the two rounds.']),
-  ...(closureResidualDeg <= LIMITS.closureDeg
-    ? []
-    : ['The lap did not close: with drift removed, a wheel still reads differently on its second visit.']),
-];

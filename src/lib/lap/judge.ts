@@ -1,190 +1,195 @@
-import { WHEEL_NAMES, type Wheel } from '../alignment/wheels';
-import { mountOf } from '../calibration/mount';
-import { POSE_DOUBT, priorFrom } from '../calibration/priors';
+import type { Wheel } from '../alignment/wheels';
+import { priorFrom } from '../calibration/priors';
 import type { SensorCalibration } from '../calibration/record';
-import { SENSORS_DISAGREE } from '../capture/faults';
-import type { HoldCapture } from '../capture/hold-capture';
-import type { Segment, Segments } from '../inertial/evidence';
-import { fitSegments, sensorsAgree, type Fit, type Prior } from '../inertial/fit';
-import { fromRotationVector, multiply, type Mat3 } from '../inertial/rotation';
-import { measureRoughness, USUAL_ROUGHNESS } from '../inertial/roughness';
-import { SensorModel, STATE, vectorAt } from '../inertial/sensor-model';
-import { DEG_PER_RAD } from '../inertial/vector';
+import type { NoiseModel } from '../estimator/noise-model';
+import { Smoother, type SensorFit } from '../estimator/smoother';
+import type { FrontEnd } from '../front-end/front-end';
+import { column, Z, type Mat3 } from '../inertial/rotation';
+import { DEG_PER_RAD, wrapRad } from '../inertial/vector';
 import { LIMITS } from '../limits';
+import { LAP_GATES, MISHAPS, SEATS } from '../tuning';
 import { anglesOf } from './angles';
-import { fittedHolds, headingOf, pointerOf, type FittedHold } from './bearings';
-import { CarFit } from './car-fit';
-import { likelyMishap, NOISE_REASON, sensorReason } from './cause';
-import { driftReasons, measureDrift } from './drift';
-import { holdEquations, roughCar, UNKNOWN, type HoldEquation } from './equations';
-import type { LapOutcome, Reading } from './measurement';
-import { HOLDS_PER_ROUND, type LapHold } from './order';
-import { takeReadings } from './readings';
-import { revisitReasons } from './revisits';
+import { CarState, roughCar } from './car-graph';
+import { calibrationFinding, isOutlier, mishapCause, sensorCause } from './causes';
+import { measureDrift } from './drift';
+import { isMendable, type Finding } from './findings';
+import { resultFindings, roundFindings, type Comparison } from './gates';
+import type { LapMeasurement } from './measurement';
+import type { LapHold, TakenLap } from './order';
+import { seatsOf, type Seat } from './seat';
+import { TiedFit, type WeighedMishap } from './tied-fit';
+import { UntiedFit, type LearntSurfaces } from './untied-fit';
 
-export interface Verdict {
-  outcome: LapOutcome;
-  /** Another round could mend it. */
-  canGoOn: boolean;
+/** `doubtful`: the rounds already disagree by more than noise. Findings have the cause first. */
+export type Verdict =
+  | { state: 'go-on'; doubtful: boolean }
+  | { state: 'another-round' }
+  | { state: 'failed'; findings: Finding[] }
+  | { state: 'complete'; measurement: LapMeasurement };
+
+const failed = (...findings: Finding[]): Verdict => ({ state: 'failed', findings });
+
+/** The lap so far, fitted. */
+interface Fits {
+  sensors: SensorFit;
+  car: CarState;
+  tied: TiedFit;
+  /** The last round against each earlier one, and those against each other: the one that agrees best comes first. */
+  comparisons: (Comparison & { findings: Finding[] })[];
+  /** The mishap in the rounds that explains the most. */
+  mishap: WeighedMishap;
 }
 
-interface Progress {
-  /** A reason to end the lap now. */
-  fatal: string | null;
-  /** The lap will need another round. */
-  warning: string | null;
+/** Every verdict that a lap's holds can get: on a repeat, at the end of a visit, and at the end of a round. */
+export class LapJudge {
+  readonly smoother: Smoother;
   /** The wedge fixes the bubble's zero to a few tenths of a degree; the lap's moves improve on it. */
   phoneFromBracket: Mat3;
-}
+  /** As in the calibration, with what this lap has shown. */
+  seatMovedDeg: number | undefined;
+  private readonly seats: Seat[];
+  private surfaces: LearntSurfaces | undefined;
 
-/** The plateaus before A that its bias is taken from; more would add time and no accuracy. */
-const RECENT_PLATEAUS = 8;
-/** Log odds of a slip from which the finished lap fails, and an unfinished one is ended. */
-const SLIP_ODDS = { failed: 4.5, ended: 9 };
-/** A phone that leans this differently from its calibration has been re-seated. */
-const RESEAT_DEG = 0.4;
-/** χ² of the lap's full turn from which the gyroscope no longer matches its calibration. */
-const TURN_CHI_SQUARED = 30;
-/** Later rests can still move the spread a little, but not back under its limit from here. */
-const SURE_SPREAD_DEG = 1.25 * LIMITS.spreadDeg;
-const LARGEST_TOE_DEG = 4;
-/** A total toe less certain than this is no use for setting it. */
-const WIDEST_INTERVAL_DEG = 0.2;
-
-const refuse = (reasons: string[], canGoOn = false): Verdict => ({
-  outcome: { state: 'failed', reasons },
-  canGoOn,
-});
-
-/** Every verdict that a lap's holds can get: on a repeat, on the lap so far, and on the whole. */
-export class LapJudge {
-  readonly model: SensorModel;
-  readonly phoneFromBracket: Mat3;
-  private readonly prior: Prior;
-  private roughness = USUAL_ROUGHNESS;
-
-  constructor(calibration: SensorCalibration) {
-    this.model = new SensorModel(calibration.model);
-    this.phoneFromBracket = mountOf(calibration);
-    this.prior = priorFrom(calibration);
+  constructor(frontEnd: FrontEnd, calibration: SensorCalibration, noise: NoiseModel | null) {
+    this.seats = seatsOf(calibration);
+    this.seatMovedDeg = calibration.seatMovedDeg;
+    const prior = priorFrom(calibration, this.seats.at(-1)!.rad);
+    this.phoneFromBracket = prior.phoneFromBracket;
+    this.smoother = new Smoother(frontEnd, prior, noise);
   }
 
   /** |A − B| in heading, and anything in the sensors that would explain it. */
-  repeat(capture: HoldCapture, a: LapHold, b: LapHold): { diffDeg: number; cause: string | null } {
-    const run = this.segments(capture, [a, b], RECENT_PLATEAUS);
-    const fit = fitSegments(run, this.prior, USUAL_ROUGHNESS);
-    const [first, second] = fittedHolds([a, b], fit, this.phoneFromBracket);
+  repeat(a: LapHold, b: LapHold): { diffDeg: number; cause: Finding | null } {
+    const { posterior, poses, legs, posed } = this.smoother.fit([a, b], {
+      recentRests: LAP_GATES.recentRests,
+    });
+    const [first, second] = poses.map((pose) => {
+      const [x, y] = column(posterior.get(pose), Z);
+      return Math.atan2(y, x);
+    });
     return {
-      diffDeg: Math.abs(fit.belief.meanOf(headingOf(second, pointerOf(first)))) * DEG_PER_RAD,
-      cause: sensorReason(since(a, run)),
+      diffDeg: Math.abs(wrapRad(second - first)) * DEG_PER_RAD,
+      cause: sensorCause(legs.slice(legs.indexOf(posed[0]) + 1), this.smoother.levels()),
     };
   }
 
-  /** At the end of a visit. */
-  soFar(capture: HoldCapture, taken: readonly LapHold[]): Progress {
-    const run = this.segments(capture, taken);
-    let fit = fitSegments(run, this.prior, this.roughness);
-    // Measuring the roughness is slow, so it waits until the usual one would end the lap.
-    if (!sensorsAgree(fit)) fit = this.fitAtOwnRoughness(run);
-    const holds = fittedHolds(taken, fit, this.phoneFromBracket);
-    const readings = holds.length > HOLDS_PER_ROUND ? takeReadings(fit, holds).readings : null;
-    const causes = readings ? revisitReasons(readings) : [];
+  /** `lap` ends with a whole visit. */
+  visit(lap: TakenLap, repeatDiffDeg: Record<Wheel, number>): Verdict {
+    const { wheel, round } = lap.holds[lap.holds.length - 1];
+    // Learning the noise is slow, so it is done a visit before each round's verdict is due.
+    const sensors = this.fitSensors(lap, wheel === 'RR');
+    if (!sensors.sensorsAgree) return failed({ kind: 'sensors-disagree' });
+    this.phoneFromBracket = sensors.posterior.get(sensors.state.mount);
+    if (round === 1 && wheel !== 'FR') return { state: 'go-on', doubtful: false };
+
+    const fits = this.fitCar(lap, sensors);
+    const isWhole = wheel === 'FR' && round > 1;
+    const { mishap, comparisons } = fits;
     // One wheel that leans differently may be another wheel read in its place; the next visit will tell.
-    const odds = causes.length === 1 ? Infinity : SLIP_ODDS.ended;
-    const trouble = cradleTrouble(fit, holds, holdEquations(holds, fit.belief, roughCar(holds)), odds);
-    const mountTurn = fromRotationVector(vectorAt(fit.belief.mean, STATE.mount));
+    const oddLeans = comparisons[0]?.findings.filter(({ kind }) => kind === 'camber-revisit') ?? [];
+    const slipOdds = isWhole ? MISHAPS.odds.sure : oddLeans.length === 1 ? Infinity : MISHAPS.odds.stopping;
+    if (mishap.what === 'slip' && mishap.odds > slipOdds) {
+      const slipRad = Math.hypot(...fits.tied.given(mishap, [mishap.size]).get(mishap.size));
+      this.seatMovedDeg = Math.hypot(this.seatMovedDeg ?? 0, slipRad * DEG_PER_RAD);
+      return failed(...(oddLeans.length === 1 ? oddLeans : []), { kind: 'slip', wheel: mishap.wheel });
+    }
+    const stale = calibrationFinding(fits.tied, sensors);
+    if (stale && (isWhole || round === 1)) return failed(stale);
+    if (isWhole) return this.wholeRounds(lap, fits, repeatDiffDeg);
+    const broken = comparisons[0]?.findings.length > 0;
+    return { state: 'go-on', doubtful: broken && (oddLeans.length > 0 || mishap.odds > MISHAPS.odds.sure) };
+  }
+
+  private wholeRounds(lap: TakenLap, fits: Fits, repeatDiffDeg: Record<Wheel, number>): Verdict {
+    const { tied, car, mishap, comparisons } = fits;
+    const rounds = lap.holds[lap.holds.length - 1].round;
+    const [{ readings, drift, findings: broken }] = comparisons;
+    const mixture = tied.mixture();
+    if (
+      this.seatMovedDeg !== undefined ||
+      mixture.expected(({ seat }) => Number(seat === SEATS.untouched)) < SEATS.leastUntouched
+    ) {
+      const { reseat } = fits.sensors.state;
+      this.seatMovedDeg =
+        mixture.expected(({ posterior }) => Math.hypot(...posterior.get(reseat))) * DEG_PER_RAD;
+    }
+
+    // Two rounds that agree do not make the lap if the car has moved since, or before.
+    if (rounds > 2 && mishap.odds > MISHAPS.odds.sure && !isOutlier(mishap, rounds)) {
+      return failed(mishapCause(mishap)!, ...comparisons[comparisons.length - 1].findings);
+    }
+    const angles = anglesOf(mixture, tied.posterior, car, repeatDiffDeg);
+    const findings = broken.length > 0 ? this.explained(fits) : resultFindings(angles);
+    if (findings.length > 0) {
+      return rounds < LIMITS.mostRounds && this.isNoise(fits, findings)
+        ? { state: 'another-round' }
+        : failed(...findings);
+    }
+    const { withoutSills, seatCheck } = lap;
     return {
-      fatal: sensorsAgree(fit) ? trouble : SENSORS_DISAGREE,
-      warning: readings && earlyWarning(readings, causes),
-      phoneFromBracket: multiply(this.phoneFromBracket, mountTurn),
+      state: 'complete',
+      measurement: { ...angles, ...drift, withoutSills, seatChecked: seatCheck.length > 0, readings },
     };
   }
 
-  /** `taken` is two whole rounds. Only a lap that passes every gate gets the fully tied fit. */
-  whole(capture: HoldCapture, taken: readonly LapHold[], repeatDiffDeg: Record<Wheel, number>): Verdict {
-    const run = this.segments(capture, taken);
-    const fit = this.fitAtOwnRoughness(run);
-    if (!sensorsAgree(fit)) return refuse([SENSORS_DISAGREE]);
-    const holds = fittedHolds(taken, fit, this.phoneFromBracket);
-    const worldFromCar = roughCar(holds);
-    const equations = holdEquations(holds, fit.belief, worldFromCar);
-    const trouble = cradleTrouble(fit, holds, equations, SLIP_ODDS.failed);
-    const { readings, turnSurprise, changeCovariance } = takeReadings(fit, holds);
-    const { residualsDeg, ...drift } = measureDrift(readings);
-    const [broken, causes] = [driftReasons(drift), revisitReasons(readings)];
-    if (trouble) return refuse(causes.length === 1 ? [...causes, trouble] : [trouble]);
-    if (broken.length || causes.length) {
-      const mishap = likelyMishap(residualsDeg, changeCovariance);
-      // Steering that moved far enough to change a wheel's lean changes both front wheels'.
-      if (mishap?.mendable === false && causes.length !== 1)
-        return refuse([...broken, ...causes, mishap.reason]);
-      if (causes.length) return refuse([...broken, ...causes], true);
-      const cause = mishap?.reason ?? sensorReason(since(taken[0], run), this.roughness) ?? NOISE_REASON;
-      return refuse([...broken, cause], true);
-    }
-    if (turnSurprise > TURN_CHI_SQUARED) {
-      return refuse([
-        'The walk round the car did not add up to a full turn. Let the phone settle to the temperature here, then calibrate again.',
-      ]);
-    }
-
-    const car = new CarFit(equations, fit.belief).solveLap();
-    const angles = anglesOf(car, worldFromCar, repeatDiffDeg);
-    if (!Object.values(angles.wheels).every(({ toeDeg }) => Math.abs(toeDeg) < LARGEST_TOE_DEG)) {
-      return refuse([
-        'A wheel points far from straight ahead. Center the steering, and keep the prongs on the metal lip.',
-      ]);
-    }
-    if (!Object.values(angles.totalToeIntervalDeg).every((interval) => interval < WIDEST_INTERVAL_DEG)) {
-      return refuse(
-        [
-          'The gyroscope was too unsteady in this lap to fix the toe. Keep the moves short, and run Phone Check.',
-        ],
-        true,
-      );
-    }
-    return { outcome: { state: 'complete', measurement: { ...angles, ...drift, readings } }, canGoOn: false };
+  /** The gates that the best two rounds broke, after the likeliest cause. */
+  private explained({ comparisons: [{ findings }], mishap, sensors }: Fits): Finding[] {
+    if (findings[0].kind !== 'spread' && findings[0].kind !== 'closure' && mishap.what !== 'steering')
+      return findings;
+    const named = mishap.odds > MISHAPS.odds.named && mishap.what !== 'slip' ? mishapCause(mishap) : null;
+    return [named ?? this.sensorCauseIn(sensors) ?? { kind: 'noise' }, ...findings];
   }
 
-  private fitAtOwnRoughness(run: Segments): Fit {
-    this.roughness = measureRoughness(run, this.prior);
-    return fitSegments(run, this.prior, this.roughness);
+  /** Whether noise could have done it, however likely another cause may be. */
+  private isNoise({ comparisons: [best], mishap, sensors }: Fits, findings: Finding[]): boolean {
+    if (best.findings.length === 0) return findings.every(isMendable);
+    const isSmall =
+      best.drift.closureResidualDeg <= LAP_GATES.noisiestClosureDeg || this.sensorCauseIn(sensors) !== null;
+    return (
+      best.findings.every(isMendable) &&
+      isSmall &&
+      (mishap.odds <= MISHAPS.odds.sure || mishap.what === 'sill')
+    );
   }
 
-  private segments(capture: HoldCapture, holds: readonly LapHold[], recent?: number): Segments {
-    return capture.evidence.segments(holds, capture.openRest, this.model, POSE_DOUBT.calibrated, recent);
+  private sensorCauseIn({ legs, posed }: SensorFit): Finding | null {
+    return sensorCause(legs.slice(legs.indexOf(posed[0]) + 1), this.smoother.levels());
   }
-}
 
-const since = (hold: LapHold, { segments }: Segments): Segment[] =>
-  segments.filter(({ plateau }) => plateau.from >= hold.to);
+  private fitSensors({ seatCheck, holds }: TakenLap, learnsNoise: boolean): SensorFit {
+    const fit = (): SensorFit =>
+      this.smoother.fit([...seatCheck, ...holds], { recentRests: LAP_GATES.recentRests });
+    const usual = learnsNoise ? null : fit();
+    if (usual?.sensorsAgree) return usual;
+    this.smoother.learnNoise();
+    return fit();
+  }
 
-/** In the second round, when the wheels so far are enough to fail the lap. */
-function earlyWarning(readings: readonly Reading[], causes: readonly string[]): string | null {
-  const { wheel } = readings[readings.length - 1];
-  const doomed = measureDrift(readings).spreadDeg > SURE_SPREAD_DEG || causes.length > 0;
-  return doomed
-    ? `The rounds disagree at the ${WHEEL_NAMES[wheel]} wheel. If the steering moved, start again. If not, finish this round and go one more.`
-    : null;
-}
-
-/** Judged on tilts alone, so that a wheel that moved is not blamed on the phone. */
-function cradleTrouble(
-  fit: Fit,
-  holds: readonly FittedHold[],
-  equations: readonly HoldEquation[],
-  failingOdds: number,
-): string | null {
-  const tilts = new CarFit(
-    equations.filter(({ subject }) => subject === 'camber' || subject === 'floor'),
-    fit.belief,
-  );
-  const plain = tilts.solve();
-  const slip = tilts.likeliestSlip(plain);
-  const reseat = plain.estimate({ index: [UNKNOWN.reseat], weight: [1] });
-  if (slip.odds > failingOdds)
-    return `The phone moved in its cradle, at about the ${WHEEL_NAMES[holds[slip.hold].wheel]} wheel. Clamp it firmly and calibrate again.`;
-  return (Math.abs(reseat.mean) - Math.sqrt(reseat.variance)) * DEG_PER_RAD > RESEAT_DEG
-    ? 'The phone sits differently in the bracket than at its calibration, or the floor is twisted. Calibrate again.'
-    : null;
+  private fitCar(taken: TakenLap, sensors: SensorFit): Fits {
+    const seatHolds = taken.seatCheck.length;
+    const lap = {
+      ...taken,
+      seatPoses: sensors.poses.slice(0, seatHolds),
+      poses: sensors.poses.slice(seatHolds),
+    };
+    const car = new CarState(
+      roughCar(
+        lap.holds,
+        lap.poses.map((pose) => sensors.posterior.get(pose)),
+      ),
+    );
+    const untied = new UntiedFit(lap, car, sensors, this.surfaces);
+    this.surfaces = untied.surfaces;
+    const tied = new TiedFit(lap, car, sensors, this.seats, untied.surfaces.expected);
+    const rounds = Array.from({ length: lap.holds[lap.holds.length - 1].round }, (_, k) => k + 1);
+    const comparisons = rounds
+      .flatMap((second) => rounds.slice(0, second - 1).map((first) => [first, second] as const))
+      .map((pair) => {
+        const readings = untied.readings(pair);
+        const comparison = { pair, readings, drift: measureDrift(readings, pair) };
+        return { ...comparison, findings: roundFindings(comparison) };
+      })
+      .sort((a, b) => a.findings.length - b.findings.length || a.drift.spreadDeg - b.drift.spreadDeg);
+    return { sensors, car, tied, comparisons, mishap: tied.mishaps.find(({ what }) => what !== 'spot')! };
+  }
 }

@@ -21,12 +21,12 @@ export type Reading = z.infer<typeof readingSchema>;
 const wheelMeasurementSchema = z.object({
   toeDeg: z.number(),
   toeIntervalDeg: z.number(),
-  /** Against the floor: the slope is already taken out. */
+  /** Against the plane that the car stands on. */
   camberDeg: z.number(),
   camberIntervalDeg: z.number(),
   /** Across the car, beside this tire; positive when the floor falls away from the car. */
   floorSlopeDeg: z.number(),
-  /** The larger |A − B| of the two visits. */
+  /** The largest |A − B| of its visits. */
   repeatDiffDeg: z.number(),
 });
 export type WheelMeasurement = z.infer<typeof wheelMeasurementSchema>;
@@ -54,6 +54,14 @@ export const lapMeasurementSchema = z.object({
 });
 export type LapMeasurement = z.infer<typeof lapMeasurementSchema>;
 
-/** Reasons are whole sentences that name the likely cause and hold no angle. */
+/** What the user does after a lap that failed. `calibrate` means that the lap has ended the calibration. */
+export type Remedy = 'remeasure' | 'calibrate' | 'phone-check';
+
+/**
+ * Reasons are whole sentences that hold no angle, and the last names the likely cause. A lap is cancelled, not
+ * failed, when its samples stop coming.
+ */
 export type LapOutcome =
-  { state: 'complete'; measurement: LapMeasurement } | { state: 'failed'; reasons: string[] };
+  | { state: 'complete'; measurement: LapMeasurement }
+  | { state: 'failed'; reasons: string[]; remedy: Remedy }
+  | { state: 'cancelled'; reasons: string[] };

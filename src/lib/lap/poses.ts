@@ -1,14 +1,11 @@
 import { isLeft, WHEEL_NAMES } from '../alignment/wheels';
-import type { Pose } from '../capture/attitude-tracker';
+import type { Pose } from '../front-end/attitude-tracker';
 import { isOtherPose, levelNudge, levelOf } from '../capture/level';
-import { Z } from '../inertial/bracket-attitude';
-import { apply, column, transpose, type Mat3 } from '../inertial/rotation';
-import { RAD_PER_DEG, wrapRad, type Vec3 } from '../inertial/vector';
+import { apply, column, transpose, X, Z, type Mat3 } from '../inertial/rotation';
+import { angleBetweenRad, wrapRad, type Vec3 } from '../inertial/vector';
+import { LAP_POSES } from '../tuning';
 import { stanceOf, type LapHold } from './order';
 import type { LapStep } from './view';
-
-/** No wheel or sill is this far from parallel with the last one. */
-const ASKEW_RAD = 20 * RAD_PER_DEG;
 
 /** Tells whether the bracket is where the lap wants it. */
 export class LapPoses {
@@ -24,6 +21,18 @@ export class LapPoses {
     return !isOtherPose(levelOf(this.up(pose), 'wheel'));
   }
 
+  isFlat(pose: Pose): boolean {
+    return !isOtherPose(levelOf(this.up(pose), 'floor'));
+  }
+
+  /** Of two flat poses. */
+  areHalfATurnApart(first: Pose, second: Pose): boolean {
+    const [a, b] = [first, second].map(({ worldFromPhone }) =>
+      apply(worldFromPhone, column(this.phoneFromBracket, X)),
+    );
+    return angleBetweenRad(a, b) > Math.PI - LAP_POSES.halfTurnRad;
+  }
+
   /** `last` is the last hold on a wheel. */
   nudge(pose: Pose, step: LapStep, last: LapHold | undefined): string | null {
     return this.misplaced(pose, step, last) ?? levelNudge(this.up(pose), stanceOf(step.kind));
@@ -36,10 +45,10 @@ export class LapPoses {
     if (stance === 'floor' || !last) return null;
     const crossed = isLeft(step.wheel) !== isLeft(last.wheel);
     const off = Math.abs(wrapRad(this.turnRad(last.pose, pose) - (crossed ? Math.PI : 0)));
-    if (off < ASKEW_RAD) return null;
+    if (off < LAP_POSES.askewRad) return null;
     if (off > Math.PI / 2) return `Wrong side of the car. Go to the ${WHEEL_NAMES[step.wheel]} wheel.`;
     return stance === 'sill'
-      ? 'Put both outer prongs on the sill.'
+      ? 'Put all three prongs on the sill.'
       : 'Put all three prongs on the rim, wheels straight.';
   }
 

@@ -1,29 +1,33 @@
-import { isLeft, perWheel, WHEEL_NAMES, type Wheel } from '../alignment/wheels';
+import { isLeft, perWheel, type Wheel } from '../alignment/wheels';
 import type { SensorCalibration } from '../calibration/record';
-import type { Pose } from '../capture/attitude-tracker';
-import { FAULT_REASONS } from '../capture/faults';
-import { HoldCapture, type Hold } from '../capture/hold-capture';
-import { levelOf } from '../capture/level';
+import type { RunFault } from '../capture/faults';
+import { levelNudge, levelOf } from '../capture/level';
 import type { Cue, Session } from '../capture/view';
+import type { Pose } from '../front-end/attitude-tracker';
+import { HoldCapture, type Hold } from '../front-end/hold-capture';
 import type { SampleListener } from '../inertial/sample';
+import { SensorModel } from '../inertial/sensor-model';
 import { UNIT_Y } from '../inertial/vector';
 import { LIMITS } from '../limits';
+import { LAP_POSES } from '../tuning';
+import { remedyFor, type Finding } from './findings';
 import { LapJudge } from './judge';
 import type { LapOutcome } from './measurement';
-import { HOLDS_PER_ROUND, stanceOf, stepAfter, type LapHold } from './order';
+import { roundOf, stanceOf, type LapHold } from './order';
 import { LapPoses } from './poses';
+import type { LapSetup, Learnt } from './setup';
 import type { LapStep, LapView } from './view';
+import { sentenceFor, WARNINGS } from './wording';
 
-/** One clockwise crossing may be a user who spun round; a second is a lap walked the wrong way. */
-const MOST_CLOCKWISE = 1;
-/** Whole holds in the wrong place, one after another, from which the user has lost their place in the lap. */
-const MOST_MISPLACED = 4;
+/** The seat check is on offer until it has its two holds, or the first wheel is taken instead. */
+type Stage =
+  { name: 'seat-check'; first: Hold | null } | { name: 'rounds' } | { name: 'over'; outcome: LapOutcome };
 
-const BADLY_SEATED = 'Clean the lip, keep the prongs off the tire and wheel weights, and use the same spot.';
-const CLOCKWISE =
-  "The lap went clockwise round the car, so left and right are most likely swapped. Left is as seen from the driver's seat: start at the front left and keep the car on your left.";
-const NEVER_LEVEL =
-  'The bracket did not come level. If it looked level, the phone has moved in its cradle: calibrate again.';
+/** Whole holds that were refused since the last one taken. */
+interface Refusals {
+  misplaced: number;
+  offLevel: number;
+}
 
 /** Guides the holds round the car, and judges them as early as each thing can be known. */
 export class LapSession implements Session<LapView> {
@@ -31,151 +35,170 @@ export class LapSession implements Session<LapView> {
   private readonly judge: LapJudge;
   private readonly poses: LapPoses;
   private readonly capture: HoldCapture;
-  private readonly holds: (LapHold & { repeatDiffDeg: number })[] = [];
+  private readonly withoutSills: boolean;
+  private readonly round: ReturnType<typeof roundOf>;
+  private readonly holds: LapHold[] = [];
+  private readonly repeatDiffDeg = perWheel(() => 0);
+  private stage: Stage = { name: 'seat-check', first: null };
+  private seatCheck: Hold[] = [];
   private lastOnWheel: LapHold | undefined;
   private rounds = 2;
   private failedTries = 0;
   private clockwise = 0;
-  private misplaced = 0;
-  /** The last whole hold was in the right place but not level. */
-  private offLevel = false;
+  private refusals: Refusals = { misplaced: 0, offLevel: 0 };
   /** The first sign in this visit that the holds were not where the lap asked for them. */
-  private suspicion: string | null = null;
+  private suspicion: Finding | null = null;
   private failedRepeat: LapView['failedRepeat'] = null;
   private warning: string | null = null;
-  private outcome: LapOutcome | null = null;
-  /** The reasons that another round is there to mend; they stand if that round is not finished. */
-  private mending: string[] = [];
-  private over = false;
 
   constructor(
     calibration: SensorCalibration,
     private readonly onCue: (cue: Cue) => void = () => {},
+    { noise = null, withoutSills = false, seatMovedDeg = calibration.seatMovedDeg }: Partial<LapSetup> = {},
   ) {
-    this.judge = new LapJudge(calibration);
-    this.poses = new LapPoses(this.judge.phoneFromBracket);
+    this.withoutSills = withoutSills;
+    this.round = roundOf(withoutSills);
     this.capture = new HoldCapture(
-      this.judge.model,
+      new SensorModel(calibration.model),
       {
-        judge: (pose) => this.poses.nudge(pose, this.step, this.lastOnWheel),
+        judge: (pose) =>
+          this.isSeatCheck(pose)
+            ? levelNudge(this.poses.up(pose), 'floor')
+            : this.poses.nudge(pose, this.step, this.lastOnWheel),
         refused: (pose) => this.refuse(pose),
-        taken: (hold) => this.take(hold),
-        fault: (fault) => this.fail([FAULT_REASONS[fault]]),
+        taken: (hold) => (this.isSeatCheck(hold.pose) ? this.takeSeatCheck(hold) : this.take(hold)),
+        fault: (fault) => this.meet(fault),
       },
       onCue,
     );
+    this.judge = new LapJudge(this.capture.frontEnd, { ...calibration, seatMovedDeg }, noise);
+    this.poses = new LapPoses(this.judge.phoneFromBracket);
     this.push = this.capture.push;
   }
 
   view(): LapView {
-    const { capture, step } = this;
-    const up = capture.ticks.length ? this.poses.up(capture.tracker.pose) : UNIT_Y;
+    const { capture, step, stage } = this;
+    const pose = capture.frontEnd.ticks.length ? capture.frontEnd.tracker.pose : null;
+    const stance = pose && this.isSeatCheck(pose) ? 'floor' : stanceOf(step.kind);
     return {
       ...capture.view(),
       step,
+      seatCheck: stage.name !== 'seat-check' ? undefined : stage.first ? 'half-turn' : 'first',
       holdsTaken: capture.holdsTaken,
       holdsDone: this.holds.length,
-      holdsTotal: this.rounds * HOLDS_PER_ROUND,
-      level: levelOf(up, stanceOf(step.kind)),
+      holdsTotal: this.rounds * this.round.length,
+      level: levelOf(pose ? this.poses.up(pose) : UNIT_Y, stance),
       failedRepeat: this.failedRepeat,
       warning: this.warning,
-      outcome: this.outcome,
-      canGoOn: this.outcome !== null && !this.over,
+      outcome: stage.name === 'over' ? stage.outcome : null,
     };
+  }
+
+  /** What the run so far says of the phone, for later runs to start from. */
+  learnt(): Learnt {
+    return { noise: this.judge.smoother.noise(), seatMovedDeg: this.judge.seatMovedDeg };
   }
 
   retry(): void {
     this.failedRepeat = null;
   }
 
-  oneMoreRound(): void {
-    if (!this.over) this.outcome = null;
-  }
-
   end(): void {
     this.capture.flush();
-    const { wheel, round } = this.step;
-    const stopped = `The lap stopped at the ${WHEEL_NAMES[wheel]} wheel in round ${round}, before it was finished.`;
-    const cause = this.suspicion ?? (this.offLevel ? NEVER_LEVEL : null);
-    this.fail(cause ? [stopped, cause] : [stopped]);
+    const cause: Finding | null = this.suspicion ?? (this.refusals.offLevel ? { kind: 'never-level' } : null);
+    const findings: Finding[] = [{ kind: 'stopped', step: this.step }, ...(cause ? [cause] : [])];
+    this.finish({ state: 'cancelled', reasons: findings.map(sentenceFor) });
   }
 
   private get step(): LapStep {
-    return stepAfter(Math.min(this.holds.length, this.rounds * HOLDS_PER_ROUND - 1));
+    const { length } = this.round;
+    const done = Math.min(this.holds.length, this.rounds * length - 1);
+    return { round: 1 + Math.floor(done / length), ...this.round[done % length] };
+  }
+
+  private isSeatCheck(pose: Pose): boolean {
+    return this.stage.name === 'seat-check' && this.poses.isFlat(pose);
+  }
+
+  /** A flat hold that is not half a turn from the last, or comes too late, may be on another spot: it starts anew. */
+  private takeSeatCheck(hold: Hold): void {
+    const first = this.stage.name === 'seat-check' ? this.stage.first : null;
+    const isSecond =
+      first &&
+      this.poses.areHalfATurnApart(first.pose, hold.pose) &&
+      this.capture.frontEnd.ticks.spanS({ from: first.to, to: hold.from }) < LAP_POSES.halfTurnS;
+    if (isSecond) this.seatCheck = [first, hold];
+    this.stage = isSecond ? { name: 'rounds' } : { name: 'seat-check', first: hold };
   }
 
   private take(taken: Hold): void {
     const hold = { ...taken, ...this.step };
-    this.outcome = this.failedRepeat = null;
-    this.misplaced = 0;
-    this.offLevel = false;
-    if (hold.kind === 'A') this.checkWinding(hold);
-    const repeat = hold.kind === 'B' ? this.judge.repeat(this.capture, this.lastOnWheel!, hold) : null;
+    const last = this.lastOnWheel;
+    this.stage = { name: 'rounds' };
+    this.failedRepeat = null;
+    if (this.warning === WARNINGS.offLevel) this.warning = null;
+    this.refusals = { misplaced: 0, offLevel: 0 };
     if (stanceOf(hold.kind) === 'wheel') this.lastOnWheel = hold;
-    if (repeat && !(repeat.diffDeg <= LIMITS.repeatDeg)) return this.failRepeat(hold.wheel, repeat.cause);
-    this.holds.push({ ...hold, repeatDiffDeg: repeat?.diffDeg ?? 0 });
-    if (hold.kind === 'floor') this.endVisit();
+    this.holds.push(hold);
+    this.judge.smoother.catchUp();
+    if (hold.kind === 'A' && last) this.checkWinding(last, hold);
+    if (hold.kind === 'B') this.checkRepeat(last!, hold);
+    if (hold.kind === 'floor') this.endVisit(hold.wheel);
   }
 
-  private failRepeat(wheel: Wheel, cause: string | null): void {
-    const triesLeft = LIMITS.repeatTries - ++this.failedTries;
-    if (triesLeft === 0) {
-      return this.fail([
-        `The two readings of the ${WHEEL_NAMES[wheel]} wheel disagreed ${LIMITS.repeatTries} times.`,
-        cause ?? this.suspicion ?? BADLY_SEATED,
-      ]);
+  private checkRepeat(a: LapHold, b: LapHold): void {
+    const { wheel } = b;
+    const { diffDeg, cause } = this.judge.repeat(a, b);
+    if (diffDeg <= LIMITS.repeatDeg) {
+      this.repeatDiffDeg[wheel] = Math.max(this.repeatDiffDeg[wheel], diffDeg);
+      return;
     }
-    this.holds.pop();
+    this.holds.splice(-2);
+    const triesLeft = LIMITS.repeatTries - ++this.failedTries;
+    if (triesLeft === 0)
+      return this.fail(cause ?? this.suspicion ?? { kind: 'badly-seated' }, { kind: 'repeat', wheel });
     this.failedRepeat = { wheel, triesLeft };
     this.onCue('trouble');
   }
 
-  private checkWinding(hold: LapHold): void {
-    const last = this.lastOnWheel;
-    if (!last || isLeft(last.wheel) === isLeft(hold.wheel) || this.poses.turnRad(last.pose, hold.pose) > 0)
-      return;
-    if (++this.clockwise > MOST_CLOCKWISE) return this.fail([CLOCKWISE]);
-    this.warn('You turned clockwise to get here. Keep the car on your left, and always turn left.');
+  private checkWinding(last: LapHold, hold: LapHold): void {
+    if (isLeft(last.wheel) === isLeft(hold.wheel) || this.poses.turnRad(last.pose, hold.pose) > 0) return;
+    if (++this.clockwise > LAP_POSES.mostClockwise) this.fail({ kind: 'clockwise' });
+    else this.warn(WARNINGS.clockwise);
   }
 
-  private endVisit(): void {
+  private endVisit(wheel: Wheel): void {
+    const { holds, seatCheck, withoutSills } = this;
     this.failedTries = 0;
     this.suspicion = null;
-    const lap = this.holds.slice((this.rounds - 2) * HOLDS_PER_ROUND);
-    if (lap.length < 2 * HOLDS_PER_ROUND) {
-      const { fatal, warning, phoneFromBracket } = this.judge.soFar(this.capture, lap);
-      this.poses.phoneFromBracket = phoneFromBracket;
-      if (fatal) this.fail([fatal]);
-      else if (warning && !this.warning) this.warn(warning);
-      else if (!warning) this.warning = null;
-      return;
-    }
-    const repeats = perWheel((wheel) =>
-      Math.max(...lap.map((it) => (it.wheel === wheel ? it.repeatDiffDeg : 0))),
-    );
-    const { outcome, canGoOn } = this.judge.whole(this.capture, lap, repeats);
-    this.warning = null;
-    if (outcome.state === 'complete' || !canGoOn) return this.finish(outcome);
-    this.outcome = outcome;
-    this.mending = outcome.reasons;
-    this.rounds++;
-    this.onCue('trouble');
+    const verdict = this.judge.visit({ holds, seatCheck, withoutSills }, this.repeatDiffDeg);
+    this.poses.phoneFromBracket = this.judge.phoneFromBracket;
+    if (verdict.state === 'complete') return this.finish(verdict);
+    if (verdict.state === 'failed') return this.fail(...verdict.findings);
+    if (verdict.state === 'another-round') this.rounds++;
+    if (verdict.state !== 'go-on' || !verdict.doubtful) this.warning = null;
+    else if (!this.warning) this.warn(WARNINGS.disagreement(wheel));
   }
 
   private refuse(pose: Pose): void {
-    const { step, lastOnWheel } = this;
+    const { step, lastOnWheel, refusals } = this;
     // Laying the bracket down between two wheels is a pause.
-    if (this.outcome || (step.kind === 'A' && !this.poses.isUpright(pose))) return;
-    this.offLevel = !this.poses.misplaced(pose, step, lastOnWheel);
-    if (this.offLevel || !lastOnWheel) return;
-    const cause = {
-      A: 'A wheel was skipped, or a hold was on the wrong side of the car',
-      B: 'The bracket was not lifted and put back for its second reading',
-      sill: 'The sill reading was skipped, or taken on the wrong side of the car',
-      floor: 'The floor reading was skipped',
-    }[step.kind];
-    this.suspicion ??= `${cause}, when the ${WHEEL_NAMES[step.wheel]} wheel was due in round ${step.round}.`;
-    if (++this.misplaced >= MOST_MISPLACED) this.fail([this.suspicion]);
+    if (step.kind === 'A' && !this.poses.isUpright(pose)) return;
+    if (!this.poses.misplaced(pose, step, lastOnWheel)) {
+      if (++refusals.offLevel === LAP_POSES.mostRefused) this.warn(WARNINGS.offLevel);
+    } else if (lastOnWheel) {
+      this.suspicion ??= { kind: 'misplaced', step };
+      if (++refusals.misplaced >= LAP_POSES.mostRefused) this.fail(this.suspicion);
+    }
+  }
+
+  /** A heading that is lost before the first wheel costs only the seat check. */
+  private meet(fault: RunFault): void {
+    if (this.holds.length > 0 || fault === 'slow' || fault === 'too-long')
+      return this.fail({ kind: 'fault', fault });
+    this.seatCheck = [];
+    this.lastOnWheel = undefined;
+    this.stage = { name: 'seat-check', first: null };
   }
 
   private warn(warning: string): void {
@@ -183,19 +206,18 @@ export class LapSession implements Session<LapView> {
     this.onCue('trouble');
   }
 
-  private fail(reasons: string[]): void {
-    if (this.over) return;
-    if (this.outcome) {
-      this.over = true;
-      return this.capture.stop();
-    }
-    this.finish({ state: 'failed', reasons: [...reasons, ...this.mending] });
+  /** The cause comes first. */
+  private fail(...findings: Finding[]): void {
+    this.finish({
+      state: 'failed',
+      reasons: [...new Set(findings.map(sentenceFor))].reverse(),
+      remedy: remedyFor(findings),
+    });
   }
 
   private finish(outcome: LapOutcome): void {
-    if (this.over) return;
-    this.outcome = outcome;
-    this.over = true;
+    if (this.stage.name === 'over') return;
+    this.stage = { name: 'over', outcome };
     this.capture.stop();
     this.onCue(outcome.state === 'complete' ? 'finished' : 'trouble');
   }

@@ -3,7 +3,7 @@ import type { CaptureView, LevelView } from '../capture/view';
 import type { HoldKind, LapOutcome } from './measurement';
 
 export interface LapStep {
-  /** 1 and 2, then 3 and on with One more round. */
+  /** 1 and 2, and 3 if noise kept those from agreeing. */
   round: number;
   wheel: Wheel;
   kind: HoldKind;
@@ -23,9 +23,4 @@ export interface LapView extends CaptureView {
   /** Something seen at this wheel that puts the lap in doubt without ending it. */
   warning: string | null;
   outcome: LapOutcome | null;
-  /**
-   * The lap failed in a way that another round can mend, and `step` is that round's first hold. While
-   * samples keep coming, `oneMoreRound()` or simply taking that hold clears `outcome`.
-   */
-  canGoOn: boolean;
 }

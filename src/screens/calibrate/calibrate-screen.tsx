@@ -5,6 +5,7 @@ import { Button } from '@/components/button';
 import { LinkRow } from '@/components/link-row';
 import { BlockedPage } from '@/components/measuring/blocked-page';
 import { type ListPoint, PointList } from '@/components/measuring/point-list';
+import { RunNotice } from '@/components/measuring/run-notice';
 import { SimulatorControls, SimulatorMark } from '@/components/measuring/simulator-controls';
 import { Page } from '@/components/page';
 import { ProngMarkRow } from '@/components/prong-mark-row';
@@ -18,7 +19,7 @@ const NEEDS: ListPoint[] = [
   {
     icon: 'smartphone',
     title: 'The phone tight in the bracket',
-    detail: 'Against its stops. It stays there until you have measured.',
+    detail: 'Against its stops, in the case that it will wear for laps.',
   },
   {
     icon: 'layout',
@@ -28,8 +29,8 @@ const NEEDS: ListPoint[] = [
   { icon: 'triangle', title: 'The wedge within reach', detail: 'It is for the last hold only.' },
   {
     icon: 'volume-2',
-    title: 'Sound on',
-    detail: 'Keep still through the beep, and move on at the second tone. No taps needed.',
+    title: 'No taps needed',
+    detail: 'Keep still through the beep, and move on at the second tone.',
   },
 ];
 
@@ -62,6 +63,7 @@ export function CalibrateScreen(): ReactElement {
       )}
       <ProngMarkRow />
       <PointList points={NEEDS} />
+      <RunNotice />
       <SimulatorControls />
     </Page>
   );

@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 
 import { AppText } from '@/components/app-text';
 import { HoldGauges } from '@/components/measuring/hold-gauges';
@@ -8,15 +8,15 @@ import { LivePage } from '@/components/measuring/live-page';
 import { PosePicture } from '@/components/measuring/pose-picture';
 import { ShareRecordingButton } from '@/components/measuring/share-recording-button';
 import { INTERRUPTIONS, StoppedPage } from '@/components/measuring/stopped-page';
-import { useLeaveGuard } from '@/hooks/use-leave-guard';
 import { useRun } from '@/hooks/use-run';
 import { useSpoken } from '@/hooks/use-spoken';
 import { CalibrationSession } from '@/lib/calibration/session';
 import { CALIBRATION_HOLDS, type CalibrationView } from '@/lib/calibration/view';
+import { isHolding } from '@/lib/capture/view';
 import { CALIBRATION_POSES } from '@/lib/poses/calibration-poses';
 import { useDevice } from '@/services/device';
 import { keepRecording, keepRefusedCalibration } from '@/services/recordings';
-import { saveCalibration } from '@/state/gauge';
+import { noiseOf, saveCalibration, saveNoise } from '@/state/gauge';
 import { useData } from '@/state/store';
 
 import { CalibrationVerdict } from './calibration-verdict';
@@ -55,30 +55,33 @@ function CalibrationGuide({ view }: { view: CalibrationView }): ReactElement {
 
 export function CalibrationRun({ onAgain }: { onAgain: () => void }): ReactElement {
   const device = useDevice();
+  const [setup] = useState(() => ({ noise: noiseOf(device) }));
   const { view, interruption, recording } = useRun<CalibrationSession, CalibrationView>(
-    (onCue) => new CalibrationSession(onCue),
+    (onCue) => new CalibrationSession(onCue, setup.noise),
     {
       activity: (session) => ({ kind: 'calibration', view: () => session.view() }),
       isOver: ({ outcome }) => outcome !== null,
+      isHolding,
+      leaveQuestion: STOP_QUESTION,
     },
   );
   const { outcome } = view;
-  useLeaveGuard(!outcome && !interruption, STOP_QUESTION);
 
-  const result = outcome?.state === 'complete' ? outcome.calibration : null;
+  const result = outcome?.state === 'complete' ? outcome : null;
   useEffect(() => {
     if (!result) return;
-    saveCalibration(result, device);
+    saveCalibration(result.calibration, device);
+    saveNoise(result.noise, device);
     const saved = useData.getState().calibration;
-    if (saved) keepRecording('calibration', saved.id, recording);
-  }, [result, device, recording]);
+    if (saved) keepRecording('calibration', saved.id, recording, setup);
+  }, [result, device, recording, setup]);
 
   const refusal = outcome?.state === 'failed' ? outcome.reasons : null;
   useEffect(() => {
-    if (refusal) keepRefusedCalibration(recording);
-  }, [refusal, recording]);
+    if (refusal) keepRefusedCalibration(recording, setup);
+  }, [refusal, recording, setup]);
 
-  if (result) return <CalibrationVerdict calibration={result} onAgain={onAgain} />;
+  if (result) return <CalibrationVerdict calibration={result.calibration} onAgain={onAgain} />;
   if (!outcome && !interruption) return <CalibrationGuide view={view} />;
   return (
     <StoppedPage

@@ -33,12 +33,12 @@ export function CalibrationVerdict({ calibration, onAgain }: CalibrationVerdictP
       corner={<SimulatorMark />}
       eyebrow="Calibrate"
       title="Calibrated"
-      intro="Take the wedge off, and leave the phone in the bracket. If it comes out or shifts, calibrate again."
+      intro="Take the wedge off. The phone may come out: put it back the same way round."
       footer={<Button label="Continue" icon="arrow-right" onPress={goBack} />}
     >
       <Notice {...QUALITIES[calibration.quality]} />
       <Card>
-        <ValueRow label="Camber accuracy" value={formatInterval(calibration.camberZeroIntervalDeg)} />
+        <ValueRow label="Camber zero" value={formatInterval(calibration.camberZeroIntervalDeg)} />
         <ValueRow label="Good for" value={`${LIMITS.calibrationDays} days`} />
       </Card>
       {calibration.quality === 'fair' && (

@@ -5,23 +5,13 @@ import type { ReactElement } from 'react';
 import { AppText } from '@/components/app-text';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
-import { askToConfirm } from '@/components/confirm-dialog';
 import { Row } from '@/components/row';
 import { Tag } from '@/components/tag';
 import { ValueRow } from '@/components/value-row';
 import { LIMITS } from '@/lib/limits';
 import { useDevice } from '@/services/device';
-import { CALIBRATION_MESSAGES, calibrationState, voidCalibration } from '@/state/gauge';
+import { CALIBRATION_MESSAGES, calibrationState } from '@/state/gauge';
 import { useData } from '@/state/store';
-
-async function reportPhoneRemoved(): Promise<void> {
-  const confirmed = await askToConfirm({
-    title: 'End this calibration?',
-    message: 'A phone never goes back in exactly as it was, so the next lap will need a new one.',
-    confirmLabel: 'End it',
-  });
-  if (confirmed) voidCalibration();
-}
 
 export function CalibrationCard(): ReactElement {
   // A tab stays mounted for days, so the age is worked out again whenever it comes into view.
@@ -52,7 +42,6 @@ export function CalibrationCard(): ReactElement {
         </>
       )}
       <Button label="Calibrate" icon="crosshair" onPress={() => router.push('/calibrate')} />
-      {valid && <Button label="The phone left the bracket" kind="outline" onPress={reportPhoneRemoved} />}
     </Card>
   );
 }

@@ -5,20 +5,22 @@ import { HoldGauges } from '@/components/measuring/hold-gauges';
 import { HoldPrompt } from '@/components/measuring/hold-prompt';
 import { HoldStatus } from '@/components/measuring/hold-status';
 import { LivePage } from '@/components/measuring/live-page';
-import { SpotPictures } from '@/components/measuring/spot-pictures';
+import { SeatCheckPicture, SpotPictures } from '@/components/measuring/spot-pictures';
 import { Notice } from '@/components/notice';
 import { useSpoken } from '@/hooks/use-spoken';
 import { WHEELS } from '@/lib/alignment/wheels';
 import type { LapView } from '@/lib/lap/view';
 
-import { promptFor, repeatWords } from './prompts';
+import { promptFor, repeatWords, SEAT_CHECK_PROMPTS } from './prompts';
 
 export function LapGuide({ view, onRetry }: { view: LapView; onRetry: () => void }): ReactElement {
-  const { step, failedRepeat, warning } = view;
+  const { step, seatCheck, failedRepeat, warning } = view;
   const { spot, ...usual } = promptFor(step);
   const prompt = failedRepeat
     ? { ...usual, title: 'Repeat this wheel', detail: repeatWords(failedRepeat) }
-    : usual;
+    : seatCheck
+      ? SEAT_CHECK_PROMPTS[seatCheck]
+      : usual;
   const done = useMemo(() => WHEELS.slice(0, WHEELS.indexOf(step.wheel)), [step.wheel]);
   // The second round needs only the titles.
   const detailed = step.round === 1 || step.kind === 'A';
@@ -30,9 +32,17 @@ export function LapGuide({ view, onRetry }: { view: LapView; onRetry: () => void
   const offersRetry = failedRepeat && (view.phase === 'lift' || (view.phase === 'place' && !view.nudge));
   return (
     <LivePage>
-      <HoldPrompt {...prompt} troubled={failedRepeat !== null} count={[view.holdsDone, view.holdsTotal]} />
+      <HoldPrompt
+        {...prompt}
+        troubled={failedRepeat !== null}
+        count={seatCheck ? undefined : [view.holdsDone, view.holdsTotal]}
+      />
       {warning && !failedRepeat && <Notice tone="caution" message={warning} />}
-      <SpotPictures wheel={step.wheel} spot={spot} done={done} />
+      {seatCheck ? (
+        <SeatCheckPicture hold={seatCheck} />
+      ) : (
+        <SpotPictures wheel={step.wheel} spot={spot} done={done} />
+      )}
       <HoldGauges view={view} />
       {offersRetry ? (
         <Button label="Retry" icon="refresh-cw" onPress={onRetry} style={{ minHeight: 66 }} />

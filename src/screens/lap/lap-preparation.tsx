@@ -1,5 +1,3 @@
-import { differenceInHours } from 'date-fns';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -8,13 +6,16 @@ import { Button } from '@/components/button';
 import { CarDiagram } from '@/components/car-diagram';
 import { Card } from '@/components/card';
 import { type ListPoint, PointList } from '@/components/measuring/point-list';
+import { RunNotice } from '@/components/measuring/run-notice';
 import { SimulatorControls, SimulatorMark } from '@/components/measuring/simulator-controls';
-import { Notice } from '@/components/notice';
 import { Page } from '@/components/page';
 import { ProngMarkRow } from '@/components/prong-mark-row';
 import { Row } from '@/components/row';
-import { voidCalibration } from '@/state/gauge';
+import { SwitchRow } from '@/components/switch-row';
+import { isRolledForRimCheck } from '@/state/car-account';
+import type { Vehicle } from '@/state/records';
 import { useData } from '@/state/store';
+import { updateVehicle, vehicleTitle } from '@/state/vehicles';
 
 const STEERING: ListPoint = {
   icon: 'life-buoy',
@@ -43,7 +44,7 @@ const FIRST_LAP: ListPoint[] = [
   CHOCKS,
 ];
 
-const RIM_CHECK: ListPoint[] = [
+const ROLL: ListPoint[] = [
   {
     icon: 'edit-3',
     title: 'Mark the top of one tire',
@@ -52,45 +53,49 @@ const RIM_CHECK: ListPoint[] = [
   {
     icon: 'rotate-cw',
     title: 'Roll forward half a wheel turn',
-    detail: 'Chocks out, straight ahead, until the mark is at the bottom. For a second try, leave it there.',
+    detail: 'Chocks out, straight ahead, until the mark is at the bottom.',
   },
+];
+
+const RIM_CHECK: ListPoint[] = [
   { icon: 'disc', title: 'Clean the lips again', detail: 'The prongs now touch the other half of each rim.' },
   STEERING,
   CHOCKS,
 ];
 
-function recalibrate(): void {
-  voidCalibration();
-  router.push('/calibrate');
-}
+const ALREADY_ROLLED: ListPoint = {
+  icon: 'anchor',
+  title: 'Leave the car where it is',
+  detail: 'It is already rolled, with your mark at the bottom.',
+};
 
-function StillInBracket(): ReactElement {
-  return (
-    <Notice
-      icon="smartphone"
-      title="Has the phone stayed in the bracket?"
-      message="If it came out or shifted after calibrating, camber will be wrong."
-    >
-      <Button label="No: calibrate again" kind="outline" onPress={recalibrate} />
-    </Notice>
-  );
-}
+const SMOOTH_SPOT: ListPoint = {
+  icon: 'square',
+  title: 'A smooth spot at hand',
+  detail: 'A tile or a board, for two holds that fix camber.',
+};
+
+const SILL_TAPE: ListPoint = {
+  icon: 'minus',
+  title: 'Tape on both sills',
+  detail: 'One strip ahead of each rear wheel, at the same height. It guards the paint.',
+};
 
 interface LapPreparationProps {
-  vehicleName: string;
+  vehicle: Vehicle;
   rimCheck: boolean;
   onStart: () => void;
 }
 
-export function LapPreparation({ vehicleName, rimCheck, onStart }: LapPreparationProps): ReactElement {
-  // An hour on, a phone has most likely been taken out to be used, so that question comes first.
-  const justCalibrated = useData(
-    ({ calibration }) => calibration !== null && differenceInHours(new Date(), calibration.takenAt) < 1,
-  );
+export function LapPreparation({ vehicle, rimCheck, onStart }: LapPreparationProps): ReactElement {
+  const isRolled = useData((data) => isRolledForRimCheck(data, vehicle.id));
+  const points = rimCheck
+    ? [...(isRolled ? [ALREADY_ROLLED] : ROLL), ...RIM_CHECK]
+    : [...FIRST_LAP, ...(vehicle.withoutSills ? [] : [SILL_TAPE])];
   return (
     <Page
       corner={<SimulatorMark />}
-      eyebrow={vehicleName}
+      eyebrow={vehicleTitle(vehicle)}
       title={rimCheck ? 'Rim check' : 'Before the lap'}
       intro={
         rimCheck
@@ -101,29 +106,31 @@ export function LapPreparation({ vehicleName, rimCheck, onStart }: LapPreparatio
         <Button label={rimCheck ? 'Start the rim check' : 'Start the lap'} icon="play" onPress={onStart} />
       }
     >
-      {!justCalibrated && <StillInBracket />}
-      <PointList points={rimCheck ? RIM_CHECK : FIRST_LAP} />
+      <ProngMarkRow />
+      <PointList points={[...points, SMOOTH_SPOT]} />
+      {!rimCheck && (
+        <SwitchRow
+          label="No usable sill"
+          detail="Running boards or damage. Thrust is then not measured."
+          value={vehicle.withoutSills}
+          onChange={(withoutSills) => updateVehicle(vehicle.id, { withoutSills })}
+        />
+      )}
       <Card>
         <Row>
           <CarDiagram lit="FL" height={150} />
           <View style={{ flex: 1, gap: 4 }}>
             <AppText variant="strong">Start at the front left</AppText>
             <AppText variant="small" tone="muted">
-              Left as seen from the driver’s seat. Walk to the rear and on around, twice, keeping the car on
-              your left.
+              Left as the driver sits. Walk twice round, briskly, with the car on your left.
             </AppText>
             <AppText variant="small" tone="muted">
-              Thumbs in the two dishes. Keep still through the beep, and move on at the second tone.
+              Keep still through the beep, and move on at the second tone. To pause, lay the bracket down.
             </AppText>
           </View>
         </Row>
       </Card>
-      <Notice
-        icon="fast-forward"
-        message="Walk briskly between holds: time in the hand costs accuracy. To pause, lay the bracket on the floor."
-      />
-      <ProngMarkRow />
-      {justCalibrated && <StillInBracket />}
+      <RunNotice />
       <SimulatorControls />
     </Page>
   );

@@ -7,6 +7,7 @@ import { BlockedPage } from '@/components/measuring/blocked-page';
 import { MissingPage } from '@/components/missing-page';
 import { useDevice } from '@/services/device';
 import { showToast } from '@/services/toast';
+import { loadDetail } from '@/state/alignment-detail';
 import { lapBlocker } from '@/state/lap-blocker';
 import { beginLap, beginRimCheck } from '@/state/laps';
 import { useData } from '@/state/store';
@@ -35,17 +36,21 @@ export function LapScreen(): ReactElement {
 
   async function start(): Promise<void> {
     if (rimCheck && !(await askToConfirm(UNTOUCHED_QUESTION))) return;
+    // A rim check reads what its first lap read.
+    const first = rimCheck ? await loadDetail(rimCheckOf) : null;
+    const withoutSills = (rimCheck ? first?.measurement.withoutSills : vehicle?.withoutSills) ?? false;
     const data = useData.getState();
     // Time may have run out on the calibration or the rim check while the list was open.
     const lateBlocker = lapBlocker(data, request);
     if (lateBlocker) return showToast('error', lateBlocker.message);
     if (rimCheck) beginRimCheck(rimCheckOf);
     const alignmentId = rimCheckOf ?? beginLap(vehicleId, device);
-    if (alignmentId && data.calibration) setLap({ alignmentId, rimCheck, calibration: data.calibration });
+    if (alignmentId && data.calibration)
+      setLap({ alignmentId, rimCheck, withoutSills, calibration: data.calibration });
   }
 
   if (lap) return <LapRun lap={lap} onAgain={() => setLap(null)} />;
   if (!vehicle) return <MissingPage what="vehicle" />;
   if (blocker) return <BlockedPage eyebrow={vehicleTitle(vehicle)} blocker={blocker} />;
-  return <LapPreparation vehicleName={vehicleTitle(vehicle)} rimCheck={rimCheck} onStart={start} />;
+  return <LapPreparation vehicle={vehicle} rimCheck={rimCheck} onStart={start} />;
 }

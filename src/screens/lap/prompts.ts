@@ -6,7 +6,7 @@ import type { LapStep, LapView } from '@/lib/lap/view';
 /** What to do on arriving at a wheel. The walk always turns the same way, with the car on the user's left. */
 function arrival({ round, wheel }: LapStep): string {
   const way = {
-    FL: round === 1 ? 'Left as the driver sits.' : 'Walk on around the front.',
+    FL: ['Left as the driver sits.', 'Walk on around the front.', 'One more round, to be sure.'][round - 1],
     RL: 'Keep the car on your left.',
     RR: 'Walk on around the back.',
     FR: 'Keep the car on your left.',
@@ -39,7 +39,7 @@ export function promptFor(step: LapStep): LapPrompt {
         stage,
         spot: 'sill',
         title: 'Now the sill',
-        detail: 'The body below the door. Both outer prongs on a vertical face.',
+        detail: 'Ahead of this wheel. All three prongs on its face, however it leans.',
       };
     case 'floor':
       return {
@@ -50,6 +50,19 @@ export function promptFor(step: LapStep): LapPrompt {
       };
   }
 }
+
+export const SEAT_CHECK_PROMPTS: Record<NonNullable<LapView['seatCheck']>, Omit<LapPrompt, 'spot'>> = {
+  first: {
+    stage: 'Seat check, for camber',
+    title: 'Lay it on a smooth spot',
+    detail: 'On its prongs. Toe only? Go straight to the front left wheel.',
+  },
+  'half-turn': {
+    stage: 'Seat check, for camber',
+    title: 'Turn it half way round',
+    detail: 'Lift it, and set it down on the same spot.',
+  },
+};
 
 export function repeatWords({ wheel, triesLeft }: NonNullable<LapView['failedRepeat']>): string {
   const tries = triesLeft === 1 ? 'Last try' : `${triesLeft} tries left`;

@@ -14,11 +14,20 @@ export type PhoneCheck = z.infer<typeof phoneCheckSchema>;
 export const sensorNoiseSchema = noiseModelSchema.extend(deviceSchema.shape);
 export type SensorNoise = z.infer<typeof sensorNoiseSchema>;
 
-export const calibrationSchema = sensorCalibrationSchema.extend({
-  ...deviceSchema.shape,
-  id,
-  takenAt: moment,
-  /** What the user has since done to the bracket that ends it. */
-  voidedBy: z.enum(['phone-removed', 'prong-moved']).nullable(),
-});
+/** Formats 1 and 2 ended a calibration when the phone came out or the prong moved. That only unsettles its seat. */
+const UNSEATED = ['phone-removed', 'prong-moved'] as const;
+
+export const calibrationSchema = sensorCalibrationSchema
+  .extend({
+    ...deviceSchema.shape,
+    id,
+    takenAt: moment,
+    /** `evidence`: a lap showed that it no longer fits the phone. */
+    voidedBy: z.enum(['evidence', ...UNSEATED]).nullable(),
+  })
+  .transform(({ voidedBy, ...calibration }) =>
+    voidedBy === null || voidedBy === 'evidence'
+      ? { ...calibration, voidedBy }
+      : { ...calibration, voidedBy: null, seatMovedDeg: 0 },
+  );
 export type Calibration = z.infer<typeof calibrationSchema>;

@@ -1,0 +1,89 @@
+import { WHEELS } from '../alignment/wheels';
+import { Mixture, withPrior, type Hypothesis } from '../estimator/mixture';
+import type { Posterior } from '../estimator/posterior';
+import { Problem } from '../estimator/problem';
+import type { SensorFit } from '../estimator/smoother';
+import { RAD_PER_DEG } from '../inertial/vector';
+import { MISHAPS } from '../tuning';
+import { carFactors, type CarState, type PosedLap, type SurfaceLevels } from './car-graph';
+import { mishapsOf, type Mishap } from './mishaps';
+import type { Seat } from './seat';
+
+export interface WeighedMishap extends Mishap {
+  /** How much likelier it makes the evidence than noise alone does, as a logarithm. */
+  odds: number;
+}
+
+export interface Account extends Hypothesis {
+  seat: Seat;
+}
+
+/** A mishap is fitted as all but nil. Widening that prior afterwards gives the fit in which it happened. */
+const NIL_RAD = 0.0005 * RAD_PER_DEG;
+
+/** The fit in which every visit to a wheel shares its plane, weighed against each thing that could have gone wrong. */
+export class TiedFit {
+  /** With no mishap, and the widest seat. */
+  readonly posterior: Posterior;
+  /** Those that explain the most come first. */
+  readonly mishaps: WeighedMishap[];
+
+  constructor(
+    lap: PosedLap,
+    private readonly car: CarState,
+    private readonly sensors: SensorFit,
+    private readonly seats: readonly Seat[],
+    surfaces: SurfaceLevels,
+  ) {
+    const mishaps = mishapsOf(lap);
+    const keep = [
+      ...this.results(),
+      ...WHEELS.map((wheel) => car.across[wheel]),
+      car.crown,
+      car.frame,
+      sensors.state.gyroMatrix,
+      ...mishaps.map(({ size }) => size),
+    ];
+    const factors = carFactors(lap, car, mishaps, () => NIL_RAD);
+    this.posterior = new Problem(factors, keep, sensors.posterior).solve(surfaces).posterior;
+    this.mishaps = mishaps
+      .map((mishap) => ({
+        ...mishap,
+        odds: this.given(mishap, []).logLikelihood - this.posterior.logLikelihood,
+      }))
+      .sort((a, b) => b.odds - a.odds);
+  }
+
+  /** Had this mishap happened. */
+  given({ what, size }: Mishap, keep: Posterior['variables']): Posterior {
+    return withPrior(this.posterior, size, NIL_RAD, MISHAPS[what].rad, keep);
+  }
+
+  /** Over every seat and every mishap that the evidence leaves possible, so that an outlier counts for little. */
+  mixture(): Mixture<Account> {
+    const { seats, sensors } = this;
+    const keep = this.results();
+    const oddsOf = ({ odds, chance }: WeighedMishap): number => odds + Math.log(chance);
+    const least = Math.max(0, ...this.mishaps.map(oddsOf)) + Math.log(MISHAPS.negligible);
+    const accounts = [
+      { posterior: this.posterior, chance: 1 },
+      ...this.mishaps
+        .filter((mishap) => oddsOf(mishap) > least)
+        .map((mishap) => ({ posterior: this.given(mishap, keep), chance: mishap.chance })),
+    ];
+    return new Mixture(
+      accounts.flatMap(({ posterior, chance }) =>
+        seats.map((seat) => ({
+          posterior: withPrior(posterior, sensors.state.reseat, seats.at(-1)!.rad, seat.rad, keep),
+          chance: chance * seat.chance,
+          seat,
+        })),
+      ),
+    );
+  }
+
+  private results(): Posterior['variables'] {
+    const { toe, camber } = this.car;
+    return [...WHEELS.flatMap((wheel) => [toe[wheel], camber[wheel]]), this.sensors.state.reseat];
+  }
+}

@@ -1,0 +1,88 @@
+import { WHEELS } from '../alignment/wheels';
+import { levelOf } from '../capture/level';
+import { sumFactor } from '../estimator/factors/linear';
+import { learnLevels, type LearntLevels } from '../estimator/levels';
+import type { Posterior, Sum } from '../estimator/posterior';
+import { Problem, solve } from '../estimator/problem';
+import type { SensorFit } from '../estimator/smoother';
+import { row } from '../inertial/rotation';
+import { DEG_PER_RAD } from '../inertial/vector';
+import { mean } from '../statistics';
+import { CAR, MISHAPS, SURFACES } from '../tuning';
+import { carFactors, type CarState, type PosedLap } from './car-graph';
+import { toeOf } from './factors';
+import type { Reading } from './measurement';
+import { isBetweenRounds, mishapsOf, sideOf, type Mishap } from './mishaps';
+import { stanceOf } from './order';
+
+/** Two rounds, the earlier first. */
+export type Pair = readonly [number, number];
+
+export type LearntSurfaces = LearntLevels<keyof typeof SURFACES>;
+
+/**
+ * The fit that the gates judge. It knows all but that a wheel's visits agree, so it cannot hide a wheel that moved:
+ * each visit has a heading of its own. It also measures how well the prongs seated on each surface.
+ */
+export class UntiedFit {
+  readonly surfaces: LearntSurfaces;
+  private readonly visits: Mishap[];
+  private readonly posterior: Posterior;
+
+  constructor(
+    private readonly lap: PosedLap,
+    private readonly car: CarState,
+    private readonly sensors: SensorFit,
+    earlier: LearntSurfaces | undefined,
+  ) {
+    const free = mishapsOf(lap).filter(
+      (it) => it.what === 'wheel' || (it.what === 'slip' && isBetweenRounds(it)),
+    );
+    this.visits = free.filter(({ what }) => what === 'wheel');
+    const factors = carFactors(lap, car, free, ({ what }) =>
+      what === 'wheel' ? CAR.unknownRad : MISHAPS.slip.rad,
+    );
+    const likelihood = new Problem(factors, [], sensors.posterior);
+    this.surfaces = learnLevels(
+      SURFACES,
+      (levels) => likelihood.solve(levels).posterior.logLikelihood,
+      earlier?.likeliest,
+    );
+    const keep = [...WHEELS.map((wheel) => car.toe[wheel]), ...this.visits.map(({ size }) => size)];
+    this.posterior = new Problem(factors, keep, sensors.posterior).solve(this.surfaces.likeliest).posterior;
+  }
+
+  /** Every hold's reading, given the one closure term that the wheels share between these two rounds. */
+  readings([first, second]: Pair): Reading[] {
+    const { lap, car, sensors, visits } = this;
+    const revisited = visits.filter(({ round }) => round === second).map(({ wheel }) => wheel);
+    const closure: Sum = visits
+      .filter(({ wheel, round }) => revisited.includes(wheel) && (round === first || round === second))
+      .map(({ wheel, round, size }) => [size, sideOf(wheel) * (round === first ? 1 : -1)]);
+    const closed = solve([sumFactor(closure, () => [0])], this.posterior.variables, this.posterior);
+
+    const headingOf = ({ wheel, size }: Mishap, sign = 1): Sum =>
+      [car.toe[wheel], size].map((angle) => [angle, -sign * sideOf(wheel)]);
+    const poses = lap.poses.map((pose) => sensors.posterior.get(pose));
+    // A flat bracket has no heading that matters, and takes its visit's.
+    const own = lap.holds.map(({ wheel, kind }, i) =>
+      kind === 'floor' ? null : -sideOf(wheel) * toeOf(poses[i], car.frame.initial, sideOf(wheel)).rad,
+    );
+    return lap.holds.map(({ wheel, round, kind }, i) => {
+      const visit = visits.find((it) => it.wheel === wheel && it.round === round)!;
+      const heading = closed.of([...headingOf(visit), ...headingOf(visits[0], -1)]);
+      const ofVisit = mean([own[visit.hold]!, own[visit.hold + 1]!]);
+      const level = levelOf(row(poses[i], 2), stanceOf(kind));
+      return {
+        wheel,
+        visit: round as Reading['visit'],
+        kind,
+        t: sensors.posed[lap.seatCheck.length + i].rest.middleS,
+        headingDeg: (heading.mean + (own[i] ?? ofVisit) - ofVisit) * DEG_PER_RAD,
+        pitchDeg: level.sideDeg,
+        rollDeg: -level.leanDeg,
+        stdDevDeg: Math.sqrt(heading.variance) * DEG_PER_RAD,
+      };
+    });
+  }
+}

@@ -1,0 +1,91 @@
+import { type ReactElement, type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+
+import { FailedLapPanel } from '@/components/failed-lap-panel';
+import { ShareRecordingButton } from '@/components/measuring/share-recording-button';
+import { SimulatorMark } from '@/components/measuring/simulator-controls';
+import { INTERRUPTIONS, StoppedPage } from '@/components/measuring/stopped-page';
+import { Page } from '@/components/page';
+import { useRun } from '@/hooks/use-run';
+import { useSpoken } from '@/hooks/use-spoken';
+import { isHolding } from '@/lib/capture/view';
+import type { LapOutcome } from '@/lib/lap/measurement';
+import { LapSession } from '@/lib/lap/session';
+import type { LapSetup } from '@/lib/lap/setup';
+import type { LapView } from '@/lib/lap/view';
+import { keepRecording } from '@/services/recordings';
+import { learnFromLap, noiseOf } from '@/state/gauge';
+import type { Calibration } from '@/state/records';
+
+import { LapGuide } from './lap-guide';
+
+const CANCEL_QUESTION = {
+  title: 'Cancel this lap?',
+  message: 'The readings taken so far are discarded.',
+  confirmLabel: 'Discard the lap',
+  cancelLabel: 'Keep measuring',
+  destructive: true,
+};
+
+interface LapRunnerProps {
+  calibration: Calibration;
+  withoutSills: boolean;
+  /** What the simulator's user has done to the car. */
+  rimCheck?: boolean;
+  shimMm?: number;
+  /** Called once. A complete lap shows nothing more, so the caller moves on from it. */
+  onEnd: (outcome: LapOutcome) => void;
+  onAgain: () => void;
+  /** Shown under a lap that failed. */
+  children?: ReactNode;
+}
+
+/** Runs one lap, and keeps what it shows of the phone. What becomes of its angles is the caller's business. */
+export function LapRunner(props: LapRunnerProps): ReactElement {
+  const { calibration, withoutSills, rimCheck = false, shimMm, onEnd, onAgain, children } = props;
+  const [setup] = useState((): LapSetup => ({
+    noise: noiseOf(calibration),
+    seatMovedDeg: calibration.seatMovedDeg,
+    withoutSills,
+  }));
+  const { view, interruption, session, recording, release } = useRun<LapSession, LapView>(
+    (onCue) => new LapSession(calibration, onCue, setup),
+    {
+      activity: (started) => ({ kind: 'lap', rimCheck, shimMm, view: () => started.view() }),
+      isOver: ({ outcome }) => outcome !== null,
+      isHolding,
+      leaveQuestion: CANCEL_QUESTION,
+    },
+  );
+  // Silence ends the session too, and the last reading that it then takes may finish the lap.
+  const outcome: LapOutcome | null =
+    interruption && (view.outcome?.state ?? 'cancelled') === 'cancelled'
+      ? { state: 'cancelled', reasons: [INTERRUPTIONS[interruption]] }
+      : view.outcome;
+
+  const end = useEffectEvent(() => {
+    if (!outcome) return;
+    if (view.outcome) keepRecording('lap', calibration.id, recording, setup);
+    learnFromLap(calibration.id, session.learnt(), outcome);
+    if (outcome.state === 'complete') release();
+    onEnd(outcome);
+  });
+  const isOver = outcome !== null;
+  useEffect(() => end(), [isOver]);
+
+  useSpoken(outcome?.state === 'failed' ? `Lap inconsistent. ${outcome.reasons.at(-1)}` : null);
+
+  if (outcome?.state === 'cancelled') {
+    return (
+      <StoppedPage eyebrow="Measure" title="Lap cancelled" reasons={outcome.reasons} onAgain={onAgain} />
+    );
+  }
+  if (outcome?.state !== 'failed') return <LapGuide view={view} onRetry={() => session.retry()} />;
+  return (
+    <Page corner={<SimulatorMark />}>
+      <FailedLapPanel reasons={outcome.reasons} remedy={outcome.remedy} onRemeasure={onAgain}>
+        {children}
+        <ShareRecordingButton />
+      </FailedLapPanel>
+    </Page>
+  );
+}
