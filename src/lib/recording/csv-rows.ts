@@ -1,5 +1,4 @@
 import Papa from 'papaparse';
-import { LIMITS } from '../limits';
 import { RecordingError } from './recording-error';
 import { forEachTextBlock } from './text-blocks';
 
@@ -21,9 +20,10 @@ const DELIMITERS = [',', ';', '\t', '|'];
 const LINES_SEARCHED_FOR_HEADER = 20;
 const LONGEST_LINE = 2000;
 const LONG_LINE = new RegExp(`^[^\\n]{${LONGEST_LINE + 1}}`, 'm');
-/** Beyond one blank line a sample, which is how some programs end their lines. */
-const MOST_BLANK_LINES = 10_000;
-const FASTEST_HZ = 1000;
+/** A file may have one blank line a sample, which is how some programs end lines, and samples at this rate. */
+const FASTEST_HZ = 2000;
+/** Allowed beyond each of those. */
+const SPARE_LINES = 10_000;
 const NUMBER = /^([+-]?(\d+(\.\d*)?|\.\d+)(e[+-]?\d+)?|nan)$/i;
 
 const isBlank = (cells: string[]): boolean => cells.every((cell) => cell.trim() === '');
@@ -73,7 +73,7 @@ function numbersIn(cells: string[], layout: Layout, columns: readonly Column[]):
 
 /**
  * Calls `onRow` with the numbers in the named columns for each line of a CSV file, gzipped or not, or throws a
- * RecordingError. A last line that was only half written is left out.
+ * RecordingError. The first column is the time in seconds. A last line that was only half written is left out.
  */
 export function forEachRow(
   bytes: Uint8Array,
@@ -83,6 +83,7 @@ export function forEachRow(
   let layout: Layout | undefined;
   let line = 0;
   let rows = 0;
+  let [earliestS, latestS] = [Infinity, -Infinity];
   forEachTextBlock(bytes, (text) => {
     layout ??= findLayout(text, columns);
     const longAt = text.search(LONG_LINE);
@@ -104,12 +105,14 @@ export function forEachRow(
       if (!Array.isArray(row)) throw new RecordingError(`Line ${line}${row}`);
       onRow(row, line);
       rows += 1;
+      if (row[0] < earliestS) earliestS = row[0];
+      if (row[0] > latestS) latestS = row[0];
     }
-    if (line - 2 * rows > MOST_BLANK_LINES) {
+    if (line - 2 * rows > SPARE_LINES) {
       throw new RecordingError(`By line ${line}, the file holds far more blank lines than samples.`);
     }
-    if (rows > FASTEST_HZ * LIMITS.longestRunS) {
-      throw new RecordingError(`Line ${line}: the file holds more samples than the longest run can.`);
+    if (rows - FASTEST_HZ * Math.max(0, latestS - earliestS) > SPARE_LINES) {
+      throw new RecordingError(`By line ${line}, the file holds over ${FASTEST_HZ} samples a second.`);
     }
   });
   if (rows === 0) throw new RecordingError('The recording has a header but no samples.');

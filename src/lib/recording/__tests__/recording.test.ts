@@ -98,12 +98,14 @@ describe('the reader', () => {
 
   // The file's end is broken, so any other message shows that the reader stopped before it got there.
   it.each([
-    ['digits', '1', /Line 4 is over 2000 characters/],
-    ['commas', ',', /Line 4 is over 2000 characters/],
+    ['digits', '1', /Line 202 is over 2000 characters/],
+    ['commas', ',', /Line 202 is over 2000 characters/],
     ['blank lines', '\n', /more blank lines than samples/],
     ['empty rows', ',,,,,,\n', /more blank lines than samples/],
+    ['one sample', '2,0,0,0,0,0,9.8\n', /over 2000 samples a second/],
   ])('refuses a flood of %s as soon as it begins', (_, filler, message) => {
-    const file = gzipSync(strToU8(CLEAN + filler.repeat(400_000)));
+    const good = Array.from({ length: 200 }, (_, i) => `${i / 100},0,0,0,0,0,9.8\n`).join('');
+    const file = gzipSync(strToU8(HEADER + good + filler.repeat(400_000)));
     expect(() => readRecording(file.slice(0, -8))).toThrow(message);
   });
 });
