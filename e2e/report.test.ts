@@ -1,7 +1,7 @@
 import { subHours } from 'date-fns';
 import { describe, expect, test } from 'vitest';
 
-import { WHEELS } from '@/lib/alignment/wheels';
+import { perWheel, WHEELS } from '@/lib/alignment/wheels';
 import { PAPERS } from '@/lib/paper';
 import { sampleMeasurement } from '@/state/dev/sample-data';
 import { FIELD_LIMITS } from '@/state/field-limits';
@@ -46,7 +46,12 @@ const MECHANIC = {
 test('Acceptance 9: the report is a three-page PDF with confidence on every value', async () => {
   const measurement = pothole();
   measurement.wheels.FR.repeatDiffDeg = 0.03;
-  const page = await openApp('/alignment/alignment-1', { storage: seed({ alignments: [{ measurement }] }) });
+  const page = await openApp('/alignment/alignment-1', {
+    storage: seed({
+      vehicles: [{ plate: 'ABC 123', vin: 'JM1NDAB75G0100000', odometer: '54,000 mi' }],
+      alignments: [{ measurement }],
+    }),
+  });
   await tap(page, 'Report');
   await see(page, 'Plain verdicts');
   await expectAccessible(page);
@@ -54,7 +59,17 @@ test('Acceptance 9: the report is a three-page PDF with confidence on every valu
 
   const pages = pdfPages(await printed(page, 'report free'));
   expect(pages).toHaveLength(3);
-  for (const words of ['Car A', '2016 Mazda MX-5', 'generic targets', 'qualified shop', 'tire out 0.20°']) {
+  for (const words of [
+    'Car A',
+    '2016 Mazda MX-5',
+    'generic targets',
+    'qualified shop',
+    'tire out 0.10°',
+    'Plate ABC 123',
+    'Odometer 54,000 mi',
+    'VIN JM1',
+    'Caster is not measured',
+  ]) {
     expect(pages[0]).toContain(words);
   }
   const table = await page
@@ -62,12 +77,14 @@ test('Acceptance 9: the report is a three-page PDF with confidence on every valu
     .locator('.page:nth-child(2) tr:has(td)')
     .allTextContents();
   expect(table.map((row) => row.trim().split(/\s+/).at(-1)).join(' ')).toBe(
-    'Medium High Medium High High High High Medium High High High Medium',
+    'Medium High Medium High High High High Medium Medium High High High High Medium',
   );
-  expect(pages[1].match(/(range|outside) +(High|Medium)$/gm)).toHaveLength(12);
-  expect(pages[1]).toMatch(/\+0\.23° ±0\.04°/);
+  expect(pages[1].match(/(range|outside|call) +(High|Medium)$/gm)).toHaveLength(14);
+  expect(pages[1]).toMatch(/\+0\.23° ±0\.\d\d°/);
   expect(pages[1]).toContain('front right wheel differed by 0.030°');
-  expect(pages[2].match(/(High|Medium) confidence/g)).toHaveLength(4);
+  expect(pages[2].match(/(High|Medium) confidence/g)).toHaveLength(8);
+  expect(pages[2]).toContain('Camber −1.72°');
+  expect(pages[2]).not.toMatch(/notes/i);
   for (const text of pages) expect(text).toContain('Simulated');
 });
 
@@ -88,6 +105,38 @@ test('Acceptance 10: on a Mechanic plan the logo and shop name are on page 1', a
   expect(pages.join()).not.toContain('Pays late');
 });
 
+/** A vehicle's account after its lap, with every wheel read in Adjust. */
+function readInAdjust(lapId, turned) {
+  const at = new Date().toISOString();
+  const work = { at, toeDeg: 0.15, toeIntervalDeg: 0.05, recheckIntervalDeg: 0.03, camberDeg: -0.7, turned };
+  const wheels = perWheel(() => ({
+    ...work,
+    unread: true,
+    askedTurns: null,
+    wrongWay: false,
+    checked: false,
+  }));
+  return {
+    lap: { id: lapId, startedAt: at },
+    rolledFor: null,
+    adjustedUnread: false,
+    job: { wheels, rods: {} },
+  };
+}
+
+test('After an adjustment the report gives what Adjust read and no turns, and it flags a bent rim', async () => {
+  const rimCheck = sampleMeasurement({ FL: 0.25, FR: -0.02, RL: 0.2, RR: 0 }, { FL: -1.72, RR: -1.3 });
+  const page = await openReport({
+    vehicles: [{ account: readInAdjust('alignment-1', true) }],
+    alignments: [{ measurement: pothole(), rimCheck, startedAt: anHourAgo }],
+  });
+  const pages = pdfPages(await printed(page, 'report adjusted'));
+  expect(pages[0]).toMatch(/Adjusted since this lap.*Front left +Toe \+0\.15°/s);
+  expect(pages[0]).not.toContain('Turn the front');
+  expect(pages[0]).toContain('A rim may be bent: rear right.');
+  expect(pages[2]).toMatch(/Rear right.*May be bent/s);
+});
+
 test('Without a logo the report prints the shop name, on a lapsed plan too, and without the plan neither', async () => {
   const lapsed = { plan: 'mech_yearly', entitlement: { expiresAt: anHourAgo } };
   const plain = await printed(await openReport({ ...MECHANIC, ...lapsed }), 'report no logo');
@@ -103,7 +152,7 @@ describe('With every field full, every doubt raised and a rim check', () => {
     const lap = sampleMeasurement({ FL: toeDeg, FR: 0.9, RL: -1.4, RR: 0.7 }, { FL: 2, FR: -4, RL: -4 });
     for (const wheel of WHEELS)
       Object.assign(lap.wheels[wheel], { repeatDiffDeg: 0.045, floorSlopeDeg: 2.5 });
-    return { ...lap, totalToeIntervalDeg: { front: 0.15, rear: 0.15 } };
+    return { ...lap, seatChecked: false, totalToeIntervalDeg: { front: 0.15, rear: 0.15 } };
   }
 
   const full = (piece, field) => piece.repeat(FIELD_LIMITS[field]).slice(0, FIELD_LIMITS[field]).trim();
@@ -138,6 +187,10 @@ describe('With every field full, every doubt raised and a rim check', () => {
             name: full(piece, 'nickname'),
             make: full(piece, 'make'),
             model: full(piece, 'model'),
+            plate: full(piece, 'plate'),
+            vin: full(piece, 'vin'),
+            odometer: full(piece, 'odometer'),
+            account: readInAdjust('alignment-2', false),
           },
         ],
         alignments: [
@@ -145,6 +198,7 @@ describe('With every field full, every doubt raised and a rim check', () => {
           {
             label: 'after',
             measurement: doubtfulLap(1.2),
+            startedAt: subHours(new Date(), 0.5).toISOString(),
             rimCheck: doubtfulLap(0.7),
             calibrationAgeDays: 70,
             notes: full(piece, 'alignmentNotes'),
@@ -162,6 +216,9 @@ describe('With every field full, every doubt raised and a rim check', () => {
         'nickname',
         'make',
         'model',
+        'plate',
+        'vin',
+        'odometer',
       ];
 
       for (const { label, widthMm, heightMm } of Object.values(PAPERS)) {

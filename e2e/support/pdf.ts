@@ -2,7 +2,7 @@ import { execFileSync } from 'node:child_process';
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { safeFileName } from '@/lib/file-name';
+import { portableFileName } from '@/lib/file-name';
 
 import { skipWithout } from './installed';
 
@@ -36,5 +36,5 @@ export const pdfPictures = (pdf: Uint8Array) =>
 /** Saves it when the SCREENSHOTS setting names a folder. */
 export function keepPdf(pdf: Uint8Array, name: string) {
   const folder = process.env.SCREENSHOTS;
-  if (folder) writeFileSync(join(folder, safeFileName(name, 'pdf')), pdf);
+  if (folder) writeFileSync(join(folder, portableFileName(name, 'pdf')), pdf);
 }

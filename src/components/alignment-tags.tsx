@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { space } from '@/constants/tokens';
 import { capitalized } from '@/lib/alignment/values';
+import { useSinceLap } from '@/state/car-account';
 import type { Alignment } from '@/state/records';
 
 import { ConfidenceChip } from './confidence-chip';
@@ -17,6 +18,10 @@ interface AlignmentTagsProps {
   children?: ReactNode;
 }
 
+function AdjustedTag({ alignment }: { alignment: Alignment }): ReactElement | null {
+  return useSinceLap(alignment).outOfDate === 'adjusted' ? <Tag label="Adjusted since" icon="tool" /> : null;
+}
+
 export function AlignmentTags({ alignment, detailed, children }: AlignmentTagsProps): ReactElement {
   const { state, confidence, label, rimChecked, rimCheckRefused, simulated } = alignment ?? {};
   return (
@@ -27,6 +32,7 @@ export function AlignmentTags({ alignment, detailed, children }: AlignmentTagsPr
       {state === 'cancelled' && <Tag label="Cancelled" icon="slash" />}
       {detailed && rimChecked && <Tag label="Rim check" icon="rotate-cw" />}
       {detailed && rimCheckRefused && <Tag label="Rim check refused" tone="caution" icon="alert-triangle" />}
+      {alignment?.state === 'complete' && <AdjustedTag alignment={alignment} />}
       {simulated && <SimulatedTag />}
       {children}
     </Row>

@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 
 import { palette, type Tone, tones } from '@/constants/tokens';
-import { SPEC_STATE_WORDS, type SpecState } from '@/lib/alignment/spec';
+import type { Verdict } from '@/lib/alignment/rated-angle';
+import type { SpecState } from '@/lib/alignment/spec';
+import { verdictWords } from '@/lib/alignment/written-value';
 
-import { Icon, TONE_ICONS } from './icon';
+import { Icon, type IconName, TONE_ICONS } from './icon';
 import { Tag } from './tag';
 
 export const STATE_TONES: Record<SpecState, Tone> = { in: 'good', near: 'caution', out: 'bad' };
@@ -15,13 +17,14 @@ export const STATE_COLORS: Record<SpecState, string> = {
   out: palette.bad,
 };
 
-/** The state's shape alone, for where its words are given to screen readers. */
-export function SpecStateIcon({ state, size = 13 }: { state: SpecState; size?: number }): ReactElement {
-  const tone = STATE_TONES[state];
-  return <Icon name={TONE_ICONS[tone]} size={size} color={tones[tone].text} />;
+const iconOf = ({ state, tooClose }: Verdict): IconName =>
+  tooClose ? 'help-circle' : TONE_ICONS[STATE_TONES[state]];
+
+/** The verdict's shape alone, for where its words are given to screen readers. */
+export function SpecStateIcon(verdict: Verdict): ReactElement {
+  return <Icon name={iconOf(verdict)} size={13} color={tones[STATE_TONES[verdict.state]].text} />;
 }
 
-export function SpecStateMark({ state }: { state: SpecState }): ReactElement {
-  const tone = STATE_TONES[state];
-  return <Tag label={SPEC_STATE_WORDS[state]} tone={tone} icon={TONE_ICONS[tone]} />;
+export function SpecStateMark(verdict: Verdict): ReactElement {
+  return <Tag label={verdictWords(verdict)} tone={STATE_TONES[verdict.state]} icon={iconOf(verdict)} />;
 }

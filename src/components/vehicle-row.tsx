@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { formatMoment } from '@/lib/dates';
 import type { Alignment, Vehicle } from '@/state/records';
@@ -7,6 +7,7 @@ import { useIsViewOnly, vehicleDescription, vehicleTitle } from '@/state/vehicle
 
 import { AlignmentTags } from './alignment-tags';
 import { AppText } from './app-text';
+import { LapVerdict } from './lap-verdict';
 import { LinkRow } from './link-row';
 import { Tag } from './tag';
 
@@ -17,20 +18,27 @@ interface VehicleRowProps {
   customerName?: string;
 }
 
-export function VehicleRow({ vehicle, latest, customerName }: VehicleRowProps): ReactElement {
+export const VehicleRow = memo(function VehicleRow({
+  vehicle,
+  latest,
+  customerName,
+}: VehicleRowProps): ReactElement {
   const viewOnly = useIsViewOnly(vehicle.id);
   return (
     <LinkRow
       title={vehicleTitle(vehicle)}
-      detail={[vehicle.name && vehicleDescription(vehicle), customerName].filter(Boolean).join(' · ')}
+      detail={[vehicle.name && vehicleDescription(vehicle), vehicle.plate, customerName]
+        .filter(Boolean)
+        .join(' · ')}
       onPress={() => router.push(`/vehicle/${vehicle.id}`)}
     >
       <AppText variant="small" tone="muted">
         {latest ? `Measured ${formatMoment(latest.startedAt)}` : 'Not measured yet'}
       </AppText>
+      {latest && <LapVerdict alignment={latest} vehicle={vehicle} />}
       {(latest || viewOnly) && (
         <AlignmentTags alignment={latest}>{viewOnly && <Tag label="View-only" icon="lock" />}</AlignmentTags>
       )}
     </LinkRow>
   );
-}
+});

@@ -1,10 +1,12 @@
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 
 import type { AlignmentResults } from '@/lib/alignment/results';
 import { formatMoment } from '@/lib/dates';
-import { resultsOf, useAlignmentDetail } from '@/state/alignment-detail';
+import { loadDetail, resultsOf, useAlignmentDetail } from '@/state/alignment-detail';
 import { useAlignment } from '@/state/alignments';
 import type { Alignment, AlignmentDetail, Vehicle } from '@/state/records';
+import { useData } from '@/state/store';
 import { useVehicle, vehicleTitle } from '@/state/vehicles';
 
 export interface MeasuredAlignment {
@@ -14,13 +16,13 @@ export interface MeasuredAlignment {
   results: AlignmentResults;
 }
 
+type Pending = 'loading' | 'unreadable';
+
 export const lapCaption = ({ vehicle, alignment }: MeasuredAlignment): string =>
   `${vehicleTitle(vehicle)} · ${formatMoment(alignment.startedAt)}`;
 
 /** An alignment judged against its vehicle's present spec. `none`: no complete alignment has this id. */
-export function useAlignmentResults(
-  id: string | undefined,
-): MeasuredAlignment | 'loading' | 'unreadable' | 'none' {
+export function useAlignmentResults(id: string | undefined): MeasuredAlignment | Pending | 'none' {
   const alignment = useAlignment(id);
   const vehicle = useVehicle(alignment?.vehicleId);
   const detail = useAlignmentDetail(id);
@@ -29,4 +31,14 @@ export function useAlignmentResults(
     if (typeof detail === 'string') return detail;
     return { alignment, vehicle, detail, results: resultsOf(alignment, detail, vehicle) };
   }, [alignment, vehicle, detail]);
+}
+
+/** The results of complete laps that the caller already holds. Their readings are loaded when first shown. */
+export function useLapsResults(laps: Alignment[], vehicle: Vehicle): (AlignmentResults | Pending)[] {
+  const details = useData(useShallow((data) => laps.map(({ id }) => data.details[id] ?? 'loading')));
+  const ids = JSON.stringify(laps.map(({ id }) => id));
+  useEffect(() => JSON.parse(ids).forEach((id: string) => void loadDetail(id)), [ids]);
+  return details.map((detail, index) =>
+    typeof detail === 'string' ? detail : resultsOf(laps[index], detail, vehicle),
+  );
 }

@@ -3,5 +3,5 @@ import type { Vehicle } from '@/state/records';
 import { useData } from '@/state/store';
 
 /** The unit and diameter of the vehicle's own spec, or else the ones chosen for all vehicles. */
-export const useToeDisplay = (vehicle: Vehicle): ToeDisplay =>
-  useData(({ settings }) => vehicle.toeDisplay ?? settings.toeDisplay);
+export const useToeDisplay = (vehicle?: Vehicle): ToeDisplay =>
+  useData(({ settings }) => vehicle?.toeDisplay ?? settings.toeDisplay);

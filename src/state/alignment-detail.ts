@@ -77,9 +77,11 @@ export async function saveNotes(
   await loadDetail(id);
   const detail = loadedDetail(id);
   if (detail === null || !hasMechanicTools()) return false;
+  // Taking the After label off a lap ends its pair.
+  const pair = completeAlignment(id)?.label === 'after' && label !== 'after' ? { beforeId: undefined } : {};
   commit({
     details: { [id]: alignmentDetailSchema.parse({ ...detail, notes }) },
-    alignments: withChanged(useData.getState().alignments, id, { label }),
+    alignments: withChanged(useData.getState().alignments, id, { label, ...pair }),
   });
   return true;
 }

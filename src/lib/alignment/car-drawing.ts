@@ -1,5 +1,6 @@
 import type { AlignmentResults } from './results';
-import type { SpecState } from './spec';
+import { worstState, type SpecState } from './spec';
+import { wheelToeValue } from './values';
 import { axleOf, isLeft, WHEELS, type Wheel } from './wheels';
 
 /** The car from above, nose up, as paths that the screens and the report each paint in their own colours. */
@@ -97,7 +98,8 @@ const pointer = (from: number, to: number, ink: Ink, transform: string): Shape[]
 ];
 
 /** The car with each wheel's toe and the thrust line exaggerated, against dashed straight-ahead lines. */
-export function toeDrawing({ wheels, thrust }: AlignmentResults): Shape[] {
+export function toeDrawing(results: AlignmentResults): Shape[] {
+  const { wheels, thrust, withoutSills } = results;
   const guide = (d: string, transform?: string): Shape => ({
     d,
     stroke: 'guide',
@@ -105,18 +107,22 @@ export function toeDrawing({ wheels, thrust }: AlignmentResults): Shape[] {
     dash: '3 3',
     transform,
   });
+  const thrustLine: Shape[] = [
+    ...pointer(0, -88, 'accent', `translate(0 ${AXLE_Y.rear}) rotate(${exaggeratedDeg(thrust.deg)})`),
+    { d: `M-3 ${AXLE_Y.rear} a3 3 0 1 0 6 0 a3 3 0 1 0 -6 0`, fill: 'accent' },
+  ];
   return [
     ...BODY,
     guide('M0 -112 V110'),
-    ...pointer(0, -88, 'accent', `translate(0 ${AXLE_Y.rear}) rotate(${exaggeratedDeg(thrust.deg)})`),
-    { d: `M-3 ${AXLE_Y.rear} a3 3 0 1 0 6 0 a3 3 0 1 0 -6 0`, fill: 'accent' },
+    ...(withoutSills ? [] : thrustLine),
     ...WHEELS.flatMap((wheel) => {
-      const { deg, state } = wheels[wheel].toe;
-      const turned = `${atWheel(wheel)} rotate(${exaggeratedDeg(-deg)})`;
+      const { toe, camber } = wheels[wheel];
+      const state = wheelToeValue(results, wheel)?.state;
+      const turned = `${atWheel(wheel)} rotate(${exaggeratedDeg(-toe.deg)})`;
       return [
         guide('M0 -54 V30', atWheel(wheel)),
-        ...pointer(-18, -52, state, turned),
-        ...tire(turned, state),
+        ...pointer(-18, -52, state ?? 'guide', turned),
+        ...tire(turned, worstState([state ?? 'in', camber.state])),
       ];
     }),
   ];

@@ -1,109 +1,195 @@
 import { confidenceFrom, type ConfidenceLevel } from './confidence';
-import { directionOf, formatSize, formatSteeringWheel, showsAsZero, type ToeDisplay } from './format';
-import type { AlignmentResults, RatedAngle } from './results';
+import { DEFAULT_TOE_DISPLAY, formatSteeringWheel, showsAsZero, type ToeDisplay } from './format';
+import { clearlyOutside, type Verdict } from './rated-angle';
+import type { AlignmentResults } from './results';
 import { worstState, type SpecState } from './spec';
-import { allValues, capitalized, toeValues, WHEELS_AS_READ } from './values';
-import { WHEEL_NAMES, wheelList, type Axle } from './wheels';
-
-export const SHOP_CHECK_ADVICE =
-  'Have a qualified shop check the alignment after suspension or steering work, and before highway driving or heavy loads.';
-
-export const GENERIC_TARGETS_NOTE =
-  'These are generic targets, not this car’s factory specs. Some healthy cars are built outside them.';
-
-export const DIAGRAM_NOTE =
-  'Seen from above, nose up, with the angles exaggerated. The middle arrow is where the rear axle points.';
-
-export const MEANINGS = {
-  toe: 'Toe is how far the fronts of the tires point toward each other (toe-in, +) or apart (toe-out, −).',
-  camber: 'Camber is how far the top of a wheel leans in (−) or out (+), with the floor’s slope taken out.',
-  thrust: 'Thrust is where the rear axle points: left (−) or right (+).',
-  steerAhead: 'Steer-ahead is where the front wheels point against that line.',
-} as const;
+import { allValues, capitalized, type NamedValue, type Subject } from './values';
+import { listed, WHEEL_NAMES, wheelList, type Axle } from './wheels';
+import { TOO_CLOSE_WORDS, written } from './written-value';
 
 /** One subject's verdict, in words that need no knowledge of alignment. */
-interface Finding {
+interface Finding extends Verdict {
+  subject: Subject;
   title: string;
-  state: SpecState;
   confidence: ConfidenceLevel;
   text: string;
 }
 
-const finding = (title: string, angles: RatedAngle[], text: string): Finding => ({
-  title,
-  state: worstState(angles.map((angle) => angle.state)),
-  confidence: confidenceFrom(angles.flatMap((angle) => angle.confidence.doubts)).level,
-  text,
+/** Several values are too close to call when some are outside, but none by more than its ±. */
+const verdictOn = (values: NamedValue[]): Verdict => ({
+  state: worstState(values.map((value) => value.state)),
+  tooClose: values.some((value) => value.tooClose) && !values.some(clearlyOutside),
 });
 
-export function headline(results: AlignmentResults): { title: string; detail: string } {
-  const values = allValues(results);
-  const inRange = values.filter((value) => value.state === 'in').length;
-  const against = results.spec.mode === 'generic' ? 'the generic targets' : 'this vehicle’s specs';
-  return {
-    title: { in: 'All in range', near: 'Nearly in range', out: 'Needs attention' }[results.state],
-    detail: `${inRange} of ${values.length} values are within ${against}.`,
-  };
+export const subjectsOf = (values: NamedValue[]): Subject[] => [
+  ...new Set(values.map((value) => value.subject)),
+];
+
+/** "Camber is" or "Front toe and camber are". */
+const namesAre = (names: string[]): string =>
+  `${capitalized(listed(names).toLowerCase())} ${names.length === 1 ? 'is' : 'are'}`;
+
+const sentences = (...parts: (string | false)[]): string => parts.filter(Boolean).join(' ');
+
+function targetsOf(values: NamedValue[]): string {
+  // No manual gives steer-ahead, so it does not make a full spec partly generic.
+  const specified = values.filter(({ subject }) => subject !== 'steering');
+  if (specified.every(({ generic }) => generic)) return 'the generic targets';
+  return specified.some(({ generic }) => generic)
+    ? 'this vehicle’s specs and the generic targets'
+    : 'this vehicle’s specs';
 }
 
-function totalToeVerdict({ deg, range, state }: RatedAngle): string {
-  if (state === 'in') return 'That is within the target.';
-  if (deg > range.maxDeg) {
-    return deg > 0
+const TITLES: Record<SpecState, string> = {
+  in: 'All in range',
+  near: 'Nearly in range',
+  out: 'Needs attention',
+};
+
+/** The values that are too close to call, less those whose subject needs work whichever way they fall. */
+export function undecided(values: NamedValue[]): NamedValue[] {
+  const outside = subjectsOf(values.filter(clearlyOutside));
+  return values.filter(({ tooClose, subject }) => tooClose && !outside.includes(subject));
+}
+
+function headlineDetail(values: NamedValue[]): string {
+  const outside = values.filter(clearlyOutside);
+  if (outside.length > 0) return `${namesAre(subjectsOf(outside))} outside ${targetsOf(outside)}.`;
+  const close = undecided(values);
+  return close.length > 0
+    ? `${namesAre(subjectsOf(close))} outside ${targetsOf(close)}, but by less than the ±.`
+    : `Every value is within ${targetsOf(values)}.`;
+}
+
+export function headline(results: AlignmentResults): Verdict & { title: string; detail: string } {
+  const values = allValues(results);
+  const verdict = verdictOn(values);
+  const title = verdict.tooClose ? TOO_CLOSE_WORDS : TITLES[verdict.state];
+  return { ...verdict, title, detail: headlineDetail(values) };
+}
+
+/** What follows a sentence that gave the value. `outside` is for one that is clearly so. */
+function thatIs(value: NamedValue, outside: string): string {
+  if (value.state === 'in') return 'That is within the target.';
+  return value.tooClose ? `That is ${TOO_CLOSE_WORDS.toLowerCase()}.` : outside;
+}
+
+function totalToeMiss(shownDeg: number, isAbove: boolean): string {
+  if (isAbove) {
+    return shownDeg > 0
       ? 'That is more toe-in than the target, which wears the outer edges of the tread.'
       : 'That is less toe-out than the target.';
   }
-  return deg < 0
+  return shownDeg < 0
     ? 'That is more toe-out than the target, which wears the inner edges of the tread.'
     : 'That is less toe-in than the target.';
 }
 
-export function toeFinding(results: AlignmentResults, axle: Axle, display: ToeDisplay): Finding {
-  const [total, ...wheels] = toeValues(results, axle);
-  const stance =
-    directionOf('toe', total.deg, display) === 'straight'
-      ? 'are parallel'
-      : `point ${total.deg > 0 ? 'toward' : 'away from'} each other by ${formatSize(total.deg, display)}`;
-  const uneven = worstState([total, ...wheels].map((value) => value.state)) !== total.state;
-  const verdict = totalToeVerdict(total) + (uneven ? ' The two wheels do not share it evenly.' : '');
-  return finding(`${capitalized(axle)} toe`, [total, ...wheels], `The ${axle} tires ${stance}. ${verdict}`);
+const wheelsIn = (values: NamedValue[]): string => wheelList(values.flatMap(({ wheel }) => wheel ?? []));
+
+function closeOnes(values: NamedValue[]): string | false {
+  const labels = values.filter((value) => value.tooClose).map((value) => value.label);
+  return labels.length > 0 && `${namesAre(labels)} ${TOO_CLOSE_WORDS.toLowerCase()}.`;
 }
 
-function camberFinding({ wheels }: AlignmentResults): Finding {
-  const outside = WHEELS_AS_READ.filter((wheel) => wheels[wheel].camber.state !== 'in');
-  const text =
-    outside.length === 0
-      ? 'Seen from the front, all four wheels lean within the target.'
-      : `The lean is outside the target at ${wheelList(outside)}. Too much lean wears one edge of the tread and can make the car pull.`;
-  return finding(
-    'Camber',
-    WHEELS_AS_READ.map((wheel) => wheels[wheel].camber),
-    text,
+function toeText(axle: Axle, [total, ...wheels]: NamedValue[], display: ToeDisplay): string {
+  const { deg, size, direction } = written(total, display);
+  const isParallel = direction === 'straight';
+  const stance = isParallel
+    ? 'are parallel'
+    : `point ${deg > 0 ? 'toward' : 'away from'} each other by ${size}`;
+  const outside = wheels.filter(clearlyOutside);
+  return sentences(
+    `The ${axle} tires ${stance}.`,
+    thatIs(total, totalToeMiss(isParallel ? 0 : deg, total.deg > total.range.maxDeg)),
+    outside.length > 0 &&
+      !clearlyOutside(total) &&
+      `The two wheels do not share it evenly, which leaves ${wheelsIn(outside)} outside.`,
+    !clearlyOutside(total) && closeOnes(wheels),
   );
 }
 
-export function thrustText({ thrust, offendingWheel }: AlignmentResults): string {
-  if (!offendingWheel) return 'The rear axle points straight ahead.';
-  const points = `The rear axle ${directionOf('heading', thrust.deg)} by ${formatSize(thrust.deg)}`;
-  const wheel = `${WHEEL_NAMES[offendingWheel]} wheel (${offendingWheel})`;
-  return thrust.state === 'in'
-    ? `${points}, mostly from the ${wheel}. That is within the target.`
-    : `${points}, so it steers the car and the car runs slightly sideways. The ${wheel} is the one most responsible.`;
+function camberText(values: NamedValue[]): string {
+  const outside = values.filter(clearlyOutside);
+  const leaning = outside.filter(({ kind }) => kind === 'camber');
+  const uneven = outside.filter(({ kind }) => kind === 'cross').map(({ label }) => label);
+  return sentences(
+    values.every(({ state }) => state === 'in') &&
+      'Seen from the front, all four wheels lean within the target, and the two sides match.',
+    leaning.length > 0 &&
+      `The lean is outside the target at ${wheelsIn(leaning)}, which wears one edge of the tread.`,
+    uneven.length > 0 &&
+      `${namesAre(uneven)} outside the target: a difference between the sides can make the car pull.`,
+    closeOnes(values),
+  );
+}
+
+function thrustText(thrust: NamedValue, { offendingWheel }: AlignmentResults): string {
+  const { direction, size } = written(thrust, DEFAULT_TOE_DISPLAY);
+  const points = direction === 'straight' ? 'points straight ahead' : `${direction} by ${size}`;
+  const source = offendingWheel
+    ? `, mostly from the ${WHEEL_NAMES[offendingWheel]} wheel (${offendingWheel})`
+    : '';
+  return `The rear axle ${points}${source}. ${thatIs(thrust, 'It steers the car, which then runs slightly sideways.')}`;
 }
 
 /** "centered" or "1.5° left". */
 export const steeringWheelPosition = ({ steerAhead, steeringWheelDeg }: AlignmentResults): string =>
   formatSteeringWheel(showsAsZero(steerAhead.deg) ? 0 : steeringWheelDeg);
 
-export function steeringText(results: AlignmentResults): string {
+function steeringText(steerAhead: NamedValue, results: AlignmentResults): string {
   const position = steeringWheelPosition(results);
-  return `When the car drives straight, the steering wheel sits ${position === 'centered' ? position : `about ${position} of center`}.`;
+  const sits = position === 'centered' ? position : `about ${position} of center`;
+  return `When the car drives straight, the steering wheel sits ${sits}. ${thatIs(steerAhead, 'Setting both front wheels centers it.')}`;
 }
 
-export const findingsOf = (results: AlignmentResults, display: ToeDisplay): Finding[] => [
-  toeFinding(results, 'front', display),
-  toeFinding(results, 'rear', display),
-  camberFinding(results),
-  finding('Thrust angle', [results.thrust], thrustText(results)),
-  finding('Steering wheel', [results.steerAhead], steeringText(results)),
-];
+const SUBJECT_TITLES: Record<Subject, string> = {
+  'front toe': 'Front toe',
+  'rear toe': 'Rear toe',
+  camber: 'Camber',
+  thrust: 'Thrust angle',
+  steering: 'Steering wheel',
+};
+
+/** `values` are of one subject; for toe, the total is first. */
+function textOn(values: NamedValue[], results: AlignmentResults, display: ToeDisplay): string {
+  const [first] = values;
+  switch (first.subject) {
+    case 'front toe':
+      return toeText('front', values, display);
+    case 'rear toe':
+      return toeText('rear', values, display);
+    case 'camber':
+      return camberText(values);
+    case 'thrust':
+      return thrustText(first, results);
+    case 'steering':
+      return steeringText(first, results);
+  }
+}
+
+/** One for each subject that the lap can judge. */
+export function findingsOf(results: AlignmentResults, display: ToeDisplay): Finding[] {
+  const all = allValues(results);
+  return subjectsOf(all).map((subject) => {
+    const values = all.filter((value) => value.subject === subject);
+    return {
+      subject,
+      title: SUBJECT_TITLES[subject],
+      ...verdictOn(values),
+      confidence: confidenceFrom(values.flatMap((value) => value.confidence.doubts)).level,
+      text: textOn(values, results, display),
+    };
+  });
+}
+
+/** What a finding would say of this value alone; null where its mark says it all. */
+export function valueText(value: NamedValue, results: AlignmentResults, display: ToeDisplay): string | null {
+  if (value.kind === 'toe' && value.wheel) {
+    const way = value.deg > value.range.maxDeg ? 'in' : 'out';
+    return clearlyOutside(value)
+      ? `The front of the tire points too far ${way} for its half of the axle’s target.`
+      : null;
+  }
+  return value.subject === 'camber' && !clearlyOutside(value) ? null : textOn([value], results, display);
+}

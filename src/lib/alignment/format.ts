@@ -1,7 +1,7 @@
 import Decimal from 'decimal.js';
 import { z } from 'zod';
-import { inchesToMm, shownDeg, toeDegToLength } from './angle';
-import type { Range } from './spec';
+import { inchesToMm, shownDeg, toeDegToLength, toeLengthToDeg } from './angle';
+import type { Range, SpecState } from './spec';
 
 export const TOE_UNITS = ['degrees', 'minutes', 'mm', 'inches'] as const;
 export type ToeUnit = (typeof TOE_UNITS)[number];
@@ -20,25 +20,33 @@ export const DEFAULT_TOE_DISPLAY: ToeDisplay = { unit: 'degrees', diameterIn: 17
 
 interface Scale {
   amount(deg: number, diameterIn: number): Decimal.Value;
+  deg(amount: number, diameterIn: number): number;
   decimals: number;
   /** Writes an amount that is rounded and not negative. */
   write(amount: Decimal): string;
 }
 
 const SCALES: Record<ToeUnit, Scale> = {
-  degrees: { amount: (deg) => deg, decimals: 2, write: (deg) => `${deg.toFixed(2)}°` },
+  degrees: { amount: (deg) => deg, deg: (deg) => deg, decimals: 2, write: (deg) => `${deg.toFixed(2)}°` },
   minutes: {
     amount: (deg) => Decimal.mul(deg, 60),
+    deg: (minutes) => minutes / 60,
     decimals: 0,
     write: (minutes) => `${minutes.divToInt(60)}°${minutes.mod(60).toFixed(0).padStart(2, '0')}′`,
   },
   mm: {
     amount: (deg, diameterIn) => toeDegToLength(deg, inchesToMm(diameterIn)),
+    deg: (mm, diameterIn) => toeLengthToDeg(mm, inchesToMm(diameterIn)),
     decimals: 1,
     write: (mm) => `${mm.toFixed(1)} mm`,
   },
   // The inch sign, because "0.030 in in" and "0.030 in out" cannot be read.
-  inches: { amount: toeDegToLength, decimals: 3, write: (inches) => `${inches.toFixed(3)}″` },
+  inches: {
+    amount: toeDegToLength,
+    deg: toeLengthToDeg,
+    decimals: 3,
+    write: (inches) => `${inches.toFixed(3)}″`,
+  },
 };
 
 function rounded(
@@ -52,6 +60,21 @@ function rounded(
 
 /** One in the last digit shown. */
 const stepOf = ({ unit }: ToeDisplay): Decimal => new Decimal(`1e-${SCALES[unit].decimals}`);
+
+/**
+ * The angle to show for a judged value. It is judged at two decimals of a degree, and another unit may round it to
+ * the other side of its range's end. It is then shown as the nearest figure on the side that it was judged to be.
+ */
+export function asJudged(
+  { deg, range, state }: { deg: number; range: Range; state: SpecState },
+  display: ToeDisplay,
+): number {
+  const [amount, min, max] = [deg, range.minDeg, range.maxDeg].map((each) => rounded(each, display));
+  if (state === 'in') return amount.lt(min) ? range.minDeg : amount.gt(max) ? range.maxDeg : deg;
+  if (amount.lt(min) || amount.gt(max)) return deg;
+  const beyond = deg > range.maxDeg ? max.plus(stepOf(display)) : min.minus(stepOf(display));
+  return SCALES[display.unit].deg(beyond.toNumber(), display.diameterIn);
+}
 
 const signed = (amount: Decimal, { unit }: ToeDisplay): string =>
   ['−', '', '+'][amount.comparedTo(0) + 1] + SCALES[unit].write(amount.abs());

@@ -1,27 +1,59 @@
-interface Labeled {
+import { differenceInHours } from 'date-fns';
+
+interface PairedLap {
   id: string;
+  startedAt: string;
   label: 'before' | 'after' | null;
+  /** The lap that the user chose as its "before". */
+  beforeId?: string;
 }
 
-/** The nearest earlier lap labeled "before". `laps` are one vehicle's complete laps, newest first. */
-export const labeledBefore = <Lap extends Labeled>(laps: Lap[], afterId: string): Lap | undefined =>
-  laps.slice(laps.findIndex(({ id }) => id === afterId) + 1).find(({ label }) => label === 'before');
+/** A job can wait over a weekend for parts. */
+const LONGEST_JOB_HOURS = 72;
 
-/** The two laps to compare first: by their labels where they have them, else neighbors. Needs two laps. */
-export function suggestedPair<Lap extends Labeled>(
+/** A lap labeled "after" that is older than this ended an earlier job; a newer one was a first try. */
+const SAME_VISIT_HOURS = 12;
+
+// Each function takes one vehicle's complete laps, newest first.
+
+function earlierInJob<Lap extends PairedLap>(laps: Lap[], lap: Lap): Lap[] {
+  const earlier = laps.slice(laps.findIndex(({ id }) => id === lap.id) + 1);
+  const end = earlier.findIndex(
+    ({ label, startedAt }) =>
+      differenceInHours(lap.startedAt, startedAt) >=
+      (label === 'after' ? SAME_VISIT_HOURS : LONGEST_JOB_HOURS),
+  );
+  return end < 0 ? earlier : earlier.slice(0, end);
+}
+
+const labeledBefore = <Lap extends PairedLap>(laps: Lap[], lap: Lap): Lap | undefined =>
+  earlierInJob(laps, lap).find(({ label }) => label === 'before');
+
+/** The lap that a report prints as "before": the chosen one, or else the one so labeled in the same job. */
+export function printedBefore<Lap extends PairedLap>(laps: Lap[], lap: Lap): Lap | undefined {
+  if (lap.beforeId) return laps.find(({ id }) => id === lap.beforeId);
+  return lap.label === 'after' ? labeledBefore(laps, lap) : undefined;
+}
+
+/** The lap that a report offers as "before". It is never of another job. */
+export const offeredBefore = <Lap extends PairedLap>(laps: Lap[], lap: Lap): Lap | undefined =>
+  labeledBefore(laps, lap) ?? earlierInJob(laps, lap).find(({ label }) => label !== 'after');
+
+/** The two laps that Compare starts from: a pair that a report prints, or else neighbors. Needs two laps. */
+export function suggestedPair<Lap extends PairedLap>(
   laps: Lap[],
   openedId?: string,
 ): { before: Lap; after: Lap } {
   const index = Math.max(
     0,
-    laps.findIndex(({ id, label }) => (openedId ? id === openedId : label === 'after')),
+    laps.findIndex(({ id, label, beforeId }) => (openedId ? id === openedId : label === 'after' || beforeId)),
   );
   const lap = laps[index];
+  const printed = printedBefore(laps, lap);
+  if (printed) return { before: printed, after: lap };
   if (index > 0 && (lap.label === 'before' || index === laps.length - 1)) {
-    return {
-      before: lap,
-      after: laps.slice(0, index).findLast(({ label }) => label === 'after') ?? laps[index - 1],
-    };
+    const after = laps.findLast((later) => printedBefore(laps, later)?.id === lap.id);
+    return { before: lap, after: after ?? laps[index - 1] };
   }
-  return { before: labeledBefore(laps, lap.id) ?? laps[index + 1], after: lap };
+  return { before: offeredBefore(laps, lap) ?? laps[index + 1], after: lap };
 }

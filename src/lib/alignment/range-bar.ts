@@ -1,5 +1,6 @@
-import type { RatedAngle } from './results';
+import { shownDeg } from './angle';
 import { midpointDeg, NEAR_SHARE, type SpecState } from './spec';
+import type { NamedValue } from './values';
 
 /** Places along a bar are percentages of its length. The range takes the middle of it. */
 const RANGE_PERCENT = 40;
@@ -17,11 +18,18 @@ export const BAR_ZONES: { state: SpecState; from: number; width: number }[] = [
   { state: 'in', from: RANGE_START_PERCENT, width: RANGE_PERCENT },
 ];
 
-/** Where the value and the ends of its ± fall. What lies off the scale stops at the bar's end. */
-export function barMarks({ deg, intervalDeg, range }: RatedAngle): { at: number; from: number; to: number } {
-  const percentPerDeg = RANGE_PERCENT / Math.max(range.maxDeg - range.minDeg, NARROWEST_DEG);
+/**
+ * Where the value and the ends of its ± fall, at the two decimals that it is judged at, so that it lands in the zone
+ * of its state. What lies off the scale stops at the bar's end.
+ */
+export function barMarks(value: NamedValue): { at: number; from: number; to: number } {
+  const { intervalDeg } = value.toThrustLine ?? value;
+  const [deg, minDeg, maxDeg] = [value.deg, value.range.minDeg, value.range.maxDeg].map((each) =>
+    shownDeg(each).toNumber(),
+  );
+  const percentPerDeg = RANGE_PERCENT / Math.max(maxDeg - minDeg, NARROWEST_DEG);
   const place = (valueDeg: number): number => {
-    const percent = 50 + (valueDeg - midpointDeg(range)) * percentPerDeg;
+    const percent = 50 + (valueDeg - midpointDeg({ minDeg, maxDeg })) * percentPerDeg;
     return Math.min(Math.max(percent, END_MARGIN_PERCENT), 100 - END_MARGIN_PERCENT);
   };
   return { at: place(deg), from: place(deg - intervalDeg), to: place(deg + intervalDeg) };

@@ -14,11 +14,14 @@ export interface Estimate {
   repeatIntervalDeg: number;
 }
 
-export interface RatedAngle extends Estimate {
-  range: Range;
+export interface Verdict {
   state: SpecState;
   /** Outside its range by less than its ±. It keeps its state, but is no reason for work. */
   tooClose: boolean;
+}
+
+export interface RatedAngle extends Estimate, Verdict {
+  range: Range;
   confidence: Confidence;
 }
 
@@ -49,5 +52,4 @@ export function rated(
   return { ...value, range, state, tooClose, confidence: confidenceFrom(doubts) };
 }
 
-export const clearlyOutside = ({ state, tooClose }: Pick<RatedAngle, 'state' | 'tooClose'>): boolean =>
-  state !== 'in' && !tooClose;
+export const clearlyOutside = ({ state, tooClose }: Verdict): boolean => state !== 'in' && !tooClose;

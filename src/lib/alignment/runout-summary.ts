@@ -51,10 +51,10 @@ export function bentRimText(rimCheck: RimCheck): string | null {
     const bends = wheelsOf(axle).map((wheel) => ({ wheel, bend: bendOf(rimCheck.runout, wheel) }));
     return [
       ...bends.filter(({ bend }) => bend === 'own').map(({ wheel }) => WHEEL_NAMES[wheel]),
-      ...(bends.some(({ bend }) => bend === 'pair') ? [`one or both ${axle} rims`] : []),
+      ...(bends.some(({ bend }) => bend === 'pair') ? [`${axle} left or right`] : []),
     ];
   });
-  return rims.length === 0 ? null : `A rim may be bent. More runout than makers allow: ${rims.join(', ')}.`;
+  return rims.length === 0 ? null : `A rim may be bent: ${rims.join('; ')}.`;
 }
 
 interface RunoutRow {

@@ -1,7 +1,11 @@
 import { DEFAULT_TOE_DISPLAY, type AngleKind, type ToeDisplay } from './format';
-import type { AlignmentResults, RatedAngle } from './results';
+import type { Estimate, RatedAngle } from './rated-angle';
+import type { AlignmentResults } from './results';
 import { isGeneric } from './spec';
 import { AXLE_WHEELS, axleOf, AXLES, WHEEL_NAMES, type Axle, type Wheel } from './wheels';
+
+/** What the verdicts in plain words are about. */
+export type Subject = `${Axle} toe` | 'camber' | 'thrust' | 'steering';
 
 /** A rated angle with what it takes to show it. */
 export interface NamedValue extends RatedAngle {
@@ -9,8 +13,13 @@ export interface NamedValue extends RatedAngle {
   /** For a chart's axis. */
   shortLabel: string;
   kind: AngleKind;
+  subject: Subject;
+  /** Set for one wheel's own value. */
+  wheel?: Wheel;
   /** Its range is a generic target, not the maker's. */
   generic: boolean;
+  /** A front wheel's toe as it is judged, where that differs from its toe to the centerline. */
+  toThrustLine?: Estimate;
 }
 
 export const capitalized = (text: string): string => text[0].toUpperCase() + text.slice(1);
@@ -22,78 +31,87 @@ export const wheelsOf = (axle: Axle): Wheel[] => [AXLE_WHEELS[axle].left, AXLE_W
 /** Front before rear and left before right, as printouts list them. */
 export const WHEELS_AS_READ = AXLES.flatMap(wheelsOf);
 
-const named = (
-  angle: RatedAngle,
-  generic: boolean,
-  kind: AngleKind,
-  label: string,
-  shortLabel: string,
-): NamedValue => ({ ...angle, label, shortLabel, kind, generic });
+export const totalToeValue = ({ totalToe, spec }: AlignmentResults, axle: Axle): NamedValue => ({
+  ...totalToe[axle],
+  label: `${capitalized(axle)} total toe`,
+  shortLabel: capitalized(axle),
+  kind: 'toe',
+  subject: `${axle} toe`,
+  generic: isGeneric(spec, `${axle}Toe`),
+});
 
-export const totalToeValue = ({ totalToe, spec }: AlignmentResults, axle: Axle): NamedValue =>
-  named(
-    totalToe[axle],
-    isGeneric(spec, `${axle}Toe`),
-    'toe',
-    `${capitalized(axle)} total toe`,
-    capitalized(axle),
-  );
-
-export const wheelToeValue = ({ wheels, spec }: AlignmentResults, wheel: Wheel): NamedValue =>
-  named(wheels[wheel].toe, isGeneric(spec, `${axleOf(wheel)}Toe`), 'toe', `${wheelTitle(wheel)} toe`, wheel);
-
-/** Without sills the rear wheels are equal by construction, so only their total is judged. */
-export const hasOwnToe = ({ withoutSills }: AlignmentResults, wheel: Wheel): boolean =>
-  !withoutSills || axleOf(wheel) === 'front';
-
-/** The axle's total, then its left and right wheel. */
-export const toeValues = (results: AlignmentResults, axle: Axle): NamedValue[] => [
-  totalToeValue(results, axle),
-  ...wheelsOf(axle)
-    .filter((wheel) => hasOwnToe(results, wheel))
-    .map((wheel) => wheelToeValue(results, wheel)),
-];
-
-export const camberValue = ({ wheels, spec }: AlignmentResults, wheel: Wheel): NamedValue =>
-  named(
-    wheels[wheel].camber,
-    isGeneric(spec, `${axleOf(wheel)}Camber`),
-    'camber',
-    `${wheelTitle(wheel)} camber`,
+/** Null for a rear wheel without sills: the two are then equal by construction, and only their total is known. */
+export function wheelToeValue(results: AlignmentResults, wheel: Wheel): NamedValue | null {
+  const { wheels, spec, thrustLineToe, withoutSills } = results;
+  const isFront = wheel === 'FL' || wheel === 'FR';
+  if (withoutSills && !isFront) return null;
+  return {
+    ...wheels[wheel].toe,
+    label: `${wheelTitle(wheel)} toe`,
+    shortLabel: wheel,
+    kind: 'toe',
+    subject: `${axleOf(wheel)} toe`,
     wheel,
-  );
+    generic: isGeneric(spec, `${axleOf(wheel)}Toe`),
+    toThrustLine: isFront && !withoutSills ? thrustLineToe[wheel] : undefined,
+  };
+}
 
-export const crossCamberValue = ({ crossCamber, spec }: AlignmentResults, axle: Axle): NamedValue =>
-  named(
-    crossCamber[axle],
-    isGeneric(spec, `${axle}CrossCamber`),
-    'cross',
-    `${capitalized(axle)} cross camber`,
-    capitalized(axle),
-  );
+export const camberValue = ({ wheels, spec }: AlignmentResults, wheel: Wheel): NamedValue => ({
+  ...wheels[wheel].camber,
+  label: `${wheelTitle(wheel)} camber`,
+  shortLabel: wheel,
+  kind: 'camber',
+  subject: 'camber',
+  wheel,
+  generic: isGeneric(spec, `${axleOf(wheel)}Camber`),
+});
 
-/** The axle's left and right wheel, then their difference. */
-export const camberValues = (results: AlignmentResults, axle: Axle): NamedValue[] => [
-  ...wheelsOf(axle).map((wheel) => camberValue(results, wheel)),
-  crossCamberValue(results, axle),
-];
+export const crossCamberValue = ({ crossCamber, spec }: AlignmentResults, axle: Axle): NamedValue => ({
+  ...crossCamber[axle],
+  label: `${capitalized(axle)} cross camber`,
+  shortLabel: 'Cross',
+  kind: 'cross',
+  subject: 'camber',
+  generic: isGeneric(spec, `${axle}CrossCamber`),
+});
 
-export const thrustValue = ({ thrust, spec }: AlignmentResults): NamedValue =>
-  named(thrust, isGeneric(spec, 'thrust'), 'heading', 'Thrust angle', 'Thrust');
+/** Null without sills. */
+export const thrustValue = ({ thrust, spec, withoutSills }: AlignmentResults): NamedValue | null =>
+  withoutSills
+    ? null
+    : {
+        ...thrust,
+        label: 'Thrust angle',
+        shortLabel: 'Thrust',
+        kind: 'heading',
+        subject: 'thrust',
+        generic: isGeneric(spec, 'thrust'),
+      };
 
-export const steerAheadValue = ({ steerAhead }: AlignmentResults): NamedValue =>
-  named(steerAhead, true, 'heading', 'Steer-ahead', 'Steer');
+export const steerAheadValue = ({ steerAhead }: AlignmentResults): NamedValue => ({
+  ...steerAhead,
+  label: 'Steer-ahead',
+  shortLabel: 'Steer',
+  kind: 'heading',
+  subject: 'steering',
+  generic: true,
+});
 
 /** All that the lap can judge, in the order in which they are shown: fourteen, or eleven without sills. */
-export const allValues = (results: AlignmentResults): NamedValue[] => [
-  ...AXLES.flatMap((axle) => toeValues(results, axle)),
-  ...AXLES.flatMap((axle) => camberValues(results, axle)),
-  ...(results.withoutSills ? [] : [thrustValue(results)]),
-  steerAheadValue(results),
-];
-
-export const targetName = ({ generic }: NamedValue): string =>
-  generic ? 'generic target' : 'vehicle’s spec';
+export const allValues = (results: AlignmentResults): NamedValue[] =>
+  [
+    ...AXLES.flatMap((axle) => [
+      totalToeValue(results, axle),
+      ...wheelsOf(axle).map((wheel) => wheelToeValue(results, wheel)),
+    ]),
+    ...AXLES.flatMap((axle) => [
+      ...wheelsOf(axle).map((wheel) => camberValue(results, wheel)),
+      crossCamberValue(results, axle),
+    ]),
+    thrustValue(results),
+    steerAheadValue(results),
+  ].filter((value) => value !== null);
 
 /** Only toe follows the user's choice of unit. */
 export const displayFor = (kind: AngleKind, toeDisplay: ToeDisplay): ToeDisplay =>

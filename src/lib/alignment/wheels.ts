@@ -29,10 +29,12 @@ export function perAxle<T>(value: (axle: Axle) => T): Record<Axle, T> {
   return { front: value('front'), rear: value('rear') };
 }
 
+/** "a, b and c". */
+export const listed = (names: readonly string[]): string =>
+  names.length > 1 ? `${names.slice(0, -1).join(', ')} and ${names[names.length - 1]}` : names.join('');
+
 /** "the front left, rear left and rear right wheels". */
 export function wheelList(wheels: readonly Wheel[]): string {
-  const names = wheels.map((wheel) => WHEEL_NAMES[wheel]);
-  if (names.length === WHEELS.length) return 'all four wheels';
-  if (names.length === 1) return `the ${names[0]} wheel`;
-  return `the ${names.slice(0, -1).join(', ')} and ${names[names.length - 1]} wheels`;
+  if (wheels.length === WHEELS.length) return 'all four wheels';
+  return `the ${listed(wheels.map((wheel) => WHEEL_NAMES[wheel]))} ${wheels.length === 1 ? 'wheel' : 'wheels'}`;
 }

@@ -1,24 +1,27 @@
-import { compareResults, TREND_WORDS } from '../alignment/comparison';
-import { DIAGRAM_NOTE } from '../alignment/findings';
-import { directionOf, formatChange, formatSigned, formatSize } from '../alignment/format';
-import { FRONT_PAIR_NOTE, rimCheckText, runoutRows } from '../alignment/runout-summary';
-import { SPEC_STATE_WORDS } from '../alignment/spec';
-import { displayFor, wheelTitle, type NamedValue } from '../alignment/values';
+import { changeText, compareResults, comparisonNote, TREND_WORDS } from '../alignment/comparison';
+import type { ToeDisplay } from '../alignment/format';
+import { DIAGRAM_NOTE } from '../alignment/notes';
+import { BENT_WORDS, FRONT_PAIR_NOTE, rimCheckText, runoutRows } from '../alignment/runout-summary';
+import { camberValue, wheelTitle, wheelToeValue, type NamedValue } from '../alignment/values';
 import type { Wheel } from '../alignment/wheels';
+import { written } from '../alignment/written-value';
 import { html, type Markup } from './markup';
-import { carPicture, pageTitle, stateMark } from './parts';
+import { carPicture, pageTitle, stateMark, whenMeasured } from './parts';
 import type { ReportedLap, ReportInput } from './report-input';
 import { userText } from './user-text';
+
+const cornerValue = (name: string, value: NamedValue, toeDisplay: ToeDisplay): Markup =>
+  html`<div class="angle">${name} <b>${written(value, toeDisplay).figure}</b></div>
+    ${stateMark(value)}<small>${value.confidence.level} confidence</small>`;
 
 function corners(wheels: Wheel[], { results, toeDisplay }: ReportInput): Markup {
   return html`<div class="corners">
     ${wheels.map((wheel) => {
-      const { deg, state, confidence } = results.wheels[wheel].toe;
+      const toe = wheelToeValue(results, wheel);
       return html`<div>
         <div class="caption">${wheelTitle(wheel)}</div>
-        <div class="angle strong">${formatSize(deg, toeDisplay)}</div>
-        <div>${directionOf('toe', deg, toeDisplay)}</div>
-        ${stateMark(state)}<small>${confidence.level} confidence</small>
+        ${toe ? cornerValue('Toe', toe, toeDisplay) : html`<small>Its own toe needs the sills</small>`}
+        ${cornerValue('Camber', camberValue(results, wheel), toeDisplay)}
       </div>`;
     })}
   </div>`;
@@ -40,7 +43,7 @@ function rimCheckBlock({ results: { rimCheck }, toeDisplay }: ReportInput): Mark
           ${runoutRows(rimCheck.runout, toeDisplay).map(
             (row) =>
               html`<tr>
-                <th>${row.label}</th>
+                <th>${row.label}${row.bent && html`<small class="near strong">! ${BENT_WORDS}</small>`}</th>
                 <td>${row.toe}</td>
                 <td>${row.camber}</td>
               </tr>`,
@@ -52,13 +55,15 @@ function rimCheckBlock({ results: { rimCheck }, toeDisplay }: ReportInput): Mark
 
 function beforeAndAfter(before: ReportedLap, input: ReportInput): Markup {
   const cells = (value: NamedValue): Markup =>
-    html`<td><b>${formatSigned(value.deg, displayFor(value.kind, input.toeDisplay))}</b></td>
-      <td class="small ${value.state}">${SPEC_STATE_WORDS[value.state]}</td>
+    html`<td><b>${written(value, input.toeDisplay).figure}</b></td>
+      <td class="small ${value.state}">${written(value, input.toeDisplay).verdict}</td>
       <td class="small">${value.confidence.level}</td>`;
-  const when = (lap: ReportedLap): string => `${lap.date}${lap.simulated ? ' (simulated)' : ''}`;
   return html`<div>
     <h2>Before and after</h2>
-    <small>Before: ${when(before)}. After: ${when(input)}.</small>
+    <small
+      >Before: ${whenMeasured(before)}. After: ${whenMeasured(input)}.
+      ${comparisonNote(before.results, input.results)}</small
+    >
     <table class="figures close">
       <thead>
         <tr>
@@ -75,11 +80,7 @@ function beforeAndAfter(before: ReportedLap, input: ReportInput): Markup {
           html`<tr>
             <th>${change.after.label}</th>
             ${cells(change.before)} ${cells(change.after)}
-            <td>
-              <b
-                >${formatChange(change.before.deg, change.after.deg, displayFor(change.after.kind, input.toeDisplay))}</b
-              >
-            </td>
+            <td><b>${changeText(change, input.toeDisplay)}</b></td>
             <td class="small">${TREND_WORDS[change.trend]}</td>
           </tr>`,
       )}
@@ -100,9 +101,14 @@ export function diagramPage(input: ReportInput): Markup {
       </div>`
     : html`<div>${car} ${caption}</div>
         <div>${rimCheckBlock(input)}</div>`;
-  return html`${pageTitle('Diagram and notes', input)} ${picture} ${before && beforeAndAfter(before, input)}
-    <div class="notes">
+  const hasNotes = notes.trim() !== '';
+  return html`${pageTitle(hasNotes ? 'Diagram and notes' : 'Diagram', input)} ${picture}
+  ${before && beforeAndAfter(before, input)}
+  ${
+    hasNotes &&
+    html`<div class="notes">
       <h2>Notes</h2>
-      ${notes.trim() ? userText(notes, { widthMm: 172, heightMm: 46, sizePt: 9.5 }) : html`<p class="muted">None.</p>`}
-    </div>`;
+      ${userText(notes, { widthMm: 172, heightMm: before ? 34 : 46, sizePt: 9.5 })}
+    </div>`
+  }`;
 }

@@ -1,15 +1,23 @@
 import { CAR_VIEW, CAR_VIEW_BOX, toeDrawing } from '../alignment/car-drawing';
 import { BAR_ZONES, barMarks } from '../alignment/range-bar';
-import type { AlignmentResults, RatedAngle } from '../alignment/results';
-import { SPEC_STATE_WORDS, type SpecState } from '../alignment/spec';
+import type { Verdict } from '../alignment/rated-angle';
+import type { AlignmentResults } from '../alignment/results';
+import type { SpecState } from '../alignment/spec';
+import type { NamedValue } from '../alignment/values';
+import { verdictWords } from '../alignment/written-value';
 import { html, type Markup } from './markup';
-import type { ReportInput } from './report-input';
+import type { ReportedLap, ReportInput } from './report-input';
 import { PRINT_INKS } from './style';
 
 const STATE_SYMBOLS: Record<SpecState, string> = { in: '✓', near: '!', out: '✗' };
 
-export const stateMark = (state: SpecState): Markup =>
-  html`<span class="mark ${state}">${STATE_SYMBOLS[state]} ${SPEC_STATE_WORDS[state]}</span>`;
+export const stateMark = ({ state, tooClose }: Verdict): Markup =>
+  html`<span class="mark ${state}"
+    >${tooClose ? '?' : STATE_SYMBOLS[state]} ${verdictWords({ state, tooClose })}</span
+  >`;
+
+export const whenMeasured = ({ date, simulated }: ReportedLap): string =>
+  `${date}${simulated ? ' (simulated)' : ''}`;
 
 export const pageTitle = (title: string, { date, simulated }: ReportInput): Markup =>
   html`<div class="row title">
@@ -21,8 +29,8 @@ export const pageTitle = (title: string, { date, simulated }: ReportInput): Mark
 /** From light to dark toward the range, so that it reads in gray too. */
 const ZONE_FILLS: Record<SpecState, string> = { out: '#FEE2E2', near: '#FCD34D', in: '#22A355' };
 
-export function rangeBar(angle: RatedAngle): Markup {
-  const { at, from, to } = barMarks(angle);
+export function rangeBar(value: NamedValue): Markup {
+  const { at, from, to } = barMarks(value);
   return html`<svg viewBox="0 0 100 16" style="width:25mm;height:4mm">
     ${BAR_ZONES.map((zone) => html`<rect x="${zone.from}" y="7" width="${zone.width}" height="8" fill="${ZONE_FILLS[zone.state]}" />`)}
     <path d="M${from} 11H${to}M${at} 4V16" stroke="#000" stroke-width="1.2" />

@@ -1,3 +1,4 @@
+import type { SinceLap } from '../adjust/since-lap';
 import type { ToeDisplay } from '../alignment/format';
 import type { AlignmentResults } from '../alignment/results';
 import type { Paper } from '../paper';
@@ -12,7 +13,8 @@ export interface ReportedLap {
 export interface ReportInput extends ReportedLap {
   /** The lap to show as "before". */
   before: ReportedLap | null;
-  vehicle: { title: string; description: string };
+  vehicle: { title: string; description: string; plate?: string; vin?: string; odometer?: string };
+  since?: SinceLap;
   notes: string;
   /** `logo` is a data URI. */
   shop: { name: string; contactLine: string; logo: string | null } | null;

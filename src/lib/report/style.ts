@@ -30,7 +30,7 @@ html { -webkit-print-color-adjust: exact; print-color-adjust: exact; -webkit-tex
 body { font: 9pt/${LINE_HEIGHT} Inter, sans-serif; color: #18181B; background: #FFF }
 .page { display: flex; flex-direction: column; min-height: ${(heightMm * PAGE_SHARE).toFixed(1)}mm; padding: 11mm 12mm 0 }
 .page + .page { page-break-before: always }
-.page > * + * { margin-top: 3.5mm }
+.page > * + * { margin-top: 3mm }
 h1, h2, .display { font-family: 'Bebas Neue', sans-serif; font-weight: 400; line-height: 1 }
 h1 { font-size: 28pt }
 h2 { font-size: 16pt; margin-bottom: 1.2mm }
@@ -59,22 +59,25 @@ table { width: 100%; border-collapse: collapse }
 th, td { padding: 0.9mm 2mm 0.9mm 0; text-align: left; font-weight: 400; border-bottom: 0.2mm solid #D4D4D8 }
 th:last-child, td:last-child { padding-right: 0 }
 thead th { font-size: 7.5pt; font-weight: 700; border-bottom: 0.3mm solid ${ink.outline} }
-.findings, .verdict p, .steps { font-size: 10.5pt }
-.findings th, .findings td { padding: 2mm 4mm 2mm 0 }
+.findings { font-size: 8.5pt }
+.findings.roomy { font-size: 10pt }
+.readings { columns: 2; column-gap: 4mm }
+.readings p { break-inside: avoid }
+.findings th, .findings td { padding: 1mm 3mm 1mm 0 }
 .findings td:last-child { padding-right: 0 }
-.steps p + p { margin-top: 1mm }
-.wheel { display: inline-block; width: 30mm }
+.steps p + p { margin-top: 0.4mm }
+.wheel { display: inline-block; width: 19mm }
 .notes .typed { text-align: start }
 .findings th, .findings td:last-child, .figures td, .figures th { white-space: nowrap }
 .figures { font-size: 8.5pt }
-.figures th, .figures td { padding-top: 1.3mm; padding-bottom: 1.3mm }
+.figures th, .figures td { padding-top: 0.7mm; padding-bottom: 0.7mm }
 .figures .group th { padding: 0.8mm 1.5mm; background: ${ink.body}; font-size: 7.5pt; white-space: normal }
 .figures.close th, .figures.close td { padding-top: 0.45mm; padding-bottom: 0.45mm }
 table + small, .mark + small { margin-top: 0.6mm }
 svg { display: block }
 .corners { display: flex; flex-direction: column; justify-content: space-around; align-self: stretch; flex: 1; white-space: nowrap }
 .corners:first-child { text-align: right }
-.corners .angle { font-size: 13pt }
+.corners .angle { margin-top: 0.8mm; font-size: 10pt }
 .centered { text-align: center }
 .page > footer { margin-top: auto; padding-top: 3mm }
 `;

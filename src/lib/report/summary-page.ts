@@ -1,11 +1,11 @@
-import { FRONT_WHEELS, lapInstruction, REAR_FIRST_ADVICE, rearNeedsWork } from '../alignment/adjustment';
-import { compareResults } from '../alignment/comparison';
-import { findingsOf, GENERIC_TARGETS_NOTE, headline, SHOP_CHECK_ADVICE } from '../alignment/findings';
-import type { AlignmentResults } from '../alignment/results';
-import { steerAheadValue, toeValues, wheelTitle } from '../alignment/values';
-import { progressText } from './before-lap';
+import { sinceLapSummary } from '../adjust/since-lap';
+import { compareResults, progressText } from '../alignment/comparison';
+import { findingsOf, headline } from '../alignment/findings';
+import { notesOf, SHOP_CHECK_ADVICE } from '../alignment/notes';
+import { stepsOf } from '../alignment/steps';
+import { wheelTitle } from '../alignment/values';
 import { html, type Markup } from './markup';
-import { pageTitle, stateMark } from './parts';
+import { pageTitle, stateMark, whenMeasured } from './parts';
 import type { ReportInput } from './report-input';
 import { userText } from './user-text';
 
@@ -17,58 +17,92 @@ function letterhead({ shop }: ReportInput): Markup | null {
   return html`<div class="row">
     ${shop.logo && html`<img class="logo" alt="" src="${shop.logo}" />`}
     <div class="grow">
-      <div class="strong">${userText(shop.name, { widthMm: BESIDE_LOGO_MM, heightMm: 10, sizePt: 16 })}</div>
-      ${userText(shop.contactLine, { widthMm: BESIDE_LOGO_MM, heightMm: 12, sizePt: 9 })}
+      <div class="strong">${userText(shop.name, { widthMm: BESIDE_LOGO_MM, heightMm: 9, sizePt: 16 })}</div>
+      ${userText(shop.contactLine, { widthMm: BESIDE_LOGO_MM, heightMm: 9, sizePt: 9 })}
     </div>
   </div>`;
 }
 
-const party = (caption: string, name: string, details: string): Markup =>
+const party = (caption: string, name: string, details: (string | undefined)[]): Markup =>
   html`<div class="grow">
     <div class="caption">${caption}</div>
-    <div class="strong">${userText(name, { widthMm: HALF_PAGE_MM, heightMm: 10, sizePt: 12 })}</div>
-    ${userText(details, { widthMm: HALF_PAGE_MM, heightMm: 15, sizePt: 9 })}
+    <div class="strong">${userText(name, { widthMm: HALF_PAGE_MM, heightMm: 7, sizePt: 12 })}</div>
+    ${userText(details.join('\n'), { widthMm: HALF_PAGE_MM, heightMm: 15, sizePt: 9 })}
   </div>`;
 
-function stepsIntro(results: AlignmentResults): string {
-  if (rearNeedsWork(results)) return REAR_FIRST_ADVICE;
-  return [...toeValues(results, 'front'), steerAheadValue(results)].every(({ state }) => state === 'in')
-    ? 'The front toe is in range and needs no work. For the very middle of the target:'
-    : 'This brings each front wheel to the middle of its target.';
+function vehicleParty({ vehicle, since }: ReportInput): Markup {
+  const { title, description, plate, vin, odometer } = vehicle;
+  // The vehicle keeps one reading, which may be from a later visit.
+  const odometerName = since?.outOfDate === 'measured-again' ? 'Latest odometer' : 'Odometer';
+  const numbers = [plate && `Plate ${plate}`, odometer && `${odometerName} ${odometer}`].filter(Boolean);
+  return party('Vehicle', title, [description, numbers.join(' · '), vin && `VIN ${vin}`]);
 }
 
-function nextSteps({ results, toeDisplay }: ReportInput): Markup {
+function verdictBox(input: ReportInput): Markup {
+  const { results, before } = input;
+  const { title, detail, state } = headline(results);
+  return html`<div class="box verdict ${state}">
+    <div class="display">${title}</div>
+    <p>${detail} Confidence in the measurement: <b>${results.confidence.level}</b>.</p>
+    ${
+      before &&
+      html`<p>
+        Before: ${whenMeasured(before)}. After: ${whenMeasured(input)}.<br />
+        ${progressText(compareResults(before.results, results))}. Page 3 shows each change.
+      </p>`
+    }
+  </div>`;
+}
+
+function sinceLap({ since, results, toeDisplay }: ReportInput): Markup | null {
+  const summary = since && sinceLapSummary(since, results, toeDisplay);
+  if (!summary) return null;
+  return html`<div class="box">
+    <p><b>${summary.title}.</b> ${summary.note}</p>
+    <div class="readings small">
+      ${summary.rows.map(({ label, text }) => html`<p><b>${label}:</b> ${text}.</p>`)}
+    </div>
+  </div>`;
+}
+
+function whatToTurn({ results, toeDisplay }: ReportInput): Markup {
   return html`<div class="steps">
-    <h2>Setting the front wheels</h2>
-    <p class="muted">${stepsIntro(results)}</p>
-    ${FRONT_WHEELS.map((wheel) => html`<p><b class="wheel">${wheelTitle(wheel)}</b> ${lapInstruction(results, wheel, toeDisplay).text}.</p>`)}
+    <h2>What to turn</h2>
+    <div class="row top">
+      ${stepsOf(results, toeDisplay).map(
+        ({ intro, turns }) =>
+          html`<div class="grow">
+            ${intro && html`<small>${intro}</small>`}
+            ${turns.map(({ wheel, text }) => html`<p><b class="wheel">${wheelTitle(wheel)}</b> ${text}.</p>`)}
+          </div>`,
+      )}
+    </div>
   </div>`;
 }
 
 export function summaryPage(input: ReportInput): Markup {
-  const { results, before, vehicle, customer, toeDisplay } = input;
-  const { title, detail } = headline(results);
+  const { results, customer, since, toeDisplay } = input;
+  const { cautions, remarks } = notesOf(results);
+  // Turning by the figures of a car that has since changed would undo the work.
+  const isCurrent = !since?.outOfDate;
+  const isCrowded = input.shop !== null && (cautions.length > 0 || Boolean(since?.readings.length));
   return html`${letterhead(input)} ${pageTitle('Wheel alignment report', input)}
     <div class="row top">
-      ${party('Vehicle', vehicle.title, vehicle.description)}
-      ${customer && party('Customer', customer.name, `${customer.phone}\n${customer.email}`)}
+      ${vehicleParty(input)} ${customer && party('Customer', customer.name, [customer.phone, customer.email])}
     </div>
-    <div class="box verdict ${results.state}">
-      <div class="display">${title}</div>
-      <p>${detail} Confidence in the measurement: <b>${results.confidence.level}</b>.</p>
-      ${before && html`<p>${progressText(compareResults(before.results, results))}. Page 3 shows each change.</p>`}
-      ${results.spec.mode === 'generic' && html`<small>${GENERIC_TARGETS_NOTE}</small>`}
-    </div>
-    <table class="findings">
+    ${verdictBox(input)} ${!isCurrent && sinceLap(input)}
+    <table class="findings ${isCrowded ? '' : 'roomy'}">
       ${findingsOf(results, toeDisplay).map(
         (finding) =>
           html`<tr>
             <th><b>${finding.title}</b></th>
             <td>${finding.text}</td>
-            <td>${stateMark(finding.state)}<small>${finding.confidence} confidence</small></td>
+            <td>${stateMark(finding)}<small>${finding.confidence} confidence</small></td>
           </tr>`,
       )}
     </table>
-    ${nextSteps(input)}
-    <p class="box">${SHOP_CHECK_ADVICE}</p>`;
+    ${cautions.length > 0 && html`<p class="near">${cautions.join(' ')}</p>`}
+    ${isCurrent && [whatToTurn(input), sinceLap(input)]}
+    <small>${remarks.join(' ')}</small>
+    <p class="strong">${SHOP_CHECK_ADVICE}</p>`;
 }

@@ -1,59 +1,28 @@
-import {
-  confidenceFrom,
-  HIGH_CONFIDENCE_REASON,
-  INTERVAL_NOTE,
-  reasonsByRemedy,
-} from '../alignment/confidence';
-import { MEANINGS, steeringWheelPosition } from '../alignment/findings';
-import {
-  directionOf,
-  formatInterval,
-  formatRange,
-  formatSigned,
-  formatSize,
-  type ToeDisplay,
-} from '../alignment/format';
+import { HIGH_CONFIDENCE_REASON, INTERVAL_NOTE, reasonsByRemedy } from '../alignment/confidence';
+import type { AngleKind } from '../alignment/format';
+import { asideOf, MEANINGS, THRUST_LINE_NOTE, WITHOUT_SILLS_NOTE } from '../alignment/notes';
 import type { AlignmentResults } from '../alignment/results';
-import {
-  allValues,
-  camberValue,
-  displayFor,
-  steerAheadValue,
-  targetName,
-  thrustValue,
-  toeValues,
-  WHEELS_AS_READ,
-  type NamedValue,
-} from '../alignment/values';
-import { AXLES, WHEEL_NAMES } from '../alignment/wheels';
+import { allValues, type NamedValue } from '../alignment/values';
+import { written } from '../alignment/written-value';
 import { html, type Markup } from './markup';
 import { pageTitle, rangeBar, stateMark } from './parts';
 import type { ReportInput } from './report-input';
 
-function valueRow(value: NamedValue, toeDisplay: ToeDisplay, aside?: string | null): Markup {
-  const display = displayFor(value.kind, toeDisplay);
+function valueRow(value: NamedValue, { results, toeDisplay }: ReportInput): Markup {
+  const { figure, interval, direction, range, targetName } = written(value, toeDisplay);
+  const aside = asideOf(value, results, toeDisplay);
   return html`<tr>
     <th>${value.label}${aside && html`<small>${aside}</small>`}</th>
-    <td>
-      <b>${formatSigned(value.deg, display)}</b> ${formatInterval(value.intervalDeg, display)}
-      <small>${directionOf(value.kind, value.deg, display)}</small>
-    </td>
-    <td>${formatRange(value.range, display)}<small>${targetName(value)}</small></td>
+    <td><b>${figure}</b> ${interval}<small>${direction}</small></td>
+    <td>${range}<small>${targetName}</small></td>
     <td>${rangeBar(value)}</td>
-    <td>${stateMark(value.state)}</td>
+    <td>${stateMark(value)}</td>
     <td>${value.confidence.level}</td>
   </tr>`;
 }
 
-const groupRow = (meaning: string): Markup =>
-  html`<tr class="group">
-    <th colspan="6">${meaning}</th>
-  </tr>`;
-
-function confidenceNotes(results: AlignmentResults): Markup {
-  const groups = reasonsByRemedy(
-    confidenceFrom(allValues(results).flatMap((value) => value.confidence.doubts)),
-  );
+function confidenceNotes({ confidence }: AlignmentResults): Markup {
+  const groups = reasonsByRemedy(confidence);
   return html`<div class="small">
     <h2>Confidence</h2>
     <p>${INTERVAL_NOTE} ${groups.length === 0 && `Every value is High. ${HIGH_CONFIDENCE_REASON}`}</p>
@@ -62,8 +31,13 @@ function confidenceNotes(results: AlignmentResults): Markup {
 }
 
 export function valuesPage(input: ReportInput): Markup {
-  const { results, toeDisplay } = input;
-  const { wheels, offendingWheel } = results;
+  const { results } = input;
+  const values = allValues(results);
+  const group = (kinds: AngleKind[], note?: string): Markup =>
+    html`<tr class="group">
+        <th colspan="6">${kinds.map((kind) => MEANINGS[kind]).join(' ')} ${note}</th>
+      </tr>
+      ${values.filter(({ kind }) => kinds.includes(kind)).map((value) => valueRow(value, input))}`;
   return html`${pageTitle('All values', input)}
     <table class="figures">
       <thead>
@@ -71,13 +45,8 @@ export function valuesPage(input: ReportInput): Markup {
           ${['Value', 'Measured', 'Target', 'Against target', 'Verdict', 'Confidence'].map((name) => html`<th>${name}</th>`)}
         </tr>
       </thead>
-      ${groupRow(MEANINGS.toe)}
-      ${AXLES.flatMap((axle) => toeValues(results, axle)).map((value) => valueRow(value, toeDisplay))}
-      ${groupRow(MEANINGS.camber)}
-      ${WHEELS_AS_READ.map((wheel) => valueRow(camberValue(results, wheel), toeDisplay, `floor slope ${formatSize(wheels[wheel].floorSlopeDeg)}`))}
-      ${groupRow(`${MEANINGS.thrust} ${MEANINGS.steerAhead}`)}
-      ${valueRow(thrustValue(results), toeDisplay, offendingWheel && `mostly ${WHEEL_NAMES[offendingWheel]}`)}
-      ${valueRow(steerAheadValue(results), toeDisplay, `steering wheel ${steeringWheelPosition(results)}`)}
+      ${group(['toe'], results.withoutSills ? WITHOUT_SILLS_NOTE : THRUST_LINE_NOTE)}
+      ${group(['camber', 'cross'])} ${group(['heading'])}
     </table>
     ${confidenceNotes(results)}`;
 }

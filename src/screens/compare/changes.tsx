@@ -10,27 +10,35 @@ import { Row } from '@/components/row';
 import { Section } from '@/components/section';
 import { SpecStateIcon } from '@/components/spec-state-mark';
 import { useAlignmentResults } from '@/hooks/use-alignment-results';
-import { type Change, compareResults, TREND_WORDS } from '@/lib/alignment/comparison';
-import { GENERIC_TARGETS_NOTE } from '@/lib/alignment/findings';
-import { diameterNote, formatChange, formatSigned, type ToeDisplay } from '@/lib/alignment/format';
-import { SPEC_STATE_WORDS } from '@/lib/alignment/spec';
+import { useToeDisplay } from '@/hooks/use-toe-display';
+import {
+  type Change,
+  changeText,
+  compareResults,
+  comparisonNote,
+  progressText,
+  TREND_WORDS,
+} from '@/lib/alignment/comparison';
+import { diameterNote, type ToeDisplay } from '@/lib/alignment/format';
+import { genericTargetsNote } from '@/lib/alignment/notes';
 import { displayFor, type NamedValue } from '@/lib/alignment/values';
-import { progressText } from '@/lib/report/before-lap';
-import { useData } from '@/state/store';
+import { written } from '@/lib/alignment/written-value';
+import type { Vehicle } from '@/state/records';
 
 import { DeltaChart, TREND_TONES } from './delta-chart';
 
 function ChangeRow({ change, toeDisplay }: { change: Change; toeDisplay: ToeDisplay }): ReactElement {
   const { before, after, trend } = change;
-  const display = displayFor(after.kind, toeDisplay);
-  const delta = formatChange(before.deg, after.deg, display);
-  const spoken = (value: NamedValue): string =>
-    `${formatSigned(value.deg, display)}, ${SPEC_STATE_WORDS[value.state]}`;
+  const delta = changeText(change, toeDisplay);
+  const spoken = (value: NamedValue): string => {
+    const { figure, verdict } = written(value, toeDisplay);
+    return `${figure}, ${verdict}`;
+  };
   const figure = (value: NamedValue): ReactElement => (
     <>
-      <SpecStateIcon state={value.state} />
+      <SpecStateIcon {...value} />
       <AppText variant="small" digits>
-        {formatSigned(value.deg, display)}
+        {written(value, toeDisplay).figure}
       </AppText>
     </>
   );
@@ -60,10 +68,16 @@ function ChangeRow({ change, toeDisplay }: { change: Change; toeDisplay: ToeDisp
   );
 }
 
-export function Changes({ beforeId, afterId }: { beforeId: string; afterId: string }): ReactElement | null {
+interface ChangesProps {
+  vehicle: Vehicle;
+  beforeId: string;
+  afterId: string;
+}
+
+export function Changes({ vehicle, beforeId, afterId }: ChangesProps): ReactElement | null {
   const before = useAlignmentResults(beforeId);
   const after = useAlignmentResults(afterId);
-  const toeDisplay = useData(({ settings }) => settings.toeDisplay);
+  const toeDisplay = useToeDisplay(vehicle);
   if (before === 'none' || after === 'none') return null;
   if (typeof before === 'string') return <ReadingsPending id={beforeId} state={before} />;
   if (typeof after === 'string') return <ReadingsPending id={afterId} state={after} />;
@@ -72,18 +86,23 @@ export function Changes({ beforeId, afterId }: { beforeId: string; afterId: stri
   const isBackward = before.alignment.startedAt > after.alignment.startedAt;
   const groups = [
     { title: 'Toe', kinds: ['toe'], note: diameterNote(toeDisplay) },
-    { title: 'Camber, thrust and steering', kinds: ['camber', 'heading'], note: null },
+    { title: 'Camber', kinds: ['camber', 'cross'], note: null },
+    { title: 'Thrust and steering', kinds: ['heading'], note: null },
   ];
   return (
     <>
       {isBackward && (
         <Notice tone="caution" message="The before lap was measured later than the after lap." />
       )}
-      <Notice icon="bar-chart-2" title={progressText(changes)} />
+      <Notice
+        icon="bar-chart-2"
+        title={progressText(changes)}
+        message={comparisonNote(before.results, after.results) ?? undefined}
+      />
       {groups.map(({ title, kinds, note }) => {
         const shown = changes.filter((change) => kinds.includes(change.after.kind));
         return (
-          <Section key={title} title={title} detail={`Each change is after minus before. ${note ?? ''}`}>
+          <Section key={title} title={title} detail={note ?? undefined}>
             <DividedCard>
               <DeltaChart changes={shown} display={displayFor(shown[0].after.kind, toeDisplay)} />
               {shown.map((change) => (
@@ -94,8 +113,8 @@ export function Changes({ beforeId, afterId }: { beforeId: string; afterId: stri
         );
       })}
       <AppText variant="small" tone="muted">
-        A change is clear when it is larger than the ± of the two laps can explain.{' '}
-        {after.results.spec.mode === 'generic' && GENERIC_TARGETS_NOTE}
+        Each change is after minus before. It is clear when it is larger than the ± of the two laps can
+        explain. {genericTargetsNote(after.results)}
       </AppText>
     </>
   );

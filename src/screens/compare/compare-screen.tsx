@@ -9,13 +9,13 @@ import { MissingPage } from '@/components/missing-page';
 import { Page } from '@/components/page';
 import { useCompleteAlignments } from '@/hooks/use-complete-alignments';
 import { useHeldScreen } from '@/hooks/use-held-screen';
-import { suggestedPair } from '@/lib/alignment/pairing';
 import { usePlanRights } from '@/state/plan';
 import type { Alignment, Vehicle } from '@/state/records';
 import { useVehicle, vehicleTitle } from '@/state/vehicles';
 
 import { Changes } from './changes';
 import { LapRow } from './lap-row';
+import { useChosenPair } from './use-chosen-pair';
 
 type Side = 'before' | 'after';
 
@@ -26,7 +26,8 @@ interface ComparePageProps {
 }
 
 function ComparePage({ vehicle, laps, openedId }: ComparePageProps): ReactElement {
-  const [pair, setPair] = useState(() => suggestedPair(laps, openedId));
+  const { pair, setPair, keepPair } = useChosenPair(laps, openedId);
+  const editable = usePlanRights().mechanicTools === 'full';
   const [choosing, setChoosing] = useState<Side | null>(null);
   const eyebrow = vehicleTitle(vehicle);
   // Back from the list of laps returns to the comparison.
@@ -48,15 +49,23 @@ function ComparePage({ vehicle, laps, openedId }: ComparePageProps): ReactElemen
         title={`The ${choosing} lap`}
         intro="Choose one. The newest is first."
         items={laps}
-        renderItem={(lap) => <LapRow lap={lap} onPress={() => choose(lap)} />}
+        renderItem={(lap) => <LapRow vehicle={vehicle} lap={lap} onPress={() => choose(lap)} />}
       />
     );
   }
+  const openReport = (): void => {
+    keepPair();
+    router.push(`/alignment/${pair.after.id}/report`);
+  };
   return (
-    <Page eyebrow={eyebrow} title="Compare">
-      <LapRow side="Before" lap={pair.before} onPress={() => setChoosing('before')} />
-      <LapRow side="After" lap={pair.after} onPress={() => setChoosing('after')} />
-      <Changes beforeId={pair.before.id} afterId={pair.after.id} />
+    <Page
+      eyebrow={eyebrow}
+      title="Compare"
+      footer={editable && <Button label="Report this pair" icon="file-text" onPress={openReport} />}
+    >
+      <LapRow vehicle={vehicle} side="Before" lap={pair.before} onPress={() => setChoosing('before')} />
+      <LapRow vehicle={vehicle} side="After" lap={pair.after} onPress={() => setChoosing('after')} />
+      <Changes vehicle={vehicle} beforeId={pair.before.id} afterId={pair.after.id} />
     </Page>
   );
 }

@@ -7,12 +7,13 @@ import { AppText } from '@/components/app-text';
 import { cardStyle } from '@/components/card';
 import { askToConfirm } from '@/components/confirm-dialog';
 import { IconButton } from '@/components/icon-button';
+import { LapVerdict } from '@/components/lap-verdict';
 import { Touchable } from '@/components/touchable';
 import { palette, space } from '@/constants/tokens';
 import { formatMoment } from '@/lib/dates';
 import { deleteAlignment } from '@/state/alignments';
 import { currentRights } from '@/state/plan';
-import type { Alignment } from '@/state/records';
+import type { Alignment, Vehicle } from '@/state/records';
 
 async function confirmDeletion({ id, startedAt, state }: Alignment): Promise<void> {
   const { plan, canMeasure } = currentRights();
@@ -28,12 +29,13 @@ async function confirmDeletion({ id, startedAt, state }: Alignment): Promise<voi
   if (confirmed) deleteAlignment(id);
 }
 
-export function HistoryRow({ alignment }: { alignment: Alignment }): ReactElement {
+export function HistoryRow({ alignment, vehicle }: { alignment: Alignment; vehicle: Vehicle }): ReactElement {
   const { id, state } = alignment;
   const moment = formatMoment(alignment.startedAt);
   const summary = (
     <>
       <AppText variant="strong">{moment}</AppText>
+      {state === 'complete' && <LapVerdict alignment={alignment} vehicle={vehicle} />}
       <AlignmentTags alignment={alignment} detailed />
     </>
   );

@@ -22,7 +22,7 @@ export function HistoryScreen(): ReactElement {
       title="History"
       intro={alignments.length > 0 ? 'Newest first. Tap one to open it.' : undefined}
       items={alignments}
-      renderItem={(alignment) => <HistoryRow alignment={alignment} />}
+      renderItem={(alignment) => <HistoryRow alignment={alignment} vehicle={vehicle} />}
       empty={
         <EmptyState
           icon="clock"

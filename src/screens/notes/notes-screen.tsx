@@ -67,7 +67,7 @@ function NotesForm(measured: MeasuredAlignment): ReactElement {
         )}
       />
       <AppText variant="small" tone="muted">
-        The report of an After lap compares it with the last Before lap.
+        The report of an After lap compares it with the Before lap of the same job. Compare can pair any two.
       </AppText>
     </Page>
   );

@@ -6,9 +6,9 @@ import { LinkRow } from '@/components/link-row';
 import { SwitchRow } from '@/components/switch-row';
 import type { MeasuredAlignment } from '@/hooks/use-alignment-results';
 import { useCompleteAlignments } from '@/hooks/use-complete-alignments';
+import { offeredBefore } from '@/lib/alignment/pairing';
 import { formatMoment } from '@/lib/dates';
-import { offeredBefore } from '@/lib/report/before-lap';
-import { labelAlignments } from '@/state/alignments';
+import { pairLaps, unpairLap } from '@/state/pairs';
 import { usePlanRights } from '@/state/plan';
 import type { Alignment, Customer, ShopProfile } from '@/state/records';
 
@@ -29,8 +29,8 @@ export function ShopOptions({
   before,
 }: ShopOptionsProps): ReactElement {
   const editable = usePlanRights().mechanicTools === 'full';
-  const offered = offeredBefore(useCompleteAlignments(vehicle.id), alignment.id);
-  const earlier = before ?? offered;
+  const laps = useCompleteAlignments(vehicle.id);
+  const earlier = before ?? offeredBefore(laps, alignment);
   return (
     <>
       {editable && earlier && (
@@ -39,13 +39,16 @@ export function ShopOptions({
             label="Show before and after"
             detail={`Before: ${formatMoment(earlier.startedAt)}`}
             value={before !== undefined}
-            onChange={(on) =>
-              labelAlignments(
-                on ? { [earlier.id]: 'before', [alignment.id]: 'after' } : { [alignment.id]: null },
-              )
-            }
+            onChange={(on) => (on ? pairLaps(earlier, alignment) : unpairLap(alignment))}
           />
         </Card>
+      )}
+      {editable && !earlier && laps.at(-1)?.id !== alignment.id && (
+        <LinkRow
+          icon="bar-chart-2"
+          title="Compare with an earlier job"
+          onPress={() => router.push(`/vehicle/${vehicle.id}/compare?alignmentId=${alignment.id}`)}
+        />
       )}
       <LinkRow
         icon="edit-3"

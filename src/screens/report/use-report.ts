@@ -2,14 +2,16 @@ import { format } from 'date-fns';
 
 import { type MeasuredAlignment, useAlignmentResults } from '@/hooks/use-alignment-results';
 import { useCompleteAlignments } from '@/hooks/use-complete-alignments';
-import { labeledBefore } from '@/lib/alignment/pairing';
+import { useToeDisplay } from '@/hooks/use-toe-display';
+import { printedBefore } from '@/lib/alignment/pairing';
 import { formatMoment } from '@/lib/dates';
-import { safeFileName } from '@/lib/file-name';
+import { portableFileName } from '@/lib/file-name';
 import { reportHtml } from '@/lib/report/report';
 import type { ReportedLap } from '@/lib/report/report-input';
 import { readLogo } from '@/services/logo';
 import { sharePdf } from '@/services/printing';
 import { fontFaceCss } from '@/services/printing/fonts';
+import { useSinceLap } from '@/state/car-account';
 import { useCustomer } from '@/state/customers';
 import { usePlanRights } from '@/state/plan';
 import type { Alignment, Customer, ShopProfile } from '@/state/records';
@@ -34,12 +36,14 @@ const reported = ({ alignment, results }: MeasuredAlignment): ReportedLap => ({
 /** Gathers what goes into an alignment's report, and shares it as a PDF. */
 export function useReport(measured: MeasuredAlignment): Report {
   const { alignment, vehicle, detail } = measured;
-  const { toeDisplay, paper } = useData((data) => data.settings);
+  const paper = useData(({ settings }) => settings.paper);
+  const toeDisplay = useToeDisplay(vehicle);
+  const since = useSinceLap(alignment);
   const isMechanic = usePlanRights().mechanicTools !== 'none';
   const shop = useData((data) => (isMechanic ? data.shopProfile : null));
   const customer = useCustomer(isMechanic ? vehicle.customerId : null) ?? null;
   const laps = useCompleteAlignments(vehicle.id);
-  const beforeLap = isMechanic && alignment.label === 'after' ? labeledBefore(laps, alignment.id) : undefined;
+  const beforeLap = isMechanic ? printedBefore(laps, alignment) : undefined;
   const before = useAlignmentResults(beforeLap?.id);
 
   async function share(): Promise<void> {
@@ -47,7 +51,8 @@ export function useReport(measured: MeasuredAlignment): Report {
     const html = reportHtml({
       ...reported(measured),
       before: typeof before === 'object' ? reported(before) : null,
-      vehicle: { title, description: vehicle.name && vehicleDescription(vehicle) },
+      vehicle: { ...vehicle, title, description: vehicle.name && vehicleDescription(vehicle) },
+      since,
       notes: detail.notes,
       shop: shop && { ...shop, logo: await readLogo(shop.logoUri) },
       customer,
@@ -55,7 +60,7 @@ export function useReport(measured: MeasuredAlignment): Report {
       paper,
       fontCss: await fontFaceCss(),
     });
-    const name = safeFileName(`Alignment ${format(alignment.startedAt, 'yyyy-MM-dd')} ${title}`, 'pdf');
+    const name = portableFileName(`Alignment ${format(alignment.startedAt, 'yyyy-MM-dd')} ${title}`, 'pdf');
     await sharePdf({ html, paper, name });
   }
 

@@ -6,23 +6,23 @@ import { STATE_COLORS, STATE_TONES } from '@/components/spec-state-mark';
 import { palette, tones } from '@/constants/tokens';
 import { formatSigned, type ToeDisplay } from '@/lib/alignment/format';
 import { BAR_ZONES, barMarks, RANGE_START_PERCENT } from '@/lib/alignment/range-bar';
-import type { RatedAngle } from '@/lib/alignment/results';
+import { capitalized, displayFor, type NamedValue } from '@/lib/alignment/values';
+import { written } from '@/lib/alignment/written-value';
 
 const POINTER = 6;
 const TRACK = 12;
 
 interface RangeBarProps {
-  angle: RatedAngle;
-  display: ToeDisplay;
-  /** The range in words. */
-  label: string;
+  value: NamedValue;
+  toeDisplay: ToeDisplay;
 }
 
 /** The range in the middle of a track, a pointer at the value, and a line through it as long as its ±. */
-export function RangeBar({ angle, display, label }: RangeBarProps): ReactElement {
-  const { at, from, to } = barMarks(angle);
+export function RangeBar({ value, toeDisplay }: RangeBarProps): ReactElement {
+  const { at, from, to } = barMarks(value);
+  const { targetName, range } = written(value, toeDisplay);
   return (
-    <View role="img" aria-label={label}>
+    <View role="img" aria-label={`${capitalized(targetName)} ${range}`}>
       <View style={styles.bar}>
         {BAR_ZONES.map((zone) => (
           <View
@@ -36,15 +36,18 @@ export function RangeBar({ angle, display, label }: RangeBarProps): ReactElement
         ))}
         <View style={[styles.interval, { left: `${from}%`, width: `${to - from}%` }]} />
         <View style={[styles.needle, { left: `${at}%` }]} />
-        <View style={[styles.pointer, { left: `${at}%`, borderTopColor: STATE_COLORS[angle.state] }]} />
+        <View style={[styles.pointer, { left: `${at}%`, borderTopColor: STATE_COLORS[value.state] }]} />
       </View>
       <View style={styles.ends}>
-        {[angle.range.minDeg, angle.range.maxDeg].map((deg, index) => (
+        {[value.range.minDeg, value.range.maxDeg].map((deg, index) => (
           <AppText key={index} variant="small" tone="muted" digits centered style={styles.end}>
-            {formatSigned(deg, display)}
+            {formatSigned(deg, displayFor(value.kind, toeDisplay))}
           </AppText>
         ))}
       </View>
+      <AppText variant="small" tone="muted" centered>
+        {capitalized(targetName)}
+      </AppText>
     </View>
   );
 }

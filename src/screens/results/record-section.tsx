@@ -3,13 +3,22 @@ import type { ReactElement } from 'react';
 
 import { LinkRow } from '@/components/link-row';
 import { Row } from '@/components/row';
-import { Section } from '@/components/section';
 import { Tag } from '@/components/tag';
 import type { MeasuredAlignment } from '@/hooks/use-alignment-results';
 import { capitalized } from '@/lib/alignment/values';
 import { usePlanRights } from '@/state/plan';
+import { useIsViewOnly } from '@/state/vehicles';
+
+/** The row gives only the start of the notes. */
+const NOTES_CHARACTERS = 36;
+
+function startOf(notes: string): string {
+  const characters = Array.from(notes.replace(/\s+/g, ' '));
+  return characters.slice(0, NOTES_CHARACTERS).join('') + (characters.length > NOTES_CHARACTERS ? '…' : '');
+}
 
 export function RecordSection({ alignment, vehicle, detail }: MeasuredAlignment): ReactElement {
+  const isViewOnly = useIsViewOnly(vehicle.id);
   const tag = (label: string): ReactElement => (
     <Row>
       <Tag label={label} />
@@ -17,13 +26,18 @@ export function RecordSection({ alignment, vehicle, detail }: MeasuredAlignment)
   );
   const planTag = usePlanRights().mechanicTools === 'none' && tag('Mechanic plans');
   return (
-    <Section title="For the record">
+    <>
+      {vehicle.spec.mode === 'generic' && !isViewOnly && (
+        <LinkRow
+          icon="book-open"
+          title="Enter this car’s specs"
+          onPress={() => router.push(`/vehicle/${vehicle.id}/edit`)}
+        />
+      )}
       <LinkRow
         icon="edit-3"
         title="Notes"
-        detail={
-          detail.notes.replace(/\s+/g, ' ') || 'Add notes for the report, and label this lap before or after.'
-        }
+        detail={startOf(detail.notes)}
         onPress={() => router.push(`/alignment/${alignment.id}/notes`)}
       >
         {alignment.label ? tag(capitalized(alignment.label)) : planTag}
@@ -31,11 +45,10 @@ export function RecordSection({ alignment, vehicle, detail }: MeasuredAlignment)
       <LinkRow
         icon="bar-chart-2"
         title="Compare"
-        detail="See what changed between two alignments of this vehicle."
         onPress={() => router.push(`/vehicle/${vehicle.id}/compare?alignmentId=${alignment.id}`)}
       >
         {planTag}
       </LinkRow>
-    </Section>
+    </>
   );
 }

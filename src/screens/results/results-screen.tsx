@@ -3,32 +3,34 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AlignmentGate } from '@/components/alignment-gate';
+import { AppText } from '@/components/app-text';
 import { Button } from '@/components/button';
 import { Notice } from '@/components/notice';
 import { Page } from '@/components/page';
 import { Row } from '@/components/row';
 import { SimulatedTag } from '@/components/simulated-tag';
 import { lapCaption, type MeasuredAlignment } from '@/hooks/use-alignment-results';
-import { headline, SHOP_CHECK_ADVICE } from '@/lib/alignment/findings';
-import { useLatestAlignments } from '@/state/alignments';
-import { useData } from '@/state/store';
+import { useToeDisplay } from '@/hooks/use-toe-display';
+import { headline } from '@/lib/alignment/findings';
+import { diameterNote } from '@/lib/alignment/format';
+import { notesOf, SHOP_CHECK_ADVICE } from '@/lib/alignment/notes';
+import { useSinceLap } from '@/state/car-account';
 
-import { CamberSection, ThrustSection, ToeSection } from './angle-sections';
-import { InstructionsSection } from './instructions-section';
+import { MoreDetails } from './more-details';
 import { OutOfDateNotice } from './out-of-date-notice';
+import { Overview } from './overview';
 import { RecordSection } from './record-section';
-import { ResultNotices } from './result-notices';
-import { RimCheckSection } from './rim-check-section';
-import { ToeOverview } from './toe-overview';
+import { TurnSteps } from './turn-steps';
 
 function ResultsPage(measured: MeasuredAlignment): ReactElement {
-  const { alignment, results } = measured;
-  const toeDisplay = useData(({ settings }) => settings.toeDisplay);
-  const latestId = useLatestAlignments().get(alignment.vehicleId)?.id;
-  const isCurrent = alignment.id === latestId && alignment.carSince !== 'adjusted';
+  const { alignment, vehicle, results } = measured;
+  const toeDisplay = useToeDisplay(vehicle);
+  const { outOfDate } = useSinceLap(alignment);
   const shown = { results, toeDisplay };
   const { title, detail } = headline(results);
   const { level } = results.confidence;
+  const { cautions, remarks } = notesOf(results);
+  const sinceLap = <OutOfDateNotice alignment={alignment} {...shown} />;
   const open = (screen: 'adjust' | 'report') => (): void =>
     router.push(`/alignment/${alignment.id}/${screen}`);
 
@@ -51,15 +53,20 @@ function ResultsPage(measured: MeasuredAlignment): ReactElement {
         </Row>
       }
     >
-      {!isCurrent && <OutOfDateNotice alignment={alignment} latestId={latestId} />}
-      <ToeOverview {...shown} />
-      <ResultNotices {...measured} />
+      {outOfDate && sinceLap}
+      <Overview {...shown} />
       {/* Turning by the figures of a car that has since changed would undo the work. */}
-      {isCurrent && <InstructionsSection {...shown} />}
-      <RimCheckSection alignment={alignment} {...shown} />
-      <ToeSection {...shown} />
-      <CamberSection {...shown} />
-      <ThrustSection {...shown} />
+      {!outOfDate && (
+        <>
+          <TurnSteps {...shown} />
+          {sinceLap}
+        </>
+      )}
+      {cautions.length > 0 && <Notice tone="caution" message={cautions.join('\n')} />}
+      <AppText variant="small" tone="muted">
+        {['Tap a value for details.', diameterNote(toeDisplay), ...remarks].filter(Boolean).join(' ')}
+      </AppText>
+      <MoreDetails {...measured} {...shown} />
       <RecordSection {...measured} />
       <Notice icon="life-buoy" message={SHOP_CHECK_ADVICE} />
     </Page>

@@ -17,6 +17,7 @@ import { usePlanRights } from '@/state/plan';
 import { useIsViewOnly, useVehicle, vehicleDescription, vehicleTitle } from '@/state/vehicles';
 
 import { LastResult } from './last-result';
+import { Trend } from './trend';
 
 export function VehicleScreen(): ReactElement {
   const { vehicleId } = useLocalSearchParams<{ vehicleId: string }>();
@@ -40,7 +41,7 @@ export function VehicleScreen(): ReactElement {
         )
       }
     >
-      {viewOnly && <ViewOnlyNotice />}
+      {viewOnly && <ViewOnlyNotice vehicleId={vehicle.id} />}
       {latest ? (
         <LastResult alignment={latest} />
       ) : (
@@ -72,8 +73,9 @@ export function VehicleScreen(): ReactElement {
           onPress={() => router.push(`/customers/${customer.id}`)}
         />
       )}
+      {complete.length > 1 && <Trend vehicle={vehicle} laps={complete} />}
       <Section title={vehicle.spec.mode === 'generic' ? 'Generic targets' : 'Your specs'}>
-        <SpecCard spec={vehicle.spec} />
+        <SpecCard spec={vehicle.spec} toeDisplay={vehicle.toeDisplay} />
       </Section>
       {!viewOnly && (
         <Button

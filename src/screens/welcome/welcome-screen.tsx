@@ -5,7 +5,7 @@ import { Button } from '@/components/button';
 import { type ListPoint, PointList } from '@/components/measuring/point-list';
 import { SimulatorMark } from '@/components/measuring/simulator-controls';
 import { Page } from '@/components/page';
-import { SHOP_CHECK_ADVICE } from '@/lib/alignment/findings';
+import { SHOP_CHECK_ADVICE } from '@/lib/alignment/notes';
 import { updateSettings } from '@/state/settings';
 import { useData } from '@/state/store';
 

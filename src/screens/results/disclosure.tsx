@@ -1,0 +1,58 @@
+import { type ReactElement, type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/app-text';
+import { Card } from '@/components/card';
+import { Icon, type IconName } from '@/components/icon';
+import { Touchable } from '@/components/touchable';
+import { palette, space } from '@/constants/tokens';
+
+interface DisclosureProps {
+  icon: IconName;
+  title: string;
+  /** What it holds, in a word or two. */
+  summary?: string;
+  children: ReactNode;
+}
+
+/** A row that opens in place. */
+export function Disclosure({ icon, title, summary, children }: DisclosureProps): ReactElement {
+  const [open, setOpen] = useState(false);
+  return (
+    <Card style={styles.card}>
+      <Touchable aria-expanded={open} onPress={() => setOpen(!open)} style={styles.row}>
+        <Icon name={icon} size={20} color={palette.accent} />
+        <View style={styles.words}>
+          <AppText variant="strong">{title}</AppText>
+          {summary && (
+            <AppText variant="small" tone="muted">
+              {summary}
+            </AppText>
+          )}
+        </View>
+        <Icon name={open ? 'chevron-up' : 'chevron-down'} size={20} color={palette.muted} />
+      </Touchable>
+      {open && <View style={styles.content}>{children}</View>}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { backgroundColor: palette.bar, padding: 0, gap: 0 },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.gap,
+    paddingHorizontal: 16,
+    paddingVertical: space.gap,
+  },
+  words: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.gap,
+  },
+  content: { gap: space.gap, padding: 16, paddingTop: 0 },
+});

@@ -1,0 +1,119 @@
+import type { ReactElement } from 'react';
+import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AppText } from '@/components/app-text';
+import { Appear } from '@/components/appear';
+import { Button } from '@/components/button';
+import { ConfidenceChip } from '@/components/confidence-chip';
+import { Row } from '@/components/row';
+import { SpecStateMark } from '@/components/spec-state-mark';
+import { corner, palette, size, space } from '@/constants/tokens';
+import { INTERVAL_NOTE } from '@/lib/alignment/confidence';
+import { valueText } from '@/lib/alignment/findings';
+import { diameterNote } from '@/lib/alignment/format';
+import { asideOf, MEANINGS, settlingNote, THRUST_LINE_NOTE } from '@/lib/alignment/notes';
+import { capitalized, type NamedValue } from '@/lib/alignment/values';
+import { axleOf } from '@/lib/alignment/wheels';
+import { written } from '@/lib/alignment/written-value';
+import { isSecondTap } from '@/services/double-tap';
+
+import { CamberPicture } from './camber-picture';
+import { ConfidenceReasons } from './confidence-reasons';
+import { RangeBar } from './range-bar';
+import type { ShownResults } from './shown-results';
+import { SteeringWheelPicture } from './steering-wheel-picture';
+
+type ShownValue = ShownResults & { value: NamedValue };
+
+function ValueDetails({ value, results, toeDisplay }: ShownValue): ReactElement {
+  const { kind, subject, wheel } = value;
+  const { figure, interval, direction } = written(value, toeDisplay);
+  const words = [valueText(value, results, toeDisplay), settlingNote([value], results)]
+    .filter(Boolean)
+    .join(' ');
+  const explanation = [
+    MEANINGS[kind],
+    kind === 'toe' && diameterNote(toeDisplay),
+    value.toThrustLine && THRUST_LINE_NOTE,
+    subject === 'steering' && `The steering ratio is ${results.steeringRatio}:1.`,
+    INTERVAL_NOTE,
+  ];
+  return (
+    <>
+      <View>
+        <AppText variant="heading" role="heading" aria-level={2}>
+          {value.label}
+        </AppText>
+        <AppText variant="lead" digits>
+          {figure} <AppText tone="muted">{interval}</AppText>
+        </AppText>
+        <AppText variant="small" tone="muted">
+          {[capitalized(direction), asideOf(value, results, toeDisplay)].filter(Boolean).join(' · ')}
+        </AppText>
+      </View>
+      <RangeBar value={value} toeDisplay={toeDisplay} />
+      <Row wrap style={styles.marks}>
+        <SpecStateMark {...value} />
+        <ConfidenceChip level={value.confidence.level} />
+      </Row>
+      {kind === 'camber' && wheel && <CamberPicture results={results} axle={axleOf(wheel)} />}
+      {words ? (
+        <Row>
+          {subject === 'steering' && <SteeringWheelPicture deg={results.steeringWheelDeg} />}
+          <AppText>{words}</AppText>
+        </Row>
+      ) : null}
+      <ConfidenceReasons confidence={value.confidence} />
+      <AppText variant="small" tone="muted">
+        {explanation.filter(Boolean).join(' ')}
+      </AppText>
+    </>
+  );
+}
+
+/** One value's bar, reasons and explanation, over the page. */
+export function ValueSheet({ onClose, ...shown }: ShownValue & { onClose: () => void }): ReactElement {
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={shown.value.label}
+      onRequestClose={onClose}
+    >
+      <View style={[styles.backdrop, { paddingTop: top + size.target }]}>
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={(event) => isSecondTap(event) || onClose()}
+          style={StyleSheet.absoluteFill}
+        />
+        <Appear style={[styles.sheet, { paddingBottom: bottom }]}>
+          <ScrollView tabIndex={0} indicatorStyle="white" contentContainerStyle={styles.content}>
+            <ValueDetails {...shown} />
+          </ScrollView>
+          <Button label="Close" kind="outline" onPress={onClose} style={styles.close} />
+        </Appear>
+      </View>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { flex: 1, justifyContent: 'flex-end', alignItems: 'center', backgroundColor: palette.scrim },
+  sheet: {
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: size.widestPage,
+    backgroundColor: palette.bar,
+    borderColor: palette.border,
+    borderTopWidth: 1,
+    borderTopLeftRadius: corner.large,
+    borderTopRightRadius: corner.large,
+  },
+  content: { gap: space.gap, padding: space.page, paddingBottom: 0 },
+  marks: { columnGap: space.tight },
+  close: { marginHorizontal: space.page, marginVertical: space.gap },
+});

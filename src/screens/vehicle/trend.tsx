@@ -1,0 +1,119 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Circle, Line, Rect } from 'react-native-svg';
+
+import { AppText } from '@/components/app-text';
+import { Card } from '@/components/card';
+import { Row } from '@/components/row';
+import { Section } from '@/components/section';
+import { SpecStateIcon, STATE_COLORS } from '@/components/spec-state-mark';
+import { palette, tones } from '@/constants/tokens';
+import { useLapsResults } from '@/hooks/use-alignment-results';
+import { useToeDisplay } from '@/hooks/use-toe-display';
+import type { ToeDisplay } from '@/lib/alignment/format';
+import { camberValue, type NamedValue, totalToeValue, WHEELS_AS_READ } from '@/lib/alignment/values';
+import { AXLES } from '@/lib/alignment/wheels';
+import { written } from '@/lib/alignment/written-value';
+import type { Alignment, Vehicle } from '@/state/records';
+
+const MOST_LAPS = 8;
+const CHART = { height: 44, margin: 5, marginPercent: 5 };
+
+/** One value through the laps, oldest first, over the band of its target. */
+function TrendChart({ values, toeDisplay }: { values: NamedValue[]; toeDisplay: ToeDisplay }): ReactElement {
+  const latest = values[values.length - 1];
+  const { minDeg, maxDeg } = latest.range;
+  const drawnDeg = [minDeg, maxDeg, ...values.map(({ deg }) => deg)];
+  const topDeg = Math.max(...drawnDeg);
+  const spanDeg = topDeg - Math.min(...drawnDeg) || 1;
+  const y = (deg: number): number =>
+    CHART.margin + ((topDeg - deg) / spanDeg) * (CHART.height - 2 * CHART.margin);
+  const x = (index: number): string =>
+    `${CHART.marginPercent + (index / (values.length - 1)) * (100 - 2 * CHART.marginPercent)}%`;
+  const texts = values.map((value) => written(value, toeDisplay));
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={`${latest.label}, oldest first: ${texts.map(({ figure, verdict }) => `${figure} ${verdict}`).join(', ')}`}
+      style={styles.chart}
+    >
+      <AppText variant="label" tone="muted">
+        {latest.label}
+      </AppText>
+      <Svg width="100%" height={CHART.height}>
+        <Rect
+          x={0}
+          y={y(maxDeg)}
+          width="100%"
+          height={Math.max(1, y(minDeg) - y(maxDeg))}
+          fill={tones.good.border}
+          opacity={0.45}
+        />
+        {values.slice(1).map(({ deg }, index) => (
+          <Line
+            key={index}
+            x1={x(index)}
+            y1={y(values[index].deg)}
+            x2={x(index + 1)}
+            y2={y(deg)}
+            stroke={palette.muted}
+          />
+        ))}
+        {values.map(({ deg, state }, index) => (
+          <Circle key={index} cx={x(index)} cy={y(deg)} r={3.5} fill={STATE_COLORS[state]} />
+        ))}
+      </Svg>
+      <Row spread wrap style={styles.figures}>
+        <AppText variant="small" tone="muted" digits>
+          {texts[0].figure}
+        </AppText>
+        <Row style={styles.figures}>
+          <SpecStateIcon {...latest} />
+          <AppText variant="label" digits>
+            {texts[texts.length - 1].figure}
+          </AppText>
+        </Row>
+      </Row>
+    </View>
+  );
+}
+
+/** `laps` are complete, newest first. Nothing is shown for fewer than two. */
+export function Trend({ vehicle, laps }: { vehicle: Vehicle; laps: Alignment[] }): ReactElement | null {
+  const toeDisplay = useToeDisplay(vehicle);
+  const loaded = useLapsResults(laps.slice(0, MOST_LAPS).reverse(), vehicle);
+  const results = loaded.filter((each) => typeof each !== 'string');
+  if (results.length < 2 || loaded.includes('loading')) return null;
+  const series = [
+    ...AXLES.map((axle) => results.map((each) => totalToeValue(each, axle))),
+    ...WHEELS_AS_READ.map((wheel) => results.map((each) => camberValue(each, wheel))),
+  ];
+  const sills = results.some(({ withoutSills }) => withoutSills)
+    ? ' Laps without the sills count too: these values do not rest on them.'
+    : '';
+  return (
+    <Section
+      title="Trend"
+      detail={`The last ${results.length} laps, oldest first. The band is the target.${sills}`}
+    >
+      <Card style={styles.card}>
+        {series.map((values) => (
+          <TrendChart key={values[0].label} values={values} toeDisplay={toeDisplay} />
+        ))}
+      </Card>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    backgroundColor: palette.bar,
+  },
+  chart: { width: '47%', justifyContent: 'space-between' },
+  figures: { columnGap: 4, rowGap: 0 },
+});
