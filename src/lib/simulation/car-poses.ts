@@ -2,7 +2,7 @@ import { isLeft, WHEELS, type Wheel } from '../alignment/wheels';
 import { apply, multiply } from '../inertial/rotation';
 import type { Vec3 } from '../inertial/vector';
 import { toeAsHeadingDeg, worldFromCar, type Car } from './car';
-import { restingOn, seatedWithin, tilted, turnDeg, type Pose } from './pose';
+import { restingOn, seatedWithin, turnDeg, type Pose } from './pose';
 import type { Rig } from './rig';
 
 /** Standard deviation of how square to the tire the bracket is laid. */
@@ -55,14 +55,8 @@ export function onWheel(rig: Rig, car: Car, station: number): Pose {
 
 /** All three prongs on the face. A rounded face leans differently at each height that the hand finds. */
 export function onSill(rig: Rig, car: Car, station: number): Pose {
-  const { placing, user, plumbOnSill } = rig.world;
-  const left = isLeft(wheelAt(station));
-  const toeDeg = car.sillTaperDeg + car.sillOffDeg[left ? 'left' : 'right'];
-  if (plumbOnSill) {
-    const onFace = upright(rig, car, station, toeDeg, car.sillSlantDeg, placing.sillMm);
-    const faceLeanDeg = car.sillSlantDeg + (left ? 1 : -1) * car.slopeAcrossDeg;
-    return tilted(onFace, [faceLeanDeg - rig.random.normal(0.25 * user.imprecision), 0, 0]);
-  }
+  const { placing, user } = rig.world;
+  const toeDeg = car.sillTaperDeg + car.sillOffDeg[isLeft(wheelAt(station)) ? 'left' : 'right'];
   const leanDeg = car.sillSlantDeg + rig.random.normal(placing.sillLeanDeg * user.imprecision);
   return {
     ...upright(rig, car, station, toeDeg, leanDeg, placing.sillMm),

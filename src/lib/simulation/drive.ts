@@ -6,7 +6,7 @@ import type { LapOutcome } from '../lap/measurement';
 import type { LapView } from '../lap/view';
 import { calibrationStream } from './calibration-stream';
 import type { Truth } from './car';
-import { lapStream, offersRound, type LapOptions } from './lap-stream';
+import { lapStream, type LapOptions } from './lap-stream';
 import type { SampleStream } from './stream';
 import type { World } from './world';
 
@@ -47,21 +47,15 @@ export function driveCalibration(
   return session.view();
 }
 
-/** The lap's outcome, followed by that of each further round that was offered, up to `extraRounds`. */
+/** `walkLap` takes its place. */
 export function driveLap(
   stream: SampleStream,
   session: Session<LapView>,
-  extraRounds: number,
+  _extraRounds: number,
   watcher: Watcher<LapView> = {},
 ): LapOutcome[] {
-  const outcomes: LapOutcome[] = [];
-  for (;;) {
-    drive(stream, session, watcher, ({ outcome }) => outcome !== null && outcome !== outcomes.at(-1));
-    const view = session.view();
-    if (!view.outcome) throw new Error('The lap ended without an outcome.');
-    outcomes.push(view.outcome);
-    if (!offersRound(view) || stream.finished || outcomes.length > extraRounds) return outcomes;
-  }
+  drive(stream, session, watcher, (view) => view.outcome !== null);
+  return [session.view().outcome!];
 }
 
 export interface WalkedLap {
@@ -80,7 +74,8 @@ export function walkLap(
   options: LapOptions & Watcher<LapView> = {},
 ): WalkedLap {
   const stream = lapStream(world, () => session.view(), options);
-  const outcomes = driveLap(stream, session, 1, options);
-  const rounds = Math.min(3, session.view().step.round);
-  return { outcome: outcomes[outcomes.length - 1], rounds, elapsedS: stream.elapsedS, truths: stream.truths };
+  drive(stream, session, options, (view) => view.outcome !== null);
+  const { outcome, step } = session.view();
+  if (!outcome) throw new Error('The lap ended without an outcome.');
+  return { outcome, rounds: step.round, elapsedS: stream.elapsedS, truths: stream.truths };
 }

@@ -34,10 +34,6 @@ export interface LapOptions {
   run?: number;
 }
 
-/** The lap has failed, but another round is on offer. */
-export const offersRound = ({ outcome, holdsDone, holdsTotal }: LapView): boolean =>
-  outcome?.state === 'failed' && holdsDone >= 28 && holdsTotal - holdsDone === 14;
-
 /** A user who walks the lap by the prompts. */
 class Walker {
   private readonly hands: Hands;
@@ -62,9 +58,8 @@ class Walker {
     if (options.seatCheck) yield* this.checkSeat();
     for (let misses = 0; misses < MOST_PLACINGS;) {
       const { outcome, failedRepeat } = view();
-      if (outcome && !offersRound(view())) return;
-      if (outcome && options.waitsForRetry) yield* hands.waitInHandWhile(() => offersRound(view()));
-      else if (failedRepeat && options.waitsForRetry) yield* hands.waitInHandWhile(() => this.awaitsRetry());
+      if (outcome) return;
+      if (failedRepeat && options.waitsForRetry) yield* hands.waitInHandWhile(() => this.awaitsRetry());
       else misses = (yield* this.takeHold()) ? 0 : misses + 1;
     }
   }
@@ -90,11 +85,8 @@ class Walker {
 
   private *takeHold(): Script<boolean> {
     const { rig, hands, view, mistakes } = this;
-    const { step, holdsTaken, outcome } = view();
-    const taken = (): boolean => {
-      const now = view();
-      return now.holdsTaken !== holdsTaken || now.outcome !== outcome;
-    };
+    const { step, holdsTaken } = view();
+    const taken = (): boolean => view().holdsTaken !== holdsTaken || view().outcome !== null;
     const fault = mistakes.strike(view());
     const station = mistakes.stationFor(stationOf(step));
     if (fault?.kind === 'never-lifted') {

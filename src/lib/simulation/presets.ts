@@ -10,7 +10,7 @@ import { createWorld, type World } from './world';
 
 /** One seed for the demo, so that a calibration holds for its phone whatever the car. */
 const DEMO_SEED = 1;
-const DEMO_USER = { lapS: 150, pauseChance: 0, fumbleChance: 0 };
+const DEMO_USER = { lapS: 160, pauseChance: 0, fumbleChance: 0 };
 
 export const DEMO_PHONES = {
   ideal: { label: 'Near-perfect phone' },
@@ -28,7 +28,7 @@ const IN_SPEC = {
   camberDeg: { FL: -0.6, FR: -0.7, RL: -1.1, RR: -1 },
   wheelbaseM: 2.7,
   sillTaperDeg: 0.4,
-  sillSlantDeg: 0,
+  sillSlantDeg: -14,
   slopeAcrossDeg: 0.3,
   slopeAlongDeg: 0.2,
 } satisfies Partial<Car>;
@@ -103,6 +103,7 @@ export function demoWorld(phone: PhoneKind, car: keyof typeof DEMO_CARS, reseats
   const world = createWorld({
     seed: DEMO_SEED,
     phone,
+    effects: { reseated: false },
     mount: 'square',
     car: DEMO_CARS[car].car,
     user: DEMO_USER,

@@ -62,8 +62,6 @@ export interface World {
   readonly riseMm: number;
   readonly user: User;
   readonly placing: typeof PLACING;
-  /** The hand keeps the bracket plumb on the sill, unless a setting is named. */
-  readonly plumbOnSill: boolean;
   readonly earthRadPerS: Vec3;
   readonly gravityMS2: number;
   /** Replaced when a tie rod is turned or the car is rolled. */
@@ -74,7 +72,7 @@ export interface World {
 /** What is left out is drawn from the seed. */
 export interface WorldOptions {
   seed: number;
-  /** A workshop when left out. */
+  /** A driveway when left out. */
   setting?: Setting;
   /** Switched on or off, whatever the setting. */
   effects?: Partial<Record<Effect, boolean>>;
@@ -121,7 +119,6 @@ function drawWorkshop(options: WorldOptions): World {
       ...habits,
     },
     placing: PLACING,
-    plumbOnSill: !options.setting,
     earthRadPerS: drawEarthRate(random),
     gravityMS2: GRAVITY_M_S2 + random.uniform(-0.02, 0.02),
     car: drawCar(new Random(seed, 'car')),
@@ -130,7 +127,7 @@ function drawWorkshop(options: WorldOptions): World {
 }
 
 export function createWorld(options: WorldOptions): World {
-  const usual: readonly Effect[] = SETTINGS[options.setting ?? 'workshop'];
+  const usual: readonly Effect[] = SETTINGS[options.setting ?? 'driveway'];
   const effects = EFFECTS.filter((effect) => options.effects?.[effect] ?? usual.includes(effect));
   const world = effects.reduce(withEffect, drawWorkshop(options));
   return {

@@ -264,7 +264,11 @@ describe('the phone', () => {
 
   it('spikes, loses samples, and repeats and reverses its clock', () => {
     const samples = lying(
-      createWorld({ seed: 1, phone: { ...WHITE, sampleHz: 100, glitchesPerMinute: 120 } }),
+      createWorld({
+        seed: 1,
+        setting: 'workshop',
+        phone: { ...WHITE, sampleHz: 100, glitchesPerMinute: 120 },
+      }),
       100,
     );
     const stepsS = samples.slice(1).map(([t], i) => t - samples[i][0]);
@@ -333,7 +337,7 @@ describe('the phone', () => {
 
     const calibrating = (effects) =>
       samplesOf(
-        calibrationStream(createWorld({ seed: 1, effects }), () => ({
+        calibrationStream(createWorld({ seed: 1, setting: 'workshop', effects }), () => ({
           hold: 'floor',
           holdsTaken: 0,
           outcome: null,

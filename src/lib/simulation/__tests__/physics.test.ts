@@ -21,10 +21,11 @@ import { SampleStream } from '../stream';
 import { createWorld } from '../world';
 import { FLAWLESS, samplesOf } from './support';
 
+const workshop = (options) => createWorld({ setting: 'workshop', ...options });
 const STEEP = { slopeAcrossDeg: 2, slopeAlongDeg: -2, sillSlantDeg: 1 };
 
 describe('poses', () => {
-  const world = createWorld({ seed: 3, phone: 'ideal', car: STEEP });
+  const world = workshop({ seed: 3, phone: 'ideal', car: STEEP });
   const { car } = world;
   const rig = new Rig(world, 'test');
   const inCar = (pose) => multiply(transpose(worldFromCar(car)), worldFromBracket(pose));
@@ -42,10 +43,14 @@ describe('poses', () => {
     },
   );
 
-  it.each([1, 2])('holds the bracket plumb on the sill at station %i', (station) => {
-    const pose = onSill(rig, car, station);
-    expect(Math.hypot(tiltDeg(pose, 0), tiltDeg(pose, 2))).toBeLessThan(0.1);
-  });
+  it.each([1, 2])(
+    'levels the bracket on the sill at station %i, and lets it lean with the face',
+    (station) => {
+      const pose = onSill(rig, car, station);
+      expect(Math.abs(tiltDeg(pose, 0))).toBeLessThan(0.1);
+      expect(tiltDeg(pose, 2)).toBeCloseTo(station === 1 ? 1 + 2 : 1 - 2, 1);
+    },
+  );
 
   it('lays Z along the normal of the floor', () => {
     expect(column(inCar(onFloor(rig, car, 2, 90)), 2)[2]).toBeCloseTo(1, 12);
@@ -55,7 +60,7 @@ describe('poses', () => {
 describe('samples', () => {
   it('has rates that integrate to the true attitude, and gravity that points up', () => {
     const world = {
-      ...createWorld({ seed: 5, phone: FLAWLESS, mount: 'any', car: STEEP, user: { imprecision: 0 } }),
+      ...workshop({ seed: 5, phone: FLAWLESS, mount: 'any', car: STEEP, user: { imprecision: 0 } }),
       earthRadPerS: ZERO,
     };
     const rig = new Rig(world, 'test');
@@ -88,7 +93,7 @@ describe('samples', () => {
     'gives the %s phone its rate and Allan deviation',
     (phone) => {
       const { sampleHz, gyroNoiseDegPerS } = PHONES[phone];
-      const samples = samplesOf(stillStream(createWorld({ seed: 1, phone })), 201).slice(sampleHz);
+      const samples = samplesOf(stillStream(workshop({ seed: 1, phone })), 201).slice(sampleHz);
       const seconds = Array.from({ length: 190 }, (_, s) => samples.slice(s * sampleHz, (s + 1) * sampleHz));
       const steps = [1, 2, 3].flatMap((axis) => {
         const means = seconds.map((second) => mean(second.map((sample) => sample[axis])));
@@ -100,7 +105,7 @@ describe('samples', () => {
   );
 
   it('trembles at 0.12°/s on a wheel', () => {
-    const rig = new Rig(createWorld({ seed: 2, phone: FLAWLESS }), 'test');
+    const rig = new Rig(workshop({ seed: 2, phone: FLAWLESS }), 'test');
     const hands = new Hands(rig, 180);
     function* hold() {
       yield* hands.place(onWheel(rig, rig.world.car, 0), 'pressed', 1);
@@ -111,7 +116,7 @@ describe('samples', () => {
   });
 
   it('depends on the seed, and not on how the stream is advanced', () => {
-    const run = (seed, stepS) => samplesOf(stillStream(createWorld({ seed }), { bumpAtS: 1 }), 4, stepS);
+    const run = (seed, stepS) => samplesOf(stillStream(workshop({ seed }), { bumpAtS: 1 }), 4, stepS);
     expect(run(1, 1 / 64)).toEqual(run(1, 4));
     expect(run(2, 4)).not.toEqual(run(1, 4));
   });
