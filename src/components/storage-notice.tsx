@@ -19,6 +19,7 @@ const SUBJECTS: Record<string, string> = {
   shopProfile: 'shop profile',
   phoneCheck: 'Phone Check',
   calibration: 'calibration',
+  sensorNoise: 'sensor noise',
   entitlement: 'plan',
   [COPY_KEY]: 'second copy',
 } satisfies Record<keyof Collections | keyof Singles | 'lap' | typeof COPY_KEY, string>;

@@ -9,6 +9,7 @@ import {
   type Calibration,
   type Customer,
   type PhoneCheck,
+  type SensorNoise,
   type Settings,
   type ShopProfile,
   type Upkeep,
@@ -28,6 +29,7 @@ export interface Singles {
   upkeep: Upkeep;
   phoneCheck: PhoneCheck | null;
   calibration: Calibration | null;
+  sensorNoise: SensorNoise | null;
   /** Null while it cannot be read. */
   entitlement: Entitlement | null;
 }
@@ -66,6 +68,7 @@ export const INITIAL_DATA: DataState = {
   upkeep: upkeepSchema.parse({}),
   phoneCheck: null,
   calibration: null,
+  sensorNoise: null,
   entitlement: FREE_ENTITLEMENT,
   status: 'loading',
   details: {},

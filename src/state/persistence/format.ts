@@ -6,6 +6,7 @@ import {
   calibrationSchema,
   customerSchema,
   phoneCheckSchema,
+  sensorNoiseSchema,
   settingsSchema,
   shopProfileSchema,
   upkeepSchema,
@@ -34,13 +35,18 @@ export const SINGLE_SCHEMAS: { [Name in keyof Singles]: z.ZodType<Singles[Name]>
   upkeep: upkeepSchema,
   phoneCheck: phoneCheckSchema,
   calibration: calibrationSchema,
+  sensorNoise: sensorNoiseSchema,
   entitlement: entitlementSchema,
 };
 
 export const SECURE_KEY = 'entitlement' satisfies keyof Singles;
 
 /** What was measured of this phone's sensors. A new one owes nothing to the last, so it may replace one unread. */
-export const SENSOR_KEYS: readonly string[] = ['phoneCheck', 'calibration'] satisfies (keyof Singles)[];
+export const SENSOR_KEYS: readonly string[] = [
+  'phoneCheck',
+  'calibration',
+  'sensorNoise',
+] satisfies (keyof Singles)[];
 
 /** Stands among the unread keys for a second copy that could not be listed. */
 export const COPY_KEY = 'second-copy';
