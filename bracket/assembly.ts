@@ -5,8 +5,9 @@ import { Solid } from './kernel';
 import type { PhoneSize } from './models/phone';
 import { body, BOLT_SEAT_Z_MM } from './parts/body';
 import { CLAMP_AXIS_Z_MM, CLAMP_NUT_X_MM, jaw, JAW_THICKNESS_MM, jawXMm, knob, KNOB_MM } from './parts/clamp';
-import { bolt, M5_MM, nut, NUT_SLOT_MM } from './parts/fasteners';
-import { prong, PRONG_NUT_SEAT_MM } from './parts/prong';
+import { bolt, M5_MM, nut, NUT_SLOT_MM, SEAT_MM } from './parts/fasteners';
+import { boltedBody, JOINT_MM } from './parts/joint';
+import { prong } from './parts/prong';
 import { wedge } from './parts/wedge';
 
 const BODY_SOLID = body();
@@ -37,12 +38,24 @@ export function assemble(riseMm: number, { widthMm, thicknessMm }: PhoneSize): A
     body: BODY_SOLID,
     prongs: atTips(PRONG_TIP_DOWN, 0),
     prongBolts: atTips(bolt(BOLT_LENGTH_MM.prong), BOLT_SEAT_Z_MM),
-    prongNuts: atTips(nut(), PRONG.standOffMm - PRONG_NUT_SEAT_MM - M5_MM.nutHeight),
+    prongNuts: atTips(nut(), PRONG.standOffMm - SEAT_MM - M5_MM.nutHeight),
     jaw: jaw().translate(jawX, CRADLE.jawYMm, 0),
     knob: onClampAxis(knob(), headX - KNOB_MM.floor),
     clampBolt: onClampAxis(bolt(BOLT_LENGTH_MM.clamp), headX),
     knobNut: onClampAxis(nut(), headX - KNOB_MM.floor - M5_MM.nutHeight),
     wallNut: onClampAxis(nut(), CLAMP_NUT_X_MM + NUT_SLOT_MM - M5_MM.nutHeight),
+  };
+}
+
+/** The small bed's body: its three pieces, and the bolts and nuts that join them. */
+export function assembleBoltedBody(): Record<'pieces' | 'bolts' | 'nuts', Solid[]> {
+  const { boltXs, boltZ, headY, nutY } = JOINT_MM;
+  const atJoints = (solid: Solid, y: number): Solid[] =>
+    boltXs.flatMap((x) => [-x, x]).map((x) => solid.rotate(-90, 0, 0).translate(x, y, boltZ));
+  return {
+    pieces: Object.values(boltedBody()),
+    bolts: atJoints(bolt(BOLT_LENGTH_MM.joint), headY),
+    nuts: atJoints(nut(), nutY - M5_MM.nutHeight),
   };
 }
 

@@ -50,3 +50,6 @@ export function fluted(diameter: number, flutes: number): Shape {
   const scallops = Array.from({ length: flutes }, (_, index) => scallop.rotate((360 * index) / flutes));
   return disc(diameter).subtract(Shape.union(scallops));
 }
+
+/** With its mirror image across X = 0. */
+export const withTwin = (solid: Solid): Solid => solid.add(solid.mirror([1, 0, 0]));

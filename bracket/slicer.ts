@@ -1,54 +1,48 @@
 import { execFileSync } from 'node:child_process';
-import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-import { PETG, PRINT, PRINTER_MM } from '@/lib/bracket/print-settings';
-
-const { bed, height } = PRINTER_MM;
-
-const OPTIONS = {
-  'bed-shape': `0x0,${bed}x0,${bed}x${bed},0x${bed}`,
-  'max-print-height': height,
-  'gcode-flavor': 'marlin2',
-  'nozzle-diameter': PRINT.nozzleMm,
-  'filament-diameter': 1.75,
-  'filament-type': 'PETG',
-  'filament-density': PETG.densityGPerCm3,
-  temperature: PRINT.nozzleC,
-  'first-layer-temperature': PRINT.nozzleC,
-  'bed-temperature': PRINT.bedC,
-  'first-layer-bed-temperature': PRINT.bedC,
-  'layer-height': PRINT.layerMm,
-  'first-layer-height': PRINT.layerMm,
-  perimeters: PRINT.walls,
-  'top-solid-layers': PRINT.solidLayers,
-  'bottom-solid-layers': PRINT.solidLayers,
-  'fill-density': `${PRINT.infillPercent}%`,
-  'fill-pattern': 'grid',
-  'perimeter-speed': PRINT.wallSpeedMmPerS,
-  'infill-speed': PRINT.infillSpeedMmPerS,
-  'solid-infill-speed': PRINT.wallSpeedMmPerS,
-  'top-solid-infill-speed': PRINT.wallSpeedMmPerS,
-  skirts: 0,
-};
+import type { Profile } from './profiles';
 
 /** Supports are switched on for anything flatter than 45° that is not a bridge, so that a need for them shows. */
-const SUPPORT_PROBE = [
-  '--support-material',
-  '--support-material-auto',
-  '--support-material-threshold=45',
-  '--dont-support-bridges',
-];
+const SUPPORT_PROBE: Profile = {
+  support_material: 1,
+  support_material_auto: 1,
+  support_material_threshold: 45,
+  dont_support_bridges: 1,
+};
 
 interface Slice {
   slicer: string;
   grams: number;
   minutes: number;
   needsSupport: boolean;
+  /** How many pieces are printed. The slicer drops one that lies off the bed without a word. */
+  pieces: number;
+  /** From the edge of the bed to the nearest line of plastic, the skirt included. Negative when off the bed. */
+  marginMm: number;
 }
 
-function readGcode(gcode: string): Slice {
+function bedBounds(profile: Profile): { min: number[]; max: number[] } {
+  const corners = String(profile.bed_shape)
+    .split(',')
+    .map((corner) => corner.split('x').map(Number));
+  return { min: corners[0], max: corners[2] };
+}
+
+function marginMm(gcode: string, profile: Profile): number {
+  const { min, max } = bedBounds(profile);
+  // The printer's own priming line comes before the first layer.
+  const layers = gcode.slice(gcode.indexOf(';LAYER_CHANGE'));
+  let margin = Infinity;
+  for (const [, x, y] of layers.matchAll(/^G1 X([-\d.]+) Y([-\d.]+) E[\d.]/gm)) {
+    margin = Math.min(margin, +x - min[0], max[0] - +x, +y - min[1], max[1] - +y);
+  }
+  return margin;
+}
+
+function readGcode(gcode: string, profile: Profile): Slice {
   const note = (pattern: RegExp): string => {
     const found = pattern.exec(gcode);
     if (!found) throw new Error(`The G-code has no line like ${pattern}`);
@@ -61,24 +55,25 @@ function readGcode(gcode: string): Slice {
     grams: Number(note(/total filament used \[g\] = ([\d.]+)/)),
     minutes: 1440 * count('d') + 60 * count('h') + count('m'),
     needsSupport: gcode.includes(';TYPE:Support material'),
+    pieces: new Set(gcode.match(/^; printing object .+/gm)).size,
+    marginMm: marginMm(gcode, profile),
   };
 }
 
 /** Runs PrusaSlicer on a file. A 3MF keeps its layout; an STL goes in the middle of the bed. */
-export function slice(path: string): Slice {
+export function slice(path: string, profile: Profile): Slice {
   const folder = mkdtempSync(join(tmpdir(), 'bracket-'));
-  const output = join(folder, 'part.gcode');
-  const options = Object.entries(OPTIONS).map(([name, value]) => `--${name}=${value}`);
-  const placing = path.endsWith('.3mf') ? '--dont-arrange' : `--center=${bed / 2},${bed / 2}`;
+  const [settings, output] = [join(folder, 'profile.ini'), join(folder, 'part.gcode')];
+  const { min, max } = bedBounds(profile);
+  const middle = min.map((from, axis) => (from + max[axis]) / 2);
+  const placing = path.endsWith('.3mf') ? '--dont-arrange' : `--center=${middle.join()}`;
   try {
-    execFileSync(
-      'prusa-slicer',
-      ['--export-gcode', ...options, ...SUPPORT_PROBE, placing, '-o', output, path],
-      {
-        stdio: 'pipe',
-      },
-    );
-    return readGcode(readFileSync(output, 'utf8'));
+    const lines = Object.entries({ ...profile, ...SUPPORT_PROBE, gcode_label_objects: 1 });
+    writeFileSync(settings, lines.map(([key, value]) => `${key} = ${value}\n`).join(''));
+    execFileSync('prusa-slicer', ['--export-gcode', '--load', settings, placing, '-o', output, path], {
+      stdio: 'pipe',
+    });
+    return readGcode(readFileSync(output, 'utf8'), profile);
   } finally {
     rmSync(folder, { recursive: true });
   }

@@ -8,12 +8,13 @@ import { measureSheet } from '@/lib/bracket/__tests__/measure-template';
 import { BRACKET_CHECKS } from '@/lib/bracket/checks';
 
 import { expectAccessible } from './support/access';
-import { screenshot, see, sharedFile, shown, tap } from './support/actions';
+import { field, fill, screenshot, see, sharedFile, shown, tap } from './support/actions';
 import { openApp } from './support/browser';
+import { calibrate, LAP, measureLap, openGauge } from './support/measuring';
 import { keepPdf, pdfPages, pdfPaperMm } from './support/pdf';
 import { seed } from './support/seed';
 
-const STLS = ['body-x1.stl', 'prong-x3.stl', 'jaw-x1.stl', 'knob-x1.stl', 'wedge-x1.stl'];
+const SMALL_STLS = ['prong-x3.stl', 'jaw-x1.stl', 'knob-x1.stl', 'wedge-x1.stl'];
 
 function expectCommitted(name: string, bytes: Uint8Array) {
   expect(readFileSync(`assets/bracket/${name}`).equals(bytes), name).toBe(true);
@@ -30,8 +31,26 @@ async function look(page: Page, name: string) {
   await screenshot(page, name);
 }
 
-const answer = (page: Page, question: string, name: 'Yes' | 'No') =>
-  page.getByRole('radiogroup', { name: question }).getByRole('radio', { name }).click();
+const choose = (page: Page, group: string | RegExp, name: string) =>
+  page.getByRole('radiogroup', { name: group }).getByRole('radio', { name, exact: true }).click();
+
+const openTheRoutes = (vehicle = {}) => openGauge('/bracket', {}, { calibration: null, vehicles: [vehicle] });
+
+async function answerFit(page: Page, bed: string) {
+  await tap(page, /First: will it fit/);
+  await fill(page, { Length: '6.7', Width: '88', Thickness: '13,5' });
+  await choose(page, /Hubcap off/, 'Yes');
+  await tap(page, bed, 'radio');
+}
+
+/** From the end of a route to the preparation of a lap. */
+async function checkAndCalibrate(page: Page) {
+  for (const { question } of BRACKET_CHECKS) await choose(page, question, 'Yes');
+  await tap(page, 'Calibrate');
+  await calibrate(page);
+  await tap(page, /Car A/);
+  await tap(page, 'Measure');
+}
 
 /** The address is built into the app's script, so the test writes one there as a build would. */
 function withShop(address: string) {
@@ -43,26 +62,46 @@ function withShop(address: string) {
     });
 }
 
-test('Print shares the committed files, then leads to assembly', async () => {
-  const page = await openApp('/', { storage: seed() });
-  await tap(page, /Bracket$/, 'tab');
-  for (const fact of ['Time', 'Cost', 'Tools'])
-    await expect.poll(() => shown(page, new RegExp(`^${fact}$`)).count()).toBe(3);
+test('Print leads from the fit check to a lap, with a small bed and staggered wheels', async () => {
+  const page = await openTheRoutes({ rims: { front: 18, rear: 20 } });
   await look(page, 'bracket');
-
-  await tap(page, /Free files/);
-  await see(page, 'Why PETG');
+  await answerFit(page, '180 × 180 or more');
+  await fill(page, { Width: '91' });
+  await field(page, 'Width').blur();
+  await see(page, /phones up to 88/);
+  await look(page, 'fit refused');
+  await fill(page, { Width: '88' });
+  await tap(page, '18', 'radio');
+  await tap(page, 'Rear rims are another size', 'switch');
+  await choose(page, /^Rear rim/, '20');
+  await tap(page, 'Print it');
+  await see(page, 'Fits your phone and 18 and 20 in rims');
   await look(page, 'print');
 
-  const plate = await sharedFile(page, () => tap(page, 'Share or save the 3MF'));
-  expectCommitted(plate.name, plate.bytes);
+  for (const [button, name] of [
+    ['Share or save 3MF 1 of 2', 'bracket-180-hub.3mf'],
+    ['Share or save 3MF 2 of 2', 'bracket-180-arms.3mf'],
+    ['Share or save the test piece', 'cradle-test.3mf'],
+  ])
+    expectCommitted(name, (await sharedFile(page, () => tap(page, button))).bytes);
   const parts = unzipSync((await sharedFile(page, () => tap(page, 'Share or save the STLs'))).bytes);
-  expect(Object.keys(parts)).toEqual(STLS);
-  for (const name of STLS) expectCommitted(name, parts[name]);
+  expect(Object.keys(parts)).toEqual([
+    'hub-x1.stl',
+    'left-arm-x1.stl',
+    'right-arm-x1.stl',
+    ...SMALL_STLS,
+    'test-piece-x1.stl',
+  ]);
+  for (const [name, bytes] of Object.entries(parts)) expectCommitted(name, bytes);
 
   await tap(page, 'Next: assemble');
-  await see(page, 'Build the clamp');
+  await see(page, 'Bolt on the arms');
+  await see(page, /4\smm below the 17–18 line/);
   await look(page, 'assemble');
+  await tap(page, 'Next: check the bracket');
+  await checkAndCalibrate(page);
+  await see(page, /Right for 18 and 20 in rims/);
+  await measureLap(page);
 });
 
 test('a file that cannot be read says so, and can be tried again', async () => {
@@ -80,11 +119,11 @@ test('a file that cannot be read says so, and can be tried again', async () => {
   });
   await tap(page, 'Share or save the 3MF');
   await see(page, 'The 3MF file could not be shared');
-  expect((await sharedFile(page, () => tap(page, 'Share or save the 3MF'))).name).toBe('bracket.3mf');
+  expect((await sharedFile(page, () => tap(page, 'Share or save the 3MF'))).name).toBe('bracket-220x220.3mf');
 });
 
-test('Make your own follows the rim size, and its template measures true on both papers', async () => {
-  const page = await openApp('/bracket', { storage: seed() });
+test('Make your own gives true plans, is remembered the next morning, and leads to a lap', async () => {
+  const page = await openTheRoutes({ rims: { front: 14, rear: 14 } });
   await tap(page, /Make your own/);
   await see(page, '47 ± 1 mm');
   await look(page, 'make');
@@ -98,27 +137,32 @@ test('Make your own follows the rim size, and its template measures true on both
     ['Letter', 215.9],
   ] as const) {
     await tap(page, paper, 'radio');
-    const { name, bytes } = await sharedFile(page, () => tap(page, 'Share or save the template'));
+    const { name, bytes } = await sharedFile(page, () => tap(page, 'Share or save the plans'));
     keepPdf(bytes, name);
     expect(pdfPaperMm(bytes)[0]).toBeCloseTo(widthMm, 1);
-    expect(pdfPages(bytes)).toEqual([
+    expect(pdfPages(bytes).slice(0, 3)).toEqual([
       expect.stringContaining('14 in rims: left'),
       expect.stringContaining('14 in rims: right'),
+      expect.stringContaining('Cut list'),
     ]);
     const [left, right] = [measureSheet(bytes, 1), measureSheet(bytes, 2)];
     expect(Math.abs(right.outerFromCentreMm - left.outerFromCentreMm - 280)).toBeLessThan(0.2);
     expect(Math.abs(left.riseMm - 61)).toBeLessThan(0.2);
   }
 
-  await tap(page, 'Next: check the bracket');
-  for (const { question } of BRACKET_CHECKS) await answer(page, question, 'Yes');
-  await tap(page, 'Calibrate');
-  await see(page, 'Bracket set for 14 in rims');
+  await page.goto(new URL('/bracket', page.url()).href);
+  await tap(page, /Check the bracket/);
+  await look(page, 'check plywood');
+  await checkAndCalibrate(page);
+  await see(page, 'Plywood bracket for 14 in rims');
+  expect(await shown(page, /center prong/).count()).toBe(0);
+  await measureLap(page);
 });
 
-test('Buy with no shop shares an order pack, then leads to assembly', async () => {
-  const page = await openApp('/bracket', { storage: seed(), prepare: withShop('') });
-  await tap(page, /Least work/);
+test('Buy with no shop shares an order pack, and leads to a lap', async () => {
+  const page = await openTheRoutes();
+  await answerFit(page, 'Smaller, or no printer');
+  await tap(page, 'Buy one');
   await see(page, 'There is no bracket shop yet');
   expect(await shown(page, 'Open the bracket shop').count()).toBe(0);
   await look(page, 'buy');
@@ -126,14 +170,21 @@ test('Buy with no shop shares an order pack, then leads to assembly', async () =
   const { 'order-sheet.pdf': sheet, ...models } = unzipSync(
     (await sharedFile(page, () => tap(page, 'Share the order pack'))).bytes,
   );
-  expect(Object.keys(models)).toEqual(['bracket.3mf', ...STLS]);
+  expect(Object.keys(models)).toEqual([
+    'bracket-220x220.3mf',
+    'bracket-250x210.3mf',
+    'body-220x220-x1.stl',
+    ...SMALL_STLS,
+  ]);
   for (const [name, bytes] of Object.entries(models)) expectCommitted(name, bytes);
   keepPdf(sheet, 'order sheet');
-  for (const words of ['PETG', 'Layer height', 'Tolerances', ...STLS])
+  for (const words of ['PETG', 'Layer height', 'Tolerances', ...Object.keys(models)])
     expect(pdfPages(sheet)[0]).toContain(words);
 
   await tap(page, 'Next: assemble');
-  await see(page, 'Build the clamp');
+  await tap(page, 'Next: check the bracket');
+  await checkAndCalibrate(page);
+  await measureLap(page);
 });
 
 test('Buy with a shop opens it in the browser', async () => {
@@ -156,37 +207,36 @@ test('a shop that cannot be opened says so, and the order pack is still there', 
   );
 });
 
-test('a failed check gives its remedy and holds back Calibrate', async () => {
-  const page = await openApp('/get-bracket/check', { storage: seed() });
+test('a failed check outlasts Back and stops a lap until it passes, with the calibration kept', async () => {
+  const page = await openGauge('/bracket');
   const [first, ...rest] = BRACKET_CHECKS;
-  for (const { question } of rest) await answer(page, question, 'Yes');
-  await answer(page, first.question, 'No');
+  await tap(page, /Check the bracket/);
+  await choose(page, first.question, 'No');
   await see(page, first.remedy);
-  await see(page, '5 of 6 checks passed');
-  expect(await page.getByRole('button', { name: 'Calibrate' }).isDisabled()).toBe(true);
   await look(page, 'check');
+  await tap(page, 'Back');
+  await see(page, first.fault);
 
-  await answer(page, first.question, 'Yes');
-  await tap(page, 'Calibrate');
-  await see(page, 'Start calibration');
+  await page.goto(new URL(LAP, page.url()).href);
+  await see(page, first.fault);
+  await tap(page, 'Check the bracket');
+  for (const { question } of rest) await choose(page, question, 'Yes');
+  expect(await page.getByRole('button', { name: 'Done' }).isDisabled()).toBe(true);
+  await choose(page, first.question, 'Yes');
+  await tap(page, 'Done');
+  await see(page, 'Start the lap');
 });
 
-test('moving the center prong ends the calibration, and only looking does not', async () => {
-  const page = await openApp('/bracket', { storage: seed() });
-  await tap(page, /Bracket set for 17–18 in/);
-  await tap(page, '21–22 in', 'radio');
+test('a vehicle’s rims are kept, and their setting is asked for before its lap until it is made', async () => {
+  const page = await openGauge(LAP);
+  await tap(page, /Center prong at the 17–18 line/);
+  await tap(page, '21', 'radio');
   await look(page, 'rim size');
   await tap(page, 'Back');
   await tap(page, 'I have not moved it');
-  await tap(page, /Home$/, 'tab');
-  await see(page, 'Car A');
-  expect(await shown(page, /prong has been moved/).count()).toBe(0);
-
-  await tap(page, /Bracket$/, 'tab');
-  await tap(page, /Bracket set for 17–18 in/);
-  await tap(page, '21–22 in', 'radio');
-  await tap(page, 'I have moved the prong');
-  await see(page, 'Bracket set for 21–22 in rims');
-  await tap(page, /Home$/, 'tab');
-  await see(page, /prong has been moved/);
+  await see(page, 'Set the center prong at the 21–22 line');
+  await look(page, 'prong to be set');
+  await tap(page, 'I have set it');
+  await see(page, /Right for 21 in rims/);
+  await see(page, 'Start the lap');
 });

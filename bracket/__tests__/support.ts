@@ -1,8 +1,10 @@
 import type { Vec3 } from '@/lib/inertial/vector';
 import { PHONE_RANGE } from '@/lib/bracket/dimensions';
 
+import { asOneSolid, assemble } from '../assembly';
 import { trianglesOf } from '../formats/triangles';
 import type { Solid } from '../kernel';
+import { phone, type PhoneSize } from '../models/phone';
 
 /** The eight corners of the range. */
 export const PHONES = PHONE_RANGE.lengthMm.flatMap((lengthMm) =>
@@ -10,6 +12,12 @@ export const PHONES = PHONE_RANGE.lengthMm.flatMap((lengthMm) =>
     PHONE_RANGE.thicknessMm.map((thicknessMm) => ({ lengthMm, widthMm, thicknessMm })),
   ),
 );
+
+/** A large phone in a hard case. */
+export const LARGEST_PHONE = { lengthMm: 175, widthMm: 88, thicknessMm: 14 };
+
+export const withPhone = (riseMm: number, size: PhoneSize) =>
+  asOneSolid(assemble(riseMm, size)).add(phone(size).shell);
 
 /** In cubic millimetres. Faces that only touch leave rounding error, well under this. */
 export const TOUCHING = 0.01;

@@ -2,7 +2,7 @@
 import { execFileSync } from 'node:child_process';
 import { writeFileSync } from 'node:fs';
 
-import { FILES_FOLDER, plateDigest } from '../files';
+import { FILES_DIGEST, FILES_FOLDER } from '../files';
 import { render, type Scene } from '../pictures/render';
 import { PART_SCENES, RANGE_SCENES, WIDE_SCENES } from '../pictures/scenes';
 
@@ -20,4 +20,4 @@ function save(scenes: Record<string, Scene>, folder: string, width: number, heig
 save(WIDE_SCENES, `${FILES_FOLDER}/pictures`, 1040, 650);
 save(PART_SCENES, `${FILES_FOLDER}/pictures`, 270, 270);
 save(RANGE_SCENES, 'docs/pictures', 720, 600);
-writeFileSync(`${FILES_FOLDER}/pictures/plate-digest.txt`, plateDigest());
+writeFileSync(`${FILES_FOLDER}/pictures/files-digest.txt`, FILES_DIGEST);

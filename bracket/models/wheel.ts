@@ -1,11 +1,5 @@
-import {
-  LIP_CROWN_INSET_MM,
-  LIP_DIAMETER_MM,
-  type PointMm,
-  PRONG,
-  riseForRimMm,
-  type RimInches,
-} from '@/lib/bracket/dimensions';
+import { LIP_CROWN_INSET_MM, LIP_DIAMETER_MM, type PointMm, type RimInches } from '@/lib/bracket/dimensions';
+import type { Vec3 } from '@/lib/inertial/vector';
 
 import { type Solid, turned } from '../kernel';
 
@@ -39,23 +33,17 @@ const SPOKES_PROFILE_MM: PointMm[] = [
   [-90, 24],
 ];
 
-export const crownRadiusMm = (rim: RimInches): number => LIP_DIAMETER_MM[rim] / 2 - LIP_CROWN_INSET_MM;
-
-/** The hub's Y when a hand has shared out a mark's misfit evenly between the centre tip and the outer two. */
-export function hubYMm(rim: RimInches, riseMm: number): number {
-  const radius = crownRadiusMm(rim);
-  const depth = Math.sqrt(radius ** 2 - (PRONG.spanMm / 2) ** 2);
-  return -depth + (riseMm - riseForRimMm(rim)) / (1 + depth / radius);
-}
+/** From the centre tip to the eye of someone who leans to one side to see it: 58° round, and 10° up. */
+export const SIGHT_LINE: Vec3 = [-1.6, 0.33, 1];
 
 /** In the bracket's frame. The spokes are a full disc, since a spoke may be anywhere. */
-export function wheel(rim: RimInches, hubY: number): Record<'lip' | 'tire' | 'spokes', Solid> {
+export function wheel(rim: RimInches, hub: PointMm): Record<'lip' | 'tire' | 'spokes', Solid> {
   const edge = LIP_DIAMETER_MM[rim] / 2;
   const ring = (profile: PointMm[]): Solid =>
     turned(
       profile.map(([outward, z]) => [edge + outward, z]),
       SEGMENTS,
-    ).translate(0, hubY, 0);
+    ).translate(...hub, 0);
   const bead = LIP_CROWN_INSET_MM;
   const crown = Array.from({ length: 13 }, (_, step): PointMm => {
     const angle = (Math.PI * step) / 12;

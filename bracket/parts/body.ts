@@ -1,43 +1,34 @@
 import {
   BODY,
   BODY_FACE_Z_MM,
+  BOLT_HOLE_MM,
   CRADLE,
   FRONT_OUTLINE_MM,
-  PHONE_BACK_Z_MM,
   PRONG,
-  PRONG_MARKS,
-  riseAtMarkMm,
+  SCALE_PLATE_MM,
+  SLOT_ENDS_MM,
 } from '@/lib/bracket/dimensions';
 
-import { alongY, alongZ, around, box, disc, polygon, rounded, Shape, Solid, turned } from '../kernel';
-import { clampTrack, leaningStop } from './clamp';
-import { HEX_SLOT_MM, hexagon, HOLE_MM } from './fasteners';
+import { alongZ, disc, polygon, rounded, Shape, Solid, type Span, turned, withTwin } from '../kernel';
+import { clampTrack } from './clamp';
+import { HEX_SLOT_MM, hexagon, SEAT_MM } from './fasteners';
 import { rimScale } from './rim-scale';
+import { bottomStop, GUARD_TOP_Z_MM, pad, ROOT_Z_MM, sideStop } from './stops';
 
-/** Where the heads of the prongs' bolts bear, well under the phone. */
-export const BOLT_SEAT_Z_MM = BODY_FACE_Z_MM - 9;
+/** Where the heads of the prongs' bolts bear, at the foot of their wells. */
+export const BOLT_SEAT_Z_MM = PRONG.standOffMm + SEAT_MM;
 
 const BACK_Z_MM = PRONG.standOffMm;
-const GUARD_TOP_Z_MM = BODY_FACE_Z_MM + CRADLE.guardHeightMm;
-/** Posts start under the face, so that they fuse with it. */
-const ROOT_Z_MM = BODY_FACE_Z_MM - 1;
-/** Slot to spare at either end, for a rim whose lip is not as estimated. */
-const OVERTRAVEL_MM = 2;
-const PAD_DIAMETER_MM = 8;
-
-const withTwin = (solid: Solid): Solid => solid.add(solid.mirror([1, 0, 0]));
 
 /** Holes for the outer prongs and the slot for the centre one. Each holds its bolt's head against turning. */
 function boltWays(): Solid {
-  const rises = PRONG_MARKS.map(riseAtMarkMm);
-  const ends = [Math.min(...rises) - OVERTRAVEL_MM, Math.max(...rises) + OVERTRAVEL_MM];
   const places = (shape: Shape): Shape =>
     Shape.union([
       shape.translate(-PRONG.spanMm / 2, 0),
       shape.translate(PRONG.spanMm / 2, 0),
-      Shape.hull(ends.map((y) => shape.translate(0, y))),
+      Shape.hull(SLOT_ENDS_MM.map((y) => shape.translate(0, y))),
     ]);
-  return alongZ(places(disc(HOLE_MM)), [0, BODY_FACE_Z_MM]).add(
+  return alongZ(places(disc(BOLT_HOLE_MM)), [0, BODY_FACE_Z_MM]).add(
     alongZ(places(hexagon(HEX_SLOT_MM)), [BOLT_SEAT_Z_MM, BODY_FACE_Z_MM + 1]),
   );
 }
@@ -45,9 +36,9 @@ function boltWays(): Solid {
 function thumbDish(): Solid {
   return turned([
     [0, -2.4],
-    [6, -2.4],
-    [11, 0],
-    [11, 1],
+    [5, -2.4],
+    [10, 0],
+    [10, 1],
     [0, 1],
   ]).translate(...BODY.thumbMm, BODY_FACE_Z_MM);
 }
@@ -55,29 +46,42 @@ function thumbDish(): Solid {
 function guardPost(): Solid {
   return turned([
     [0, ROOT_Z_MM],
-    [6, ROOT_Z_MM],
+    [5.5, ROOT_Z_MM],
     [4, GUARD_TOP_Z_MM],
     [0, GUARD_TOP_Z_MM],
   ]).translate(...BODY.guardMm, 0);
 }
 
-function phoneStops(): Solid {
-  const pads = CRADLE.padsMm.map((pad) => alongZ(disc(PAD_DIAMETER_MM, pad), [ROOT_Z_MM, PHONE_BACK_Z_MM]));
-  const sides = CRADLE.sideStopYsMm.map((y) =>
-    alongY(leaningStop(10).mirror([1, 0]), around(y, 10)).translate(CRADLE.leftXMm, 0, 0),
-  );
-  const bottom = box(
-    around(CRADLE.bottomStopXMm, 8),
-    [CRADLE.bottomYMm - 8, CRADLE.bottomYMm],
-    [ROOT_Z_MM, GUARD_TOP_Z_MM],
-  );
-  return Solid.union([...pads, ...sides, bottom]);
+function scalePlate(): Solid {
+  const { halfWidth, y, thickness } = SCALE_PLATE_MM;
+  const plate = Shape.square([2 * halfWidth, y[1] - y[0]]).translate(-halfWidth, y[0]);
+  return alongZ(rounded(plate, 4), [BACK_Z_MM, BACK_Z_MM + thickness]);
+}
+
+/**
+ * Room for the body, lying corner to corner. It bevels the arms' ends where they meet the bed, which leaves space
+ * for a slicer's skirt on a 210 × 220 mm bed.
+ */
+function bedRoom(): Solid {
+  const diamond = (reachMm: number, z: Span): Solid => alongZ(disc(2 * reachMm, [0, 0], 4), z);
+  return Solid.hull([
+    diamond(146, [BACK_Z_MM, BACK_Z_MM + 1]),
+    diamond(149, [BACK_Z_MM + 3, GUARD_TOP_Z_MM + 1]),
+  ]);
 }
 
 /** In the bracket's frame. It prints on its back, so the bed gives the prongs a flat seat. */
 export function body(): Solid {
-  const slab = alongZ(rounded(polygon(FRONT_OUTLINE_MM), 6, 14), [BACK_Z_MM, BODY_FACE_Z_MM]);
-  return Solid.union([slab, phoneStops(), clampTrack(), withTwin(guardPost())])
+  return Solid.union([
+    alongZ(rounded(polygon(FRONT_OUTLINE_MM), 1, 3), [BACK_Z_MM, BODY_FACE_Z_MM]),
+    scalePlate(),
+    ...CRADLE.padsMm.map(pad),
+    ...CRADLE.sideStopYsMm.map(sideStop),
+    bottomStop(),
+    clampTrack(),
+    withTwin(guardPost()),
+  ])
+    .intersect(bedRoom())
     .subtract(boltWays())
     .subtract(withTwin(thumbDish()))
     .subtract(rimScale());

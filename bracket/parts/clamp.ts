@@ -1,20 +1,16 @@
-import { BODY_FACE_Z_MM, CRADLE, LEAN, PHONE_BACK_Z_MM, PHONE_RANGE } from '@/lib/bracket/dimensions';
-
 import {
-  alongX,
-  alongY,
-  alongZ,
-  around,
-  box,
-  disc,
-  fluted,
-  polygon,
-  type Shape,
-  type Solid,
-} from '../kernel';
-import { FIT_MM, HEX_SLOT_MM, hexagon, HOLE_MM, NUT_SLOT_MM, nutSlot, teardrop } from './fasteners';
+  BODY_FACE_Z_MM,
+  BOLT_HOLE_MM,
+  CRADLE,
+  LEAN,
+  PHONE_BACK_Z_MM,
+  PHONE_RANGE,
+} from '@/lib/bracket/dimensions';
 
-const STOP_TOP_Z_MM = PHONE_BACK_Z_MM + PHONE_RANGE.thicknessMm[1] + 1.4;
+import { alongX, alongY, alongZ, around, box, disc, fluted, polygon, type Shape, Solid } from '../kernel';
+import { FIT_MM, HEX_SLOT_MM, hexagon, NUT_SLOT_MM, nutSlot, teardrop } from './fasteners';
+
+const STOP_TOP_Z_MM = PHONE_BACK_Z_MM + PHONE_RANGE.thicknessMm[1] + 1.2;
 
 export const JAW_THICKNESS_MM = 8;
 const JAW_WIDTH_MM = 13;
@@ -35,7 +31,8 @@ const OPEN_JAW_X_MM = jawXMm(PHONE_RANGE.widthMm[1], PHONE_RANGE.thicknessMm[1])
 const SHUT_JAW_X_MM = jawXMm(PHONE_RANGE.widthMm[0], PHONE_RANGE.thicknessMm[0]);
 
 const WALL_X_MM = OPEN_JAW_X_MM + JAW_THICKNESS_MM;
-const WALL_MM = { thickness: 10, width: 24, nutInset: 1.4 } as const;
+const WALL_MM = { thickness: 10, width: 17, nutInset: 1.4 } as const;
+const TRACK_MM = { width: 26, floor: 1.5, corbel: 11 } as const;
 
 export const CLAMP_AXIS_Z_MM = BODY_FACE_Z_MM + 11.5;
 export const CLAMP_NUT_X_MM = WALL_X_MM + WALL_MM.nutInset;
@@ -70,7 +67,12 @@ function bandNotch(xMm: number): Solid {
 
 /** At its height in the bracket, with the foot of its face on the Z axis. */
 export function jaw(): Solid {
-  return alongY(leaningStop(JAW_THICKNESS_MM), around(0, JAW_WIDTH_MM))
+  const profile = leaningStop(JAW_THICKNESS_MM);
+  // A slicer lines this slit with walls, which carry the bolt's push across the hollow jaw to its face.
+  const core = profile.offset(-2);
+  const slit = alongY(core.add(core.translate(0, 3)), around(0, 0.8));
+  return alongY(profile, around(0, JAW_WIDTH_MM))
+    .subtract(slit)
     .add(alongX(dovetail(), [-TONGUE_MM.reach, JAW_THICKNESS_MM]))
     .subtract(bandNotch(JAW_THICKNESS_MM - 5));
 }
@@ -78,12 +80,14 @@ export function jaw(): Solid {
 /** The jaw's rails and the wall that holds the clamp's nut: part of the body. */
 export function clampTrack(): Solid {
   const railX = SHUT_JAW_X_MM - TONGUE_MM.reach - 1;
-  const rails = box([railX, WALL_X_MM + 1], around(0, 27), [
-    BODY_FACE_Z_MM - 1,
-    BODY_FACE_Z_MM + TONGUE_MM.height,
+  const wallEnd = WALL_X_MM + WALL_MM.thickness;
+  // Wider than the crossbar, so it grows out of it at a slope that needs no support.
+  const underside = BODY_FACE_Z_MM - TRACK_MM.floor;
+  const rails = Solid.hull([
+    box([railX, wallEnd], around(0, TRACK_MM.width), [underside, BODY_FACE_Z_MM + TONGUE_MM.height]),
+    box([railX, wallEnd], around(0, 10), [underside - TRACK_MM.corbel, underside]),
   ]);
   const channel = dovetail().translate(-FIT_MM, 0).add(dovetail().translate(FIT_MM, 0)).hull();
-  const wallEnd = WALL_X_MM + WALL_MM.thickness;
   const onAxis = (shape: Shape): Shape => shape.translate(0, CLAMP_AXIS_Z_MM);
   const wall = box([WALL_X_MM, wallEnd], around(0, WALL_MM.width), [BODY_FACE_Z_MM - 1, STOP_TOP_Z_MM])
     .subtract(alongX(onAxis(teardrop()), [WALL_X_MM - 1, wallEnd + 1]))
@@ -97,7 +101,7 @@ export function clampTrack(): Solid {
 
 /** Small on purpose: fingers cannot turn it hard enough to hurt a phone. */
 export function knob(): Solid {
-  return alongZ(fluted(KNOB_MM.diameter, 8).subtract(disc(HOLE_MM)), [0, KNOB_MM.height]).subtract(
+  return alongZ(fluted(KNOB_MM.diameter, 8).subtract(disc(BOLT_HOLE_MM)), [0, KNOB_MM.height]).subtract(
     alongZ(hexagon(HEX_SLOT_MM), [KNOB_MM.floor, KNOB_MM.height + 1]),
   );
 }

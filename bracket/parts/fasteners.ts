@@ -1,3 +1,5 @@
+import { BOLT_HOLE_MM } from '@/lib/bracket/dimensions';
+
 import { alongZ, disc, polygon, type Shape, type Solid } from '../kernel';
 
 /** ISO 4017 bolts and ISO 4032 nuts. */
@@ -6,7 +8,9 @@ export const M5_MM = { shank: 5, acrossFlats: 8, headHeight: 3.5, nutHeight: 4.7
 /** Added to every hole and slot, since they print undersize. */
 export const FIT_MM = 0.4;
 
-export const HOLE_MM = M5_MM.shank + FIT_MM;
+/** Plastic under a prong's bolt head or nut. This thin, it prints solid, so tightening squeezes no infill. */
+export const SEAT_MM = 2.4;
+
 export const HEX_SLOT_MM = M5_MM.acrossFlats + FIT_MM;
 export const NUT_SLOT_MM = M5_MM.nutHeight + FIT_MM;
 
@@ -23,9 +27,9 @@ export function teardrop(): Shape {
   const peak = polygon([
     [-1, 0],
     [1, 0],
-    [0, HOLE_MM * 0.85],
+    [0, BOLT_HOLE_MM * 0.85],
   ]);
-  return disc(HOLE_MM).add(peak).hull();
+  return disc(BOLT_HOLE_MM).add(peak).hull();
 }
 
 /** Its head stands on Z = 0 and its shank hangs below. */

@@ -1,10 +1,7 @@
-import { PRONG } from '@/lib/bracket/dimensions';
+import { BOLT_HOLE_MM, PRONG } from '@/lib/bracket/dimensions';
 
 import { alongZ, disc, fluted, Solid, turned } from '../kernel';
-import { HOLE_MM, NUT_SLOT_MM, nutSlot } from './fasteners';
-
-/** Plastic between the seat and the nut. Only this much is squeezed, so tightening does not move the tip. */
-export const PRONG_NUT_SEAT_MM = 5;
+import { NUT_SLOT_MM, nutSlot, SEAT_MM } from './fasteners';
 
 const GRIP_MM = 11;
 const BOLT_HOLE_DEPTH_MM = 16;
@@ -14,10 +11,10 @@ const FLANGE_MM = 1.6;
 
 /** The nut slides in from the side. Its roof is pitched, since a flat one with a hole in it would need support. */
 function nutPocket(): Solid {
-  const eaves = PRONG_NUT_SEAT_MM + NUT_SLOT_MM;
+  const eaves = SEAT_MM + NUT_SLOT_MM;
   const length = PRONG.baseDiameterMm;
   const ridge = eaves + ROOF_RISE_MM;
-  return Solid.hull([alongZ(nutSlot(length), [PRONG_NUT_SEAT_MM, eaves]), [0, 0, ridge], [0, length, ridge]]);
+  return Solid.hull([alongZ(nutSlot(length), [SEAT_MM, eaves]), [0, 0, ridge], [0, length, ridge]]);
 }
 
 /** A thumb nut with a slim flat tip. It stands on its seat, so the three tips end on the same layer. */
@@ -34,6 +31,8 @@ export function prong(): Solid {
   const flutes = disc(baseDiameterMm + 4).subtract(fluted(baseDiameterMm + 0.2, 8));
   return cone
     .subtract(alongZ(flutes, [FLANGE_MM, standOffMm]))
-    .subtract(Solid.hull([alongZ(disc(HOLE_MM), [-1, BOLT_HOLE_DEPTH_MM]), [0, 0, BOLT_HOLE_DEPTH_MM + 3.4]]))
+    .subtract(
+      Solid.hull([alongZ(disc(BOLT_HOLE_MM), [-1, BOLT_HOLE_DEPTH_MM]), [0, 0, BOLT_HOLE_DEPTH_MM + 3.4]]),
+    )
     .subtract(nutPocket());
 }

@@ -1,16 +1,24 @@
 import { palette } from '@/constants/tokens';
-import { PRONG, riseAtMarkMm, type ProngMark, type RimInches, USUAL_MARK } from '@/lib/bracket/dimensions';
+import { BED_IDS, type BedId, BEDS } from '@/lib/bracket/beds';
+import {
+  crownRadiusMm,
+  PRONG,
+  riseAtMarkMm,
+  type ProngMark,
+  type RimInches,
+  USUAL_MARK,
+} from '@/lib/bracket/dimensions';
+import { hubDepthMm } from '@/lib/bracket/grip';
 import { PART_IDS } from '@/lib/bracket/parts';
-import { PRINTER_MM } from '@/lib/bracket/print-settings';
 import { UNIT_Y, UNIT_Z } from '@/lib/inertial/vector';
 
-import { assemble, type Assembly, fittedWedge } from '../assembly';
+import { assemble, assembleBoltedBody, type Assembly, fittedWedge } from '../assembly';
 import { alongZ, around, box, disc, Solid } from '../kernel';
 import { phone, USUAL_PHONE } from '../models/phone';
-import { crownRadiusMm, hubYMm, wheel } from '../models/wheel';
-import { nut } from '../parts/fasteners';
-import { PRONG_NUT_SEAT_MM } from '../parts/prong';
+import { SIGHT_LINE, wheel } from '../models/wheel';
+import { nut, SEAT_MM } from '../parts/fasteners';
 import { rimScale } from '../parts/rim-scale';
+import { testPiece } from '../parts/test-piece';
 import { plateSolids, PRINTED } from '../printed';
 import type { Painted, Scene } from './render';
 
@@ -50,8 +58,8 @@ function paintedPhone(): Painted[] {
 
 function onWheel(rim: RimInches, mark: ProngMark, view: Pick<Scene, 'eye' | 'fill'>): Scene {
   const riseMm = riseAtMarkMm(mark);
-  const hubY = hubYMm(rim, riseMm);
-  const { lip, tire, spokes } = wheel(rim, hubY);
+  const hubY = -hubDepthMm(rim, riseMm);
+  const { lip, tire, spokes } = wheel(rim, [0, hubY]);
   const spoke = box(around(0, 26), [0, crownRadiusMm(rim)], [-40, 40]);
   const star = Solid.union(Array.from({ length: 10 }, (_, index) => spoke.rotate(0, 0, 18 + 36 * index)));
   return {
@@ -84,17 +92,52 @@ const onBench = (pieces: Painted[], eye: Scene['eye'], backdrop: Painted[] = [])
   up: eye[2] > 0 ? UNIT_Z : [0, 0, -1],
 });
 
+function onBeds(bed: BedId): Scene {
+  const { plates, sizeMm } = BEDS[bed];
+  const pieces = plates.flatMap((plate, index) =>
+    [
+      ...paint(PLASTIC, ...plateSolids(plate)),
+      ...paint(BED, box([0, sizeMm[0]], [0, sizeMm[1]], [-3, 0])),
+    ].map(([solid, colour]): Painted => [solid.translate(index * (sizeMm[0] + 15), 0, 0), colour]),
+  );
+  return onBench(pieces, [0.25, -1, 1.15]);
+}
+
+function boltingArms(): Scene {
+  const { pieces, bolts, nuts } = assembleBoltedBody();
+  const [hub, ...arms] = pieces;
+  return onBench(
+    [
+      [hub, FITTED],
+      ...paint(PLASTIC, ...moved(arms, 0, 34, 0)),
+      ...paint(STEEL, ...moved(bolts, 0, 88, 0), ...moved(nuts, 0, -7, 0)),
+    ],
+    [0.1, -0.45, 1],
+  );
+}
+
+/** The centre tip, as it looks to someone who leans to the side. */
+function sight(): Scene {
+  const { backdrop = [], ...view } = onWheel(17, USUAL_MARK, { eye: SIGHT_LINE, fill: 0.26 });
+  const others = [...whole(usual, FITTED).filter(([solid]) => solid !== usual.prongs[1]), ...paintedPhone()];
+  return { ...view, pieces: [[usual.prongs[1], PLASTIC]], backdrop: [...others, ...backdrop] };
+}
+
 /** The pictures that the app ships, by file name. */
 export const WIDE_SCENES: Record<string, Scene> = {
   'on-wheel': onWheel(17, USUAL_MARK, { eye: [-0.62, -0.2, 1], fill: 0.86 }),
-  plate: onBench(
-    [...paint(PLASTIC, ...plateSolids()), [box([0, PRINTER_MM.bed], [0, PRINTER_MM.bed], [-3, 0]), BED]],
-    [0.25, -1, 1.15],
+  ...Object.fromEntries(BED_IDS.map((bed) => [bed, onBeds(bed)])),
+  'step-test': onBench(
+    [...paint(PLASTIC, testPiece(), usual.jaw), ...paint(STEEL, usual.clampBolt, usual.wallNut)],
+    [0.25, -1, 0.75],
+    paintedPhone(),
   ),
+  'step-arms': boltingArms(),
+  'step-sight': sight(),
   'step-nuts': onBench(
     [
       ...paint(PLASTIC, ...[-32, 0, 32].map((x) => PRINTED.prong.rotate(0, 0, 180).translate(x, 0, 0))),
-      ...paint(STEEL, ...[-32, 0, 32].map((x) => nut().translate(x, -21, PRONG_NUT_SEAT_MM))),
+      ...paint(STEEL, ...[-32, 0, 32].map((x) => nut().translate(x, -21, SEAT_MM))),
     ],
     [0.45, -1, 0.5],
   ),
@@ -102,7 +145,7 @@ export const WIDE_SCENES: Record<string, Scene> = {
     [
       [usual.body, FITTED],
       ...paint(PLASTIC, ...moved(usual.prongs, 0, 0, -42)),
-      ...paint(STEEL, ...moved(usual.prongBolts, 0, 0, 56)),
+      ...paint(STEEL, ...moved(usual.prongBolts, 0, 0, 74)),
     ],
     [0.12, 1, 0.42],
   ),
@@ -146,7 +189,7 @@ export const WIDE_SCENES: Record<string, Scene> = {
 export const PART_SCENES: Record<string, Scene> = Object.fromEntries(
   PART_IDS.map((id) => [
     id,
-    onBench(paint(PLASTIC, PRINTED[id]), id === 'body' ? [0.3, -1, 1.3] : [-0.6, -1, 0.75]),
+    onBench(paint(PLASTIC, PRINTED[id]), /body|hub|arm|test/.test(id) ? [0.3, -1, 1.3] : [-0.6, -1, 0.75]),
   ]),
 );
 

@@ -1,20 +1,52 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { formatMark } from '@/lib/bracket/words';
+import { gripAt, HAND_MM, settingFor } from '@/lib/bracket/grip';
+import { formatRims } from '@/lib/bracket/rims';
+import { formatSetting, gripAdvice } from '@/lib/bracket/words';
+import { drilledFor, moveProng, prongSetting, riseInUseMm } from '@/state/bracket';
 import { useData } from '@/state/store';
+import { useVehicle } from '@/state/vehicles';
 
+import { Button } from './button';
 import { LinkRow } from './link-row';
+import { Notice } from './notice';
 
-/** The rim size that the app takes the bracket to be set for. */
-export function ProngMarkRow(): ReactElement {
-  const mark = useData((data) => data.settings.prongMark);
+/** How the app takes the bracket to be set. Given a vehicle, it asks for that vehicle's setting where that is better. */
+export function ProngMarkRow({ vehicleId }: { vehicleId?: string }): ReactElement {
+  const settings = useData((data) => data.settings);
+  const rims = useVehicle(vehicleId)?.rims;
+  const drilled = drilledFor(settings);
+  const grip = rims && gripAt(riseInUseMm(settings), rims);
+  const wanted = rims && !drilled && settingFor(rims);
+  const open = (): void => router.push({ pathname: '/get-bracket/rim-size', params: { vehicleId } });
+
+  if (grip && wanted && grip.toleranceMm < Math.min(wanted.toleranceMm, HAND_MM.easy)) {
+    return (
+      <Notice
+        tone="caution"
+        title={`Set the center prong ${formatSetting(wanted)}`}
+        message={`For ${formatRims(rims)}. It is now ${formatSetting(prongSetting(settings))}.`}
+      >
+        <Button label="I have set it" icon="check" kind="outline" onPress={() => moveProng(wanted)} />
+        <Button label="Show me how" kind="outline" onPress={open} />
+      </Notice>
+    );
+  }
+
+  const unknownRims = drilled
+    ? 'Its prongs are glued, for that size only.'
+    : `Give ${vehicleId ? 'this vehicle’s' : 'a'} rim size to get its setting.`;
   return (
     <LinkRow
       icon="disc"
-      title={`Bracket set for ${formatMark(mark)} rims`}
-      detail="Another size? Move the center prong."
-      onPress={() => router.push('/get-bracket/rim-size')}
+      title={
+        drilled
+          ? `Plywood bracket for ${formatRims(drilled)}`
+          : `Center prong ${formatSetting(prongSetting(settings))}`
+      }
+      detail={grip ? `Right for ${formatRims(rims)}. ${gripAdvice(grip)}` : unknownRims}
+      onPress={open}
     />
   );
 }

@@ -1,50 +1,66 @@
 /* eslint-disable @typescript-eslint/no-require-imports -- Metro bundles an asset by its require call */
 import { zipSync } from 'fflate';
 
-import type { RimInches } from '@/lib/bracket/dimensions';
-import { orderSheetPdf } from '@/lib/bracket/order-sheet';
-import { PART_IDS, type PartId, PLATE_FILE, stlFileName } from '@/lib/bracket/parts';
-import { templatePdf } from '@/lib/bracket/template';
+import { ORDER_PLATES, orderSheetPdf } from '@/lib/bracket/order-sheet';
+import { type PartId, partsOn, type PlateFile, stlFileName } from '@/lib/bracket/parts';
+import type { Rims } from '@/lib/bracket/rims';
+import { plansPdf } from '@/lib/bracket/template';
 import type { Paper } from '@/lib/paper';
 
 import { readAsset, shareFile } from './files';
 
-const PLATE_ASSET: number = require('../../assets/bracket/bracket.3mf');
+const PLATE_ASSETS: Record<PlateFile, number> = {
+  'bracket-220x220.3mf': require('../../assets/bracket/bracket-220x220.3mf'),
+  'bracket-250x210.3mf': require('../../assets/bracket/bracket-250x210.3mf'),
+  'bracket-180-hub.3mf': require('../../assets/bracket/bracket-180-hub.3mf'),
+  'bracket-180-arms.3mf': require('../../assets/bracket/bracket-180-arms.3mf'),
+  'cradle-test.3mf': require('../../assets/bracket/cradle-test.3mf'),
+};
 const STL_ASSETS: Record<PartId, number> = {
-  body: require('../../assets/bracket/body-x1.stl'),
+  'body-220x220': require('../../assets/bracket/body-220x220-x1.stl'),
+  'body-250x210': require('../../assets/bracket/body-250x210-x1.stl'),
+  hub: require('../../assets/bracket/hub-x1.stl'),
+  'left-arm': require('../../assets/bracket/left-arm-x1.stl'),
+  'right-arm': require('../../assets/bracket/right-arm-x1.stl'),
   jaw: require('../../assets/bracket/jaw-x1.stl'),
   knob: require('../../assets/bracket/knob-x1.stl'),
   prong: require('../../assets/bracket/prong-x3.stl'),
   wedge: require('../../assets/bracket/wedge-x1.stl'),
+  'test-piece': require('../../assets/bracket/test-piece-x1.stl'),
 };
 
-async function stlFiles(): Promise<Record<string, Uint8Array>> {
-  const entries = PART_IDS.map(async (id) => [stlFileName(id), await readAsset(STL_ASSETS[id])]);
-  return Object.fromEntries(await Promise.all(entries));
-}
+type NamedAsset = [name: string, asset: number];
+
+const stlAssets = (plates: readonly PlateFile[]): NamedAsset[] =>
+  partsOn(plates).map((id) => [stlFileName(id), STL_ASSETS[id]]);
 
 /** Stored, not compressed: the files are small, and deflating them would hold up a phone's screen. */
-function shareZip(name: string, files: Record<string, Uint8Array>): Promise<void> {
-  return shareFile({ name, mimeType: 'application/zip', content: zipSync(files, { level: 0 }) });
+async function shareZip(
+  name: string,
+  assets: NamedAsset[],
+  made: Record<string, Uint8Array> = {},
+): Promise<void> {
+  const read = await Promise.all(assets.map(async ([file, asset]) => [file, await readAsset(asset)]));
+  const content = zipSync({ ...made, ...Object.fromEntries(read) }, { level: 0 });
+  await shareFile({ name, mimeType: 'application/zip', content });
 }
 
-export async function sharePlate(): Promise<void> {
-  await shareFile({ name: PLATE_FILE, mimeType: 'model/3mf', content: await readAsset(PLATE_ASSET) });
+export async function sharePlate(name: PlateFile): Promise<void> {
+  await shareFile({ name, mimeType: 'model/3mf', content: await readAsset(PLATE_ASSETS[name]) });
 }
 
-export async function shareStlFiles(): Promise<void> {
-  await shareZip('bracket-stl.zip', await stlFiles());
-}
+export const shareStlFiles = (plates: readonly PlateFile[]): Promise<void> =>
+  shareZip('bracket-stl.zip', stlAssets(plates));
 
-export async function shareOrderPack(paper: Paper): Promise<void> {
-  await shareZip('bracket-order-pack.zip', {
+export function shareOrderPack(paper: Paper): Promise<void> {
+  const plates = ORDER_PLATES.map((plate): NamedAsset => [plate, PLATE_ASSETS[plate]]);
+  return shareZip('bracket-order-pack.zip', [...plates, ...stlAssets([ORDER_PLATES[0]])], {
     'order-sheet.pdf': orderSheetPdf(paper),
-    [PLATE_FILE]: await readAsset(PLATE_ASSET),
-    ...(await stlFiles()),
   });
 }
 
-export function shareTemplate(rim: RimInches, paper: Paper): Promise<void> {
-  const name = `bracket-template-${rim}in-${paper}.pdf`;
-  return shareFile({ name, mimeType: 'application/pdf', content: templatePdf(rim, paper) });
+export function sharePlans(rims: Rims, paper: Paper): Promise<void> {
+  const sizes = [...new Set([rims.front, rims.rear])].join('-');
+  const name = `bracket-plans-${sizes}in-${paper}.pdf`;
+  return shareFile({ name, mimeType: 'application/pdf', content: plansPdf(rims, paper) });
 }

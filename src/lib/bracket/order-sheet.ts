@@ -1,60 +1,66 @@
-import { type Paper, PAPERS } from '@/lib/paper';
+import type { Paper } from '@/lib/paper';
 
-import { PRONG } from './dimensions';
-import { label, type Mark, placed } from './drawing/marks';
+import { BEDS } from './beds';
+import { BODY, BODY_BOUNDS_MM, BOLT_HOLE_MM, CRADLE, PRONG } from './dimensions';
 import { drawingPdf } from './drawing/pdf';
+import { TextSheets } from './drawing/text-sheets';
 import { printedBodyMarks } from './drawing/views';
-import { HARDWARE, PART_IDS, PARTS, PLATE_FILE, stlFileName } from './parts';
-import { PRINT_SETTING_ROWS, PRINTER_MM } from './print-settings';
+import { hardwareRows, PARTS, partsOn, stlFileName } from './parts';
+import { PRINT_SETTING_ROWS } from './print-settings';
 import sliced from './sliced.json';
 import { formatDuration } from './words';
 
 type Row = readonly [string, string];
 
+const BEDS_OFFERED = [BEDS.square, BEDS.wide];
+
+/** A shop is asked for the one-piece body, and prints whichever layout suits its bed. */
+export const ORDER_PLATES = BEDS_OFFERED.flatMap(({ plates }) => plates);
+
+const { left, right, bottom, top } = BODY_BOUNDS_MM;
+
 export const PRINT_TOLERANCE_ROWS: readonly Row[] = [
+  ['Body overall', `${right - left} × ${top - bottom} × ${BODY.thicknessMm + CRADLE.guardHeightMm} ± 1 mm`],
   ['Outer prong holes apart', `${PRONG.spanMm} ± 1 mm`],
   ['Prong height', `${PRONG.standOffMm} ± 0.2 mm`],
   ['Prong tips flat within', '0.05 mm'],
   ['Back of the body flat within', '0.5 mm'],
-  ['Holes and slots', '± 0.2 mm'],
+  ['Holes and center slot', `${BOLT_HOLE_MM} ± 0.2 mm`],
 ];
+
+const { grams, minutes } = sliced.beds.square.bracket;
 
 const SECTIONS: readonly (readonly [string, readonly Row[]])[] = [
   [
     'Print one set, lying as in the files (units: mm)',
     [
-      [PLATE_FILE, `Every part on one ${PRINTER_MM.bed} × ${PRINTER_MM.bed} mm bed. Or, part by part:`],
-      ...PART_IDS.map((id): Row => [stlFileName(id), `${PARTS[id].count} × ${PARTS[id].name}`]),
-      [
-        'Filament and time',
-        `${Math.round(sliced.plate.grams)} g, ${formatDuration(sliced.plate.minutes)} by ${sliced.plate.slicer}`,
-      ],
+      ...BEDS_OFFERED.map(({ plates, sizeMm }, index): Row => [
+        plates[0],
+        `${index === 0 ? 'Either this' : 'Or this'}: every part, on a ${sizeMm.join(' × ')} mm bed`,
+      ]),
+      ...partsOn(BEDS.square.plates).map((id): Row => [
+        stlFileName(id),
+        `Or part by part: ${PARTS[id].count} × ${PARTS[id].name}`,
+      ]),
+      ['Filament and time', `${grams} g, ${formatDuration(minutes)} by ${sliced.slicer}`],
     ],
   ],
   ['Material and settings (FDM)', PRINT_SETTING_ROWS],
   ['Tolerances', PRINT_TOLERANCE_ROWS],
-  ['Hardware, not printed', HARDWARE.map(({ name, count }): Row => [name, `${count}`])],
+  ['Hardware, not printed', hardwareRows(false)],
 ];
-
-const MARGIN_MM = 18;
-const LINE_MM = 5.2;
 
 /** One page that tells any print shop what to make. */
 export function orderSheetPdf(paper: Paper): Uint8Array {
-  const { widthMm, heightMm } = PAPERS[paper];
-  let y = heightMm - MARGIN_MM - 2;
-  const marks: Mark[] = [
-    label([MARGIN_MM, y], 'Wheel alignment bracket: order sheet', 6),
-    ...placed(printedBodyMarks(9), [widthMm / 2 - 5, y - 42], 0.4),
-  ];
-  y -= 72;
+  const sheet = new TextSheets(paper);
+  sheet.title('Wheel alignment bracket: order sheet');
+  sheet.drawing(
+    { marks: printedBodyMarks(9), leftMm: -220, bottomMm: -78, widthMm: 440, heightMm: 182 },
+    0.38,
+  );
   for (const [title, rows] of SECTIONS) {
-    y -= 1.7 * LINE_MM;
-    marks.push(label([MARGIN_MM, y], title, 4.4));
-    for (const [name, value] of rows) {
-      y -= LINE_MM;
-      marks.push(label([MARGIN_MM, y], name, 3.4), label([MARGIN_MM + 66, y], value, 3.4));
-    }
+    sheet.heading(title, rows.length);
+    sheet.rows(rows);
   }
-  return drawingPdf([marks], paper);
+  return drawingPdf(sheet.pages, paper);
 }

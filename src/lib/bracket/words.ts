@@ -1,6 +1,7 @@
 import { inchesToMm } from '@/lib/alignment/angle';
 
-import type { ProngMark } from './dimensions';
+import type { Grip, ProngSetting } from './grip';
+import { formatRims, type Rims } from './rims';
 
 export interface Step {
   title: string;
@@ -17,7 +18,17 @@ export function formatInches(mm: number): string {
 
 export const formatBothUnits = (mm: number): string => `${formatMm(mm)} (${formatInches(mm)})`;
 
-export const formatMark = (mark: ProngMark): string => `${mark.replace('-', '–')} in`;
+/** To follow "the center prong". */
+export function formatSetting({ mark, offsetMm }: ProngSetting): string {
+  const place = offsetMm === 0 ? 'at' : `${formatMm(Math.abs(offsetMm))} ${offsetMm > 0 ? 'above' : 'below'}`;
+  return `${place} the ${mark.replace('-', '–')} line`;
+}
+
+export const gripAdvice = ({ overhangMm }: Pick<Grip, 'overhangMm'>): string =>
+  `Slide up until the first tip is ${overhangMm === 0 ? 'level with' : `${formatMm(overhangMm)} past`} the lip’s outer edge.`;
+
+export const noSettingMessage = (rims: Rims): string =>
+  `No one setting puts all three tips on the lip of both ${formatRims(rims)}, and the prong may not move during a lap.`;
 
 export const formatDuration = (minutes: number): string =>
-  `${Math.floor(minutes / 60)} h ${minutes % 60} min`;
+  `${minutes < 60 ? '' : `${Math.floor(minutes / 60)} h `}${minutes % 60} min`;

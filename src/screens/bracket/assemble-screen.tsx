@@ -1,14 +1,26 @@
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/button';
 import { Page } from '@/components/page';
 import { BOLT_LENGTH_MM } from '@/lib/bracket/parts';
+import { adoptBracket, prongSetting } from '@/state/bracket';
+import { useData } from '@/state/store';
 
-import { SET_PRONG_STEP } from './set-prong-step';
+import { setProngStep } from './set-prong-step';
 import { type PicturedStep, StepList } from './step-list';
+import { usingSteps } from './using-steps';
 
-const STEPS: PicturedStep[] = [
+const ARMS_STEP: PicturedStep = {
+  title: 'Bolt on the arms',
+  text: `Put a nut in each of the hub’s four pockets. Nest each arm in its V, and pass two ${BOLT_LENGTH_MM.joint} mm bolts through. Tighten until nothing moves, then a quarter turn more. They stay on for good.`,
+  picture: {
+    name: 'stepArms',
+    alt: 'The two arms beside the hub, with two bolts above each and four nuts below',
+  },
+};
+
+const BUILDING_STEPS: PicturedStep[] = [
   {
     title: 'Put a nut in each prong',
     text: 'Slide it into the slot until it lines up with the hole. Trim any blob off the flat tip.',
@@ -16,7 +28,7 @@ const STEPS: PicturedStep[] = [
   },
   {
     title: 'Screw on the prongs',
-    text: `Drop the three ${BOLT_LENGTH_MM.prong} mm bolts in from the front, and turn a prong onto each from behind. Make the outer two as tight as fingers can: they stay on for good.`,
+    text: `Drop the three ${BOLT_LENGTH_MM.prong} mm bolts down their wells from the front, and turn a prong onto each from behind. Make the outer two as tight as fingers can: they stay on for good.`,
     picture: { name: 'stepProngs', alt: 'Three bolts above the body and three prongs below it' },
   },
   {
@@ -27,7 +39,9 @@ const STEPS: PicturedStep[] = [
       alt: 'The jaw left of its rails, a nut above the slotted block, and the bolt and knob at the right',
     },
   },
-  SET_PRONG_STEP,
+];
+
+const TRYING_STEPS: PicturedStep[] = [
   {
     title: 'Clamp the phone',
     text: 'Take off a soft case. Slide the phone down to the bottom stop, press it onto its three pads, and turn the knob until it is snug.',
@@ -38,29 +52,32 @@ const STEPS: PicturedStep[] = [
     text: 'Push it fully onto the center prong, thick end toward the 13 mark. It is for the last calibration hold only, so take it off again.',
     picture: { name: 'stepWedge', alt: 'The wedge clipped over the tip of the center prong' },
   },
-  {
-    title: 'Learn the grip',
-    text: 'Thumbs in the two dishes, fingers behind. Run a forefinger down each outer prong until you feel its tip level with the edge of the lip. Then press lightly with your thumbs, and the center prong seats itself.',
-    picture: {
-      name: 'stepGrip',
-      alt: 'An outer prong’s tip on the rim’s lip, with the thumb dish in front of it',
-    },
-  },
 ];
 
 export function AssembleScreen(): ReactElement {
+  // A shop prints the body whole, whatever printer the user has.
+  const isBought = useLocalSearchParams().body === 'whole';
+  const settings = useData((data) => data.settings);
+  const bolted = !isBought && settings.bracketFit.bed === 'small';
+  const setting = prongSetting(settings);
+
+  function check(): void {
+    adoptBracket('printed');
+    router.push({ pathname: '/get-bracket/check', params: { built: 'now' } });
+  }
+
   return (
-    <Page
-      eyebrow="Get a Bracket"
-      title="Assemble"
-      intro="Seven printed pieces, four bolts, five nuts and a band."
-    >
-      <StepList steps={STEPS} />
-      <Button
-        label="Next: check the bracket"
-        icon="arrow-right"
-        onPress={() => router.push('/get-bracket/check')}
+    <Page eyebrow="Get a Bracket" title="Assemble" intro="From printed parts to your first hold.">
+      <StepList
+        steps={[
+          ...(bolted ? [ARMS_STEP] : []),
+          ...BUILDING_STEPS,
+          setProngStep(setting),
+          ...TRYING_STEPS,
+          ...usingSteps({ overhangMm: 0 }, 'in the two dishes'),
+        ]}
       />
+      <Button label="Next: check the bracket" icon="arrow-right" onPress={check} />
     </Page>
   );
 }

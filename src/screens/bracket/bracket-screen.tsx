@@ -2,17 +2,21 @@ import { type Href, router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { AppText } from '@/components/app-text';
+import { Button } from '@/components/button';
 import { ChoiceCard } from '@/components/choice-card';
 import type { IconName } from '@/components/icon';
 import { LinkRow } from '@/components/link-row';
+import { Notice } from '@/components/notice';
 import { Page } from '@/components/page';
 import { ProngMarkRow } from '@/components/prong-mark-row';
 import { Section } from '@/components/section';
 import sliced from '@/lib/bracket/sliced.json';
 import { BRACKET_SHOP_URL } from '@/services/bracket-shop';
+import { bracketBlocker } from '@/state/bracket';
 import { useData } from '@/state/store';
 
 import { Facts } from './facts';
+import { FitRow } from './fit-row';
 import { Picture } from './picture';
 
 interface Route {
@@ -31,15 +35,19 @@ const ROUTES: Route[] = [
     icon: 'printer',
     tag: 'Free files',
     detail: 'One bracket for every rim from 13 to 22 in.',
-    facts: { Time: `${Math.round(sliced.plate.minutes / 60)} hours`, Cost: 'About $10', Tools: '3D printer' },
+    facts: {
+      Time: `${Math.round(sliced.beds.square.bracket.minutes / 60)} hours`,
+      Cost: 'About $10',
+      Tools: '3D printer',
+    },
   },
   {
     href: '/get-bracket/make',
     title: 'Make your own',
     icon: 'tool',
     tag: 'No printer',
-    detail: 'Plywood and dowel, for one rim size.',
-    facts: { Time: 'Overnight', Cost: 'About $20', Tools: 'Saw, drill' },
+    detail: 'Plywood and dowel, for one vehicle’s rims.',
+    facts: { Time: 'Two days', Cost: 'About $25', Tools: 'Saw, drill' },
   },
   {
     href: '/get-bracket/buy',
@@ -54,6 +62,8 @@ const ROUTES: Route[] = [
 ];
 
 export function BracketScreen(): ReactElement {
+  const settings = useData((data) => data.settings);
+  const failed = bracketBlocker(settings);
   // Someone who has calibrated has a bracket, and comes here to change its size.
   const hasBracket = useData((data) => data.calibration !== null);
   return (
@@ -62,7 +72,13 @@ export function BracketScreen(): ReactElement {
       title="Get a Bracket"
       intro="It holds the phone rigid, with three prongs on the rim’s lip."
     >
+      {failed && (
+        <Notice tone="bad" message={failed.message}>
+          <Button label="Check it again" kind="outline" onPress={() => router.push('/get-bracket/check')} />
+        </Notice>
+      )}
       {hasBracket && <ProngMarkRow />}
+      <FitRow />
       <Picture name="onWheel" alt="The bracket on top of a wheel, with a phone clamped upright in it" />
       {ROUTES.map(({ href, facts, ...card }) => (
         <ChoiceCard key={card.title} {...card} onPress={() => router.push(href)}>
@@ -78,7 +94,7 @@ export function BracketScreen(): ReactElement {
         <LinkRow
           icon="layers"
           title="Assemble the printed parts"
-          detail="Seven steps, in pictures."
+          detail="Step by step, in pictures."
           onPress={() => router.push('/get-bracket/assemble')}
         />
         <LinkRow

@@ -10,8 +10,10 @@ import { PRINT_TOLERANCE_ROWS } from '@/lib/bracket/order-sheet';
 import sliced from '@/lib/bracket/sliced.json';
 import { shareOrderPack } from '@/services/bracket-files';
 import { BRACKET_SHOP_URL, openShop } from '@/services/bracket-shop';
+import { followRoute } from '@/state/bracket';
 import { useData } from '@/state/store';
 
+import { FitRow } from './fit-row';
 import { HardwareSection } from './hardware-section';
 import { Picture } from './picture';
 import { StepList } from './step-list';
@@ -24,7 +26,7 @@ const ORDER_STEPS = [
   },
   {
     title: 'Ask for one set in PETG',
-    text: `That is about ${Math.round(sliced.plate.grams)} g, on an ordinary filament printer. Do not accept PLA or resin: they sag or crack.`,
+    text: `That is about ${sliced.beds.square.bracket.grams} g, on an ordinary filament printer. Do not accept PLA or resin: they sag or crack.`,
   },
 ];
 
@@ -50,7 +52,10 @@ function ShopButton(): ReactElement {
 
 export function BuyScreen(): ReactElement {
   const paper = useData((data) => data.settings.paper);
-  const [share, sharing] = useTask(() => shareOrderPack(paper), 'The order pack could not be shared');
+  const [share, sharing] = useTask(() => {
+    followRoute('printed');
+    return shareOrderPack(paper);
+  }, 'The order pack could not be shared');
   const hasShop = BRACKET_SHOP_URL !== '';
   return (
     <Page
@@ -62,7 +67,8 @@ export function BuyScreen(): ReactElement {
           : 'There is no bracket shop yet. Any 3D print shop can make one from the order pack.'
       }
     >
-      <Picture name="plate" alt="The printed parts that you order" />
+      <FitRow />
+      <Picture name="square" alt="The printed parts that you order" />
       {hasShop && <ShopButton />}
       <Button
         label="Share the order pack"
@@ -84,7 +90,7 @@ export function BuyScreen(): ReactElement {
       <Button
         label="Next: assemble"
         icon="arrow-right"
-        onPress={() => router.push('/get-bracket/assemble')}
+        onPress={() => router.push({ pathname: '/get-bracket/assemble', params: { body: 'whole' } })}
       />
     </Page>
   );

@@ -1,5 +1,5 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
@@ -7,67 +7,82 @@ import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { Notice } from '@/components/notice';
 import { Page } from '@/components/page';
+import { ProngMarkRow } from '@/components/prong-mark-row';
+import { RimsChoice } from '@/components/rims-choice';
 import { SegmentedChoice } from '@/components/segmented-choice';
 import { BRACKET_CHECKS } from '@/lib/bracket/checks';
-import { PRONG_MARKS } from '@/lib/bracket/dimensions';
-import { setProngMark, voidCalibration } from '@/state/gauge';
+import { goBack } from '@/services/go-back';
+import { adoptBracket, answerCheck, drilledFor } from '@/state/bracket';
 import { useData } from '@/state/store';
 
-import { MarkChoice } from './mark-choice';
+import { YesOrNo } from './yes-or-no';
 
-type Answer = 'yes' | 'no' | null;
+const KINDS = [
+  { value: 'printed', label: 'Printed' },
+  { value: 'plywood', label: 'Plywood' },
+] as const;
 
-const ANSWERS: { value: Answer; label: string }[] = [
-  { value: 'yes', label: 'Yes' },
-  { value: 'no', label: 'No' },
-];
+function calibrate(): void {
+  router.dismissTo('/');
+  router.push('/calibrate');
+}
 
+/** Every answer is kept as it is given, so that leaving cannot undo a failure. */
 export function CheckScreen(): ReactElement {
-  const madeFor = useLocalSearchParams().mark;
-  const savedMark = useData((data) => data.settings.prongMark);
-  const [mark, setMark] = useState(PRONG_MARKS.find((each) => each === madeFor) ?? savedMark);
-  const [answers, setAnswers] = useState<Answer[]>(BRACKET_CHECKS.map(() => null));
-  const passed = answers.filter((answer) => answer === 'yes').length;
-  const ready = passed === answers.length;
-
-  function calibrate(): void {
-    setProngMark(mark);
-    // The phone has just been clamped afresh, perhaps in another bracket.
-    voidCalibration();
-    router.dismissTo('/');
-    router.push('/calibrate');
-  }
+  const isJustBuilt = useLocalSearchParams().built !== undefined;
+  const settings = useData((data) => data.settings);
+  const isCalibrated = useData((data) => data.calibration !== null);
+  const drilled = drilledFor(settings);
+  const answers = settings.bracketChecks[settings.bracketKind];
+  const passed = BRACKET_CHECKS.filter(({ id }) => answers[id]).length;
+  const ready = passed === BRACKET_CHECKS.length;
+  const finish = isJustBuilt ? () => router.dismissTo('/') : goBack;
 
   return (
     <Page
       eyebrow="Get a Bracket"
       title="Check it"
-      intro="A bracket that moves gives wrong numbers. Six checks, then calibrate."
+      intro="A bracket that moves gives wrong numbers. After a No, it cannot measure until that is mended."
       footer={
         <>
           <AppText variant="label" tone={ready ? 'good' : 'muted'} centered aria-live="polite">
-            {passed} of {answers.length} checks passed
+            {passed} of {BRACKET_CHECKS.length} checks passed
           </AppText>
-          <Button label="Calibrate" icon="crosshair" disabled={!ready} onPress={calibrate} />
+          {isCalibrated ? (
+            <Button label="Done" icon="check" disabled={!ready} onPress={finish} />
+          ) : (
+            <Button label="Calibrate" icon="crosshair" disabled={!ready} onPress={calibrate} />
+          )}
         </>
       }
     >
-      <MarkChoice value={mark} onChange={setMark} />
-      {BRACKET_CHECKS.map(({ title, question, how, remedy }, index) => (
-        <Card key={question}>
+      <SegmentedChoice
+        label="The bracket that you use"
+        options={KINDS}
+        value={settings.bracketKind}
+        onChange={(kind) => adoptBracket(kind)}
+      />
+      {drilled ? (
+        <RimsChoice value={drilled} onChange={(rims) => adoptBracket('plywood', rims)} />
+      ) : (
+        <ProngMarkRow />
+      )}
+      {BRACKET_CHECKS.map((check) => (
+        <Card key={check.id}>
           <View>
             <AppText variant="heading" role="heading" aria-level={2}>
-              {title}
+              {check.title}
             </AppText>
-            <AppText>{how}</AppText>
+            <AppText>{check.how}</AppText>
           </View>
-          <SegmentedChoice
-            label={question}
-            options={ANSWERS}
-            value={answers[index]}
-            onChange={(answer) => setAnswers((all) => all.map((old, at) => (at === index ? answer : old)))}
+          <YesOrNo
+            question={check.question}
+            answer={answers[check.id] ?? null}
+            onAnswer={(answer) => answerCheck(check, answer)}
           />
-          {answers[index] === 'no' && <Notice tone="caution" title="Fix this first" message={remedy} />}
+          {answers[check.id] === false && (
+            <Notice tone="caution" title="Fix this first" message={check.remedy} />
+          )}
         </Card>
       ))}
     </Page>

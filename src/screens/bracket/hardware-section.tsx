@@ -1,17 +1,17 @@
 import type { ReactElement } from 'react';
 
 import { Section } from '@/components/section';
-import { HARDWARE } from '@/lib/bracket/parts';
+import { hardwareRows } from '@/lib/bracket/parts';
 
 import { ValueCard } from './value-card';
 
-export function HardwareSection(): ReactElement {
+export function HardwareSection({ bolted = false }: { bolted?: boolean }): ReactElement {
   return (
     <Section
       title="Hardware"
-      detail="From any hardware store. The parts hold the bolts and nuts, so fingers do the rest."
+      detail={`From any hardware store. ${bolted ? 'The arms need an 8 mm wrench.' : 'Fingers are the only tool.'}`}
     >
-      <ValueCard rows={HARDWARE.map(({ name, count }) => [name, `× ${count}`])} />
+      <ValueCard rows={hardwareRows(bolted)} />
     </Section>
   );
 }

@@ -4,73 +4,65 @@ import type { ReactElement } from 'react';
 import { AppText } from '@/components/app-text';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
+import { Notice } from '@/components/notice';
 import { Page } from '@/components/page';
 import { PaperPicker } from '@/components/paper-picker';
+import { RimsChoice } from '@/components/rims-choice';
 import { Section } from '@/components/section';
-import { SegmentedChoice } from '@/components/segmented-choice';
 import { useTask } from '@/hooks/use-task';
-import { markForRim, PRONG, RIM_SIZES, WEDGE } from '@/lib/bracket/dimensions';
+import { PRONG, WEDGE } from '@/lib/bracket/dimensions';
 import { handmadeClampDrawing, handmadeDrawing, handmadeWedgeDrawing } from '@/lib/bracket/drawing/views';
-import {
-  CUT_LIST,
-  handmadeRiseMm,
-  MAKING_STEPS,
-  MATERIALS,
-  requirements,
-  TOOLS,
-  WEDGE_STEPS,
-} from '@/lib/bracket/handmade';
-import { shareTemplate } from '@/services/bracket-files';
-import { updateSettings } from '@/state/settings';
+import { gripAt, settingFor } from '@/lib/bracket/grip';
+import { handmadeRiseMm } from '@/lib/bracket/handmade';
+import { requirements } from '@/lib/bracket/handmade-requirements';
+import { CUT_LIST, MAKING_STEPS, MATERIALS, TOOLS, WEDGE_STEPS } from '@/lib/bracket/handmade-steps';
+import { formatRims, type Rims } from '@/lib/bracket/rims';
+import { noSettingMessage } from '@/lib/bracket/words';
+import { sharePlans } from '@/services/bracket-files';
+import { adoptBracket, followRoute, plannedRims, planRims } from '@/state/bracket';
 import { useData } from '@/state/store';
 
 import { DrawingView } from './drawing-view';
+import { FitRow } from './fit-row';
 import { RequirementCard } from './requirement-card';
 import { StepList } from './step-list';
+import { usingSteps } from './using-steps';
 import { ValueCard } from './value-card';
 
-const RIM_OPTIONS = RIM_SIZES.map((rim) => ({ value: rim, label: String(rim) }));
+function Plans({ rims }: { rims: Rims }): ReactElement {
+  const paper = useData((data) => data.settings.paper);
+  const [share, sharing] = useTask(() => {
+    followRoute('plywood');
+    return sharePlans(rims, paper);
+  }, 'The plans could not be shared');
 
-export function MakeScreen(): ReactElement {
-  const { rimSizeIn, paper } = useData((data) => data.settings);
-  const rim = RIM_SIZES.find((size) => size === rimSizeIn) ?? 17;
-  const [share, sharing] = useTask(() => shareTemplate(rim, paper), 'The template could not be shared');
+  function check(): void {
+    adoptBracket('plywood', rims);
+    router.push({ pathname: '/get-bracket/check', params: { built: 'now' } });
+  }
+
   return (
-    <Page
-      eyebrow="Get a Bracket"
-      title="Make your own"
-      intro="A plywood board and nine dowels. It fits the one rim size that you drill it for."
-    >
-      <SegmentedChoice
-        label="Rim size in inches (after the R on the tire)"
-        options={RIM_OPTIONS}
-        value={rim}
-        onChange={(size) => updateSettings({ rimSizeIn: size })}
-      />
-
+    <>
       <Section
         title="Drawing"
         detail="In mm, from the front and from below. The dowels are prongs (A), pads (B) and posts (C)."
       >
         <DrawingView
-          drawing={handmadeDrawing(rim)}
-          alt={`The board, with its outer prongs ${PRONG.spanMm} mm apart and its center prong ${handmadeRiseMm(rim)} mm above them`}
+          drawing={handmadeDrawing(rims)}
+          alt={`The board, with its outer prongs ${PRONG.spanMm} mm apart and its center prong ${handmadeRiseMm(rims)} mm above them`}
         />
       </Section>
 
       <Section
-        title="Drilling template"
-        detail="Full size, on two sheets. Print at 100% and check the scale bar."
+        title="Plans for the workshop"
+        detail="A full-size template, the cut list and the steps. Print at 100%."
       >
         <PaperPicker />
-        <Button label="Share or save the template" icon="share" busy={sharing} onPress={share} />
+        <Button label="Share or save the plans" icon="share" busy={sharing} onPress={share} />
       </Section>
 
-      <Section
-        title="What must be right"
-        detail={`For ${rim} in rims. Lips differ: hold the taped template to your wheel before you drill.`}
-      >
-        {requirements(rim).map((requirement) => (
+      <Section title="What must be right" detail={`For ${formatRims(rims)}.`}>
+        {requirements(rims).map((requirement) => (
           <RequirementCard key={requirement.name} {...requirement} />
         ))}
       </Section>
@@ -84,15 +76,15 @@ export function MakeScreen(): ReactElement {
       </Section>
 
       <Section title="Cut list">
-        <ValueCard rows={CUT_LIST.map(({ piece, size }) => [piece, size])} />
+        <ValueCard rows={CUT_LIST} />
       </Section>
 
       <Section title="Steps">
-        <StepList steps={MAKING_STEPS} />
         <DrawingView
           drawing={handmadeClampDrawing()}
-          alt="The phone on its pads, with the beveled fence and clamp leaning over its two edges"
+          alt="The phone on its pads, between the beveled fence and a loose jaw. A bolt through the fixed block pushes the jaw"
         />
+        <StepList steps={MAKING_STEPS} />
       </Section>
 
       <Section title="The wedge" detail="For the last calibration hold. Seen in section, in mm.">
@@ -103,11 +95,31 @@ export function MakeScreen(): ReactElement {
         <StepList steps={WEDGE_STEPS} />
       </Section>
 
-      <Button
-        label="Next: check the bracket"
-        icon="arrow-right"
-        onPress={() => router.push({ pathname: '/get-bracket/check', params: { mark: markForRim(rim) } })}
-      />
+      <Section title="Using it">
+        <StepList steps={usingSteps(gripAt(handmadeRiseMm(rims), rims), 'on the two ringed spots')} />
+      </Section>
+
+      <Button label="Next: check the bracket" icon="arrow-right" onPress={check} />
+    </>
+  );
+}
+
+function chooseRims(rims: Rims): void {
+  planRims(rims);
+  followRoute('plywood');
+}
+
+export function MakeScreen(): ReactElement {
+  const rims = plannedRims(useData((data) => data.settings));
+  return (
+    <Page
+      eyebrow="Get a Bracket"
+      title="Make your own"
+      intro="A plywood board and nine dowels. It fits the rims that you drill it for."
+    >
+      <FitRow />
+      <RimsChoice value={rims} onChange={chooseRims} />
+      {settingFor(rims) ? <Plans rims={rims} /> : <Notice tone="bad" message={noSettingMessage(rims)} />}
     </Page>
   );
 }

@@ -10,13 +10,18 @@ import { Page } from '@/components/page';
 import { Row } from '@/components/row';
 import { Section } from '@/components/section';
 import { useTask } from '@/hooks/use-task';
-import { PART_IDS, type PartId, PARTS } from '@/lib/bracket/parts';
-import { PRINT, PRINT_SETTING_ROWS, PRINTER_MM } from '@/lib/bracket/print-settings';
+import { BED_IDS, BEDS } from '@/lib/bracket/beds';
+import { BOLT_LENGTH_MM, type PartId, PARTS, partsOn, type PlateFile, TEST_PLATE } from '@/lib/bracket/parts';
+import { PRINT, PRINT_SETTING_ROWS } from '@/lib/bracket/print-settings';
 import sliced from '@/lib/bracket/sliced.json';
 import { formatDuration } from '@/lib/bracket/words';
 import { sharePlate, shareStlFiles } from '@/services/bracket-files';
+import { followRoute } from '@/state/bracket';
+import { useData } from '@/state/store';
 
+import { BedChoice } from './bed-choice';
 import { Facts } from './facts';
+import { FitRow } from './fit-row';
 import { HardwareSection } from './hardware-section';
 import { Picture } from './picture';
 import { ValueCard } from './value-card';
@@ -41,26 +46,57 @@ function PartRow({ id }: { id: PartId }): ReactElement {
   );
 }
 
+function PlateButton({ plate, label }: { plate: PlateFile; label: string }): ReactElement {
+  const [share, sharing] = useTask(() => {
+    followRoute('printed');
+    return sharePlate(plate);
+  }, 'The 3MF file could not be shared');
+  const kind = plate === TEST_PLATE ? 'outline' : 'primary';
+  return <Button label={label} icon="share" kind={kind} busy={sharing} onPress={share} />;
+}
+
 export function PrintScreen(): ReactElement {
-  const [shareOneFile, sharingOneFile] = useTask(sharePlate, 'The 3MF file could not be shared');
-  const [shareParts, sharingParts] = useTask(shareStlFiles, 'The STL files could not be shared');
+  const bed = useData((data) => BED_IDS.find((id) => id === data.settings.bracketFit.bed) ?? 'square');
+  const { plates, bolted } = BEDS[bed];
+  const { bracket, testPiece } = sliced.beds[bed];
+  const [shareParts, sharingParts] = useTask(() => {
+    followRoute('printed');
+    return shareStlFiles([...plates, TEST_PLATE]);
+  }, 'The STL files could not be shared');
   return (
-    <Page eyebrow="Get a Bracket" title="Print" intro="Every part fits on one bed, with no supports.">
-      <Picture name="plate" alt="All the parts on a print bed, with the body lying corner to corner" />
+    <Page eyebrow="Get a Bracket" title="Print" intro="Laid out for your bed, with no supports.">
+      <FitRow />
+      <BedChoice value={bed} />
+      <Picture
+        name={bed}
+        alt={
+          bolted
+            ? 'Two beds: the hub on one, the arms and small parts on the other'
+            : 'All the parts on one bed, with the body lying corner to corner'
+        }
+      />
       <Card>
         <Facts
           facts={{
-            Filament: `${Math.round(sliced.plate.grams)} g`,
-            Time: formatDuration(sliced.plate.minutes),
-            Bed: `${PRINTER_MM.bed} mm`,
+            Filament: `${bracket.grams} g`,
+            Time: formatDuration(bracket.minutes),
+            Prints: `${plates.length}`,
           }}
         />
         <AppText variant="small" tone="muted">
-          Sliced in {sliced.plate.slicer} at {PRINT.wallSpeedMmPerS} to {PRINT.infillSpeedMmPerS} mm/s. A
-          faster printer takes less.
+          {sliced.slicer} at {PRINT.wallSpeedMmPerS} to {PRINT.infillSpeedMmPerS} mm/s. On its own profiles:{' '}
+          {bracket.stock.map(({ printer, minutes }) => `${printer}, ${formatDuration(minutes)}`).join('; ')}.
         </AppText>
       </Card>
-      <Button label="Share or save the 3MF" icon="share" busy={sharingOneFile} onPress={shareOneFile} />
+      {plates.map((plate, index) => (
+        <PlateButton
+          key={plate}
+          plate={plate}
+          label={
+            plates.length > 1 ? `Share or save 3MF ${index + 1} of ${plates.length}` : 'Share or save the 3MF'
+          }
+        />
+      ))}
       <Button
         label="Share or save the STLs"
         icon="archive"
@@ -68,26 +104,39 @@ export function PrintScreen(): ReactElement {
         busy={sharingParts}
         onPress={shareParts}
       />
-      <Notice
-        icon="thermometer"
-        title="Why PETG"
-        message="PLA softens in a parked car, and a bracket that sags reads wrong. PETG keeps its shape to about 70 °C, survives a drop, and is softer than a rim."
-      />
+
+      <Section
+        title="Try the cradle first"
+        detail={`${testPiece.grams} g, ${formatDuration(testPiece.minutes)}.`}
+      >
+        <Picture name="stepTest" alt="The test piece gripping a phone between its stop and the jaw" />
+        <AppText tone="muted">
+          The jaw should slide, a nut should drop into its slot, and the {BOLT_LENGTH_MM.clamp} mm bolt,
+          turned gently, should grip your phone 3 cm from its lower end. If jaw or nut is tight, turn your
+          printer’s flow down.
+        </AppText>
+        <PlateButton plate={TEST_PLATE} label="Share or save the test piece" />
+      </Section>
 
       <Section title="The parts">
-        {PART_IDS.map((id) => (
+        {partsOn(plates).map((id) => (
           <PartRow key={id} id={id} />
         ))}
       </Section>
 
       <Section
         title="Slicer settings"
-        detail="The body needs the whole bed. Keep the parts as they lie, and clear of bed clips."
+        detail="PrusaSlicer reads layers, walls and infill from the 3MF. Keep the parts as they lie, and clear of bed clips."
       >
         <ValueCard rows={PRINT_SETTING_ROWS} />
+        <Notice
+          icon="thermometer"
+          title="Why PETG"
+          message="PLA softens in a parked car, and a bracket that sags reads wrong. PETG keeps its shape to about 70 °C, survives a drop, and is softer than a rim."
+        />
       </Section>
 
-      <HardwareSection />
+      <HardwareSection bolted={bolted} />
       <Button
         label="Next: assemble"
         icon="arrow-right"

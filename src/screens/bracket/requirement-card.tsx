@@ -4,7 +4,7 @@ import { AppText } from '@/components/app-text';
 import { Card } from '@/components/card';
 import { Row } from '@/components/row';
 import { space } from '@/constants/tokens';
-import type { Requirement } from '@/lib/bracket/handmade';
+import type { Requirement } from '@/lib/bracket/handmade-requirements';
 import { formatInches, formatMm } from '@/lib/bracket/words';
 
 export function RequirementCard({ name, sizeMm, toleranceMm, effect }: Requirement): ReactElement {

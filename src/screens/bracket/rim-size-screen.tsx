@@ -1,48 +1,85 @@
+import { useLocalSearchParams } from 'expo-router';
 import { type ReactElement, useState } from 'react';
 
+import { AppText } from '@/components/app-text';
 import { Button } from '@/components/button';
 import { Notice } from '@/components/notice';
 import { Page } from '@/components/page';
+import { RimsChoice } from '@/components/rims-choice';
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
+import { gripAt, riseAtSettingMm, settingFor } from '@/lib/bracket/grip';
+import { formatRims, type Rims } from '@/lib/bracket/rims';
+import { formatSetting, gripAdvice } from '@/lib/bracket/words';
 import { goBack } from '@/services/go-back';
-import { setProngMark } from '@/state/gauge';
+import { drilledFor, moveProng, prongSetting, rimsRefusal, riseInUseMm } from '@/state/bracket';
 import { useData } from '@/state/store';
+import { updateVehicle, useVehicle, vehicleTitle } from '@/state/vehicles';
 
-import { MarkChoice } from './mark-choice';
 import { Picture } from './picture';
-import { SET_PRONG_STEP } from './set-prong-step';
+import { setProngStep } from './set-prong-step';
 
+/** The prong's setting for some rims. Opened for a vehicle, it also keeps the sizes with that vehicle. */
 export function RimSizeScreen(): ReactElement {
-  const savedMark = useData((data) => data.settings.prongMark);
-  const [mark, setMark] = useState(savedMark);
-  const release = useLeaveGuard(mark !== savedMark, {
-    title: 'Leave the rim size as it was?',
-    message: 'If you have moved the prong, stay and say so, or camber will be wrong.',
+  const vehicle = useVehicle(useLocalSearchParams<{ vehicleId?: string }>().vehicleId);
+  const settings = useData((data) => data.settings);
+  const [rims, setRims] = useState(vehicle?.rims ?? null);
+  const drilled = drilledFor(settings);
+  const refusal = rims && rimsRefusal(settings, rims);
+  const wanted = (rims && !drilled && settingFor(rims)) || prongSetting(settings);
+  const riseMm = drilled ? riseInUseMm(settings) : riseAtSettingMm(wanted);
+  const mustMove = riseMm !== riseInUseMm(settings);
+  const step = setProngStep(wanted);
+  const release = useLeaveGuard(mustMove, {
+    title: 'Leave the prong as it was?',
+    message: 'If you have moved it, stay and say so, or camber will be wrong.',
     confirmLabel: 'I have not moved it',
     cancelLabel: 'Stay',
   });
 
-  function save(): void {
-    setProngMark(mark);
+  function chooseRims(chosen: Rims): void {
+    setRims(chosen);
+    if (vehicle) updateVehicle(vehicle.id, { rims: chosen });
+  }
+
+  function report(): void {
+    moveProng(wanted);
     release();
     goBack();
   }
 
+  const disturbed = drilled ? 'I have re-glued or sanded a prong' : 'I have re-tightened a prong';
   return (
     <Page
-      eyebrow="Your bracket"
+      eyebrow={vehicle ? vehicleTitle(vehicle) : 'Your bracket'}
       title="Rim size"
-      intro={SET_PRONG_STEP.text}
+      intro={
+        drilled
+          ? `Your plywood bracket is drilled for ${formatRims(drilled)}.`
+          : `The center prong is ${formatSetting(prongSetting(settings))}.`
+      }
       footer={
-        <Button label="I have moved the prong" icon="check" disabled={mark === savedMark} onPress={save} />
+        mustMove ? (
+          <Button label="I have moved the prong" icon="check" onPress={report} />
+        ) : (
+          <Button label="Done" icon="check" onPress={goBack} />
+        )
       }
     >
-      <MarkChoice value={mark} onChange={setMark} />
-      <Notice
-        tone={mark === savedMark ? 'neutral' : 'caution'}
-        message="Moving the prong can shift camber a little, so the app asks you to calibrate before the next lap."
-      />
-      <Picture {...SET_PRONG_STEP.picture} />
+      <RimsChoice value={rims} onChange={chooseRims} />
+      {refusal && <Notice tone="bad" message={refusal} />}
+      {rims && !refusal && (
+        <Notice
+          tone={mustMove ? 'caution' : 'good'}
+          title={mustMove ? step.title : `Right for ${formatRims(rims)}`}
+          message={mustMove ? step.text : gripAdvice(gripAt(riseMm, rims))}
+        />
+      )}
+      {!drilled && <Picture {...step.picture} />}
+      {!mustMove && <Button label={disturbed} icon="tool" kind="outline" onPress={report} />}
+      <AppText variant="small" tone="muted">
+        A disturbed prong can shift camber a little. The calibration stays, and the next lap offers a short
+        seat check.
+      </AppText>
     </Page>
   );
 }

@@ -1,8 +1,13 @@
-export const SET_PRONG_STEP = {
+import type { ProngSetting } from '@/lib/bracket/grip';
+import { formatSetting } from '@/lib/bracket/words';
+
+import type { PicturedStep } from './step-list';
+
+export const setProngStep = (setting: ProngSetting): Required<PicturedStep> => ({
   title: 'Set the center prong',
-  text: 'Loosen the center prong half a turn, slide it until its top edge meets the line for your rim, and tighten it. Rim size is the number after the R on the tire.',
+  text: `Loosen it half a turn, slide it until its top edge is ${formatSetting(setting)}, and tighten it. The lines are rim sizes, in inches.`,
   picture: {
     name: 'rimScale',
-    alt: 'The back of the bracket, with the center prong’s top edge on the line marked 17-18',
+    alt: 'For example: the back of the bracket, with the center prong’s top edge on the line marked 17-18',
   },
-} as const;
+});

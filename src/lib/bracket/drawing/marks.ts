@@ -39,13 +39,23 @@ export function rectangle([x, y]: PointMm, width: number, height: number, fill?:
   return shape(corners, fill, ink);
 }
 
-export function circle([x, y]: PointMm, diameter: number, fill?: Ink): Mark {
-  const corners = Array.from({ length: 36 }, (_, step): PointMm => {
-    const angle = (step * Math.PI) / 18;
-    return [x + (diameter / 2) * Math.cos(angle), y + (diameter / 2) * Math.sin(angle)];
+/** Counter-clockwise from the X axis. */
+export function arcPoints([x, y]: PointMm, radius: number, fromRad: number, toRad: number): PointMm[] {
+  const steps = 18;
+  return Array.from({ length: steps + 1 }, (_, step): PointMm => {
+    const angle = fromRad + (step * (toRad - fromRad)) / steps;
+    return [x + radius * Math.cos(angle), y + radius * Math.sin(angle)];
   });
-  return shape(corners, fill);
 }
+
+/** Upright, from the centre of its lower end. */
+export function slot([x, y]: PointMm, travel: number, width: number, fill?: Ink): Mark {
+  const upper = arcPoints([x, y + travel], width / 2, 0, Math.PI);
+  return shape([...upper, ...arcPoints([x, y], width / 2, Math.PI, 2 * Math.PI)], fill);
+}
+
+export const circle = (centre: PointMm, diameter: number, fill?: Ink): Mark =>
+  slot(centre, 0, diameter, fill);
 
 /** `at` is on the baseline. */
 export function label(at: PointMm, text: string, sizeMm: number, ink: Ink = 'solid', centered = false): Mark {

@@ -9,6 +9,8 @@ const POINTS_PER_MM = 72 / inchesToMm(1);
 /** Helvetica's digits are this wide, and its words near enough for centring a short label. */
 const CHARACTER_EM = 0.556;
 
+const WIN_ANSI_APOSTROPHE = '\x92';
+
 const GREY: Record<Ink, number> = { outline: 0, guide: 0.45, measure: 0, board: 1, prong: 0.8, solid: 0 };
 
 const numbers = (...values: number[]): string => values.map((value) => value.toFixed(3)).join(' ');
@@ -16,7 +18,7 @@ const numbers = (...values: number[]): string => values.map((value) => value.toF
 function operators(mark: Mark): string {
   if (mark.kind === 'text') {
     const x = mark.at[0] - (mark.centered ? (mark.text.length * CHARACTER_EM * mark.sizeMm) / 2 : 0);
-    const escaped = mark.text.replace(/[\\()]/g, '\\$&');
+    const escaped = mark.text.replace(/[\\()]/g, '\\$&').replaceAll('’', WIN_ANSI_APOSTROPHE);
     return `${GREY[mark.ink]} g BT /F ${numbers(mark.sizeMm)} Tf ${numbers(x, mark.at[1])} Td (${escaped}) Tj ET`;
   }
   const path = mark.points.map((point, index) => `${numbers(...point)} ${index === 0 ? 'm' : 'l'}`).join(' ');

@@ -1,0 +1,1 @@
+export { FitScreen as default } from '@/screens/bracket/fit-screen';

@@ -1,0 +1,47 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { LinkRow } from '@/components/link-row';
+import { palette } from '@/constants/tokens';
+import { fitVerdict } from '@/lib/bracket/fit';
+import { formatRims } from '@/lib/bracket/rims';
+import { plannedRims } from '@/state/bracket';
+import { useData } from '@/state/store';
+
+/** The fit check's verdict, at the head of every route. */
+export function FitRow(): ReactElement {
+  const settings = useData((data) => data.settings);
+  const rims = plannedRims(settings);
+  const verdict = fitVerdict(settings.bracketFit, rims);
+  const open = (): void => router.navigate('/get-bracket/fit');
+  switch (verdict.kind) {
+    case 'unanswered':
+      return (
+        <LinkRow
+          icon="maximize"
+          title="First: will it fit?"
+          detail="Your phone, wheels and printer. One minute."
+          onPress={open}
+        />
+      );
+    case 'none':
+      return (
+        <LinkRow
+          icon="x-circle"
+          iconColor={palette.bad}
+          title="It will not fit"
+          detail={verdict.reasons[0]}
+          onPress={open}
+        />
+      );
+    case 'fits':
+      return (
+        <LinkRow
+          icon="check-circle"
+          iconColor={palette.good}
+          title={`Fits your phone and ${formatRims(rims)}`}
+          onPress={open}
+        />
+      );
+  }
+}

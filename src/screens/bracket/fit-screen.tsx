@@ -1,0 +1,128 @@
+import { router } from 'expo-router';
+import { type ReactElement, useState } from 'react';
+
+import { AppText } from '@/components/app-text';
+import { Button } from '@/components/button';
+import { Notice } from '@/components/notice';
+import { Page } from '@/components/page';
+import { RimsChoice } from '@/components/rims-choice';
+import { Section } from '@/components/section';
+import { TextBox } from '@/components/text-box';
+import { BEDS } from '@/lib/bracket/beds';
+import {
+  type FitVerdict,
+  fitVerdict,
+  PHONE_SIZE_NAMES,
+  PHONE_SIZES,
+  type PhoneSizeName,
+  readPhoneSize,
+} from '@/lib/bracket/fit';
+import { formatBothUnits } from '@/lib/bracket/words';
+import { answerFit, plannedRims, planRims } from '@/state/bracket';
+import { useData } from '@/state/store';
+
+import { BedChoice } from './bed-choice';
+import { YesOrNo } from './yes-or-no';
+
+/** Longer than any size, so what is cut was no size anyway. */
+const LONGEST_TEXT = 40;
+
+function PhoneSizeField({ name }: { name: PhoneSizeName }): ReactElement {
+  const saved = useData((data) => data.settings.bracketFit[name]);
+  const [text, setText] = useState(saved);
+  const { label, rangeMm } = PHONE_SIZES[name];
+  const sizeMm = readPhoneSize(name, text);
+  const unreadable = text === saved && text.trim() !== '' && sizeMm === null;
+
+  function type(typed: string): void {
+    setText(typed.slice(0, LONGEST_TEXT));
+    // A size that fits is kept at once. Any other may be half typed, so it is judged when the field is left.
+    const typedMm = readPhoneSize(name, typed) ?? NaN;
+    answerFit({ [name]: typedMm >= rangeMm[0] && typedMm <= rangeMm[1] ? typed.trim() : '' });
+  }
+
+  return (
+    <TextBox
+      label={label}
+      keyboardType="decimal-pad"
+      value={text}
+      onChangeText={type}
+      onBlur={() => answerFit({ [name]: text })}
+      hint={sizeMm === null ? `${rangeMm.join(' to ')} mm fits.` : formatBothUnits(sizeMm)}
+      error={unreadable ? 'Give one number, in millimeters or inches.' : undefined}
+    />
+  );
+}
+
+function Verdict({ verdict }: { verdict: FitVerdict }): ReactElement {
+  if (verdict.kind === 'unanswered') {
+    return (
+      <AppText tone="muted" centered>
+        Answer each question to see your route.
+      </AppText>
+    );
+  }
+  if (verdict.kind === 'none') {
+    return <Notice tone="bad" title="No bracket will work" message={verdict.reasons.join('\n')} />;
+  }
+  if (verdict.bed === null) {
+    return (
+      <>
+        <Notice tone="good" title="It fits" message="Have it printed, or make one in plywood." />
+        <Button label="Buy one" icon="shopping-bag" onPress={() => router.dismissTo('/get-bracket/buy')} />
+        <Button
+          label="Make your own"
+          icon="tool"
+          kind="outline"
+          onPress={() => router.dismissTo('/get-bracket/make')}
+        />
+      </>
+    );
+  }
+  const body = BEDS[verdict.bed].bolted ? 'in three pieces, which bolt together' : 'in one piece';
+  return (
+    <>
+      <Notice tone="good" title="It fits" message={`Your printer takes the body ${body}.`} />
+      <Button label="Print it" icon="printer" onPress={() => router.dismissTo('/get-bracket/print')} />
+    </>
+  );
+}
+
+export function FitScreen(): ReactElement {
+  const settings = useData((data) => data.settings);
+  const answers = settings.bracketFit;
+  const rims = plannedRims(settings);
+  return (
+    <Page eyebrow="Get a Bracket" title="Will it fit?" intro="Find out before you print, make or buy.">
+      <Section
+        title="Phone"
+        detail="In its hard case, or bare if the case is soft. Leave out the camera bump. In mm or inches."
+      >
+        {PHONE_SIZE_NAMES.map((name) => (
+          <PhoneSizeField key={name} name={name} />
+        ))}
+      </Section>
+
+      <Section title="Wheels">
+        <RimsChoice
+          value={answers.otherRims ? null : rims}
+          onChange={planRims}
+          none={{ label: 'Other', onChoose: () => answerFit({ otherRims: true }) }}
+        />
+        <YesOrNo
+          question="Hubcap off, is the rim’s metal lip bare, with no tire over it?"
+          answer={answers.lipShows}
+          onAnswer={(lipShows) => answerFit({ lipShows })}
+        />
+      </Section>
+
+      <Section title="Printer">
+        <BedChoice value={answers.bed} orNone />
+      </Section>
+
+      <Section title="Your route">
+        <Verdict verdict={fitVerdict(answers, rims)} />
+      </Section>
+    </Page>
+  );
+}
