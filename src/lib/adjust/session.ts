@@ -1,219 +1,205 @@
-import { instructionFor, type FrontWheel } from '../alignment/adjustment';
-import { axleOf, isLeft, WHEEL_NAMES, WHEELS, type Wheel } from '../alignment/wheels';
+import type { Wheel } from '../alignment/wheels';
 import { mountOf } from '../calibration/mount';
 import type { SensorCalibration } from '../calibration/record';
-import type { Pose } from '../capture/attitude-tracker';
-import { FAULT_REASONS } from '../capture/faults';
-import { HoldCapture, type Hold } from '../capture/hold-capture';
-import { levelOf } from '../capture/level';
+import { FAULT_REASONS, SENSORS_DISAGREE, type RunFault } from '../capture/faults';
+import { isOtherPose, levelNudge, levelOf } from '../capture/level';
 import type { Cue, Session } from '../capture/view';
-import { X } from '../inertial/bracket-attitude';
-import { halfWidthDeg } from '../inertial/gaussian';
-import type { Mat3 } from '../inertial/rotation';
+import type { NoiseModel } from '../estimator/noise-model';
+import type { Pose } from '../front-end/attitude-tracker';
+import { HoldCapture } from '../front-end/hold-capture';
+import type { Span } from '../front-end/ticks';
+import { apply, type Mat3, transpose } from '../inertial/rotation';
 import type { SampleListener } from '../inertial/sample';
-import { RIM_SEAT_MM, seatVariance } from '../inertial/seating';
 import { SensorModel } from '../inertial/sensor-model';
-import { TUNING } from '../inertial/tuning';
-import { DEG_PER_RAD, RAD_PER_DEG, UNIT_Y } from '../inertial/vector';
-import type { LapMeasurement } from '../lap/measurement';
-import type { LapHold } from '../lap/order';
-import { LapPoses } from '../lap/poses';
-import type { LapStep } from '../lap/view';
-import { rms } from '../statistics';
-import { Follower } from './follower';
-import { HeadingLog } from './heading-log';
-import { leansIn, wrongWheelNudge, type Leans } from './leans';
-import type { Noise } from './toe-filter';
+import { dot, RAD_PER_DEG, UNIT_Y, type Vec3 } from '../inertial/vector';
+import type { LapBasis } from './job';
+import type { Job } from './job-record';
+import type { LiveLine } from './live-line';
+import { AdjustLoop } from './loop';
+import { REFERENCE_OF } from './reading';
+import { type Arrival, Rechecker } from './rechecker';
+import { type AdjustSetup, lapBasisOf } from './setup';
 import { ADJUST } from './tuning';
-import type { AdjustView, LiveToe } from './view';
+import type { AdjustView } from './view';
 
-const DRIFTED =
-  'The gyroscope may have drifted too far to trust. Finish this turn, then take the reference again.';
-const RAN_AWAY = 'The reading kept moving, which may be drift. Stop turning and take the reference again.';
-const NO_GREEN = 'The lap was too uncertain for green. Get close, then measure again.';
 const STOPPED = 'The sensors stopped. Start again.';
 
-export interface AdjustOptions {
-  calibration: SensorCalibration;
-  /** Of the latest lap, with the car still where it stood then. */
-  measurement: LapMeasurement;
-  wheel: FrontWheel;
-  /** As the bracket reads it, with any runout of the rim. */
-  targetToeDeg: number;
+interface Listeners {
+  onCue?: (cue: Cue) => void;
+  onJob?: (job: Job) => void;
 }
 
-function noiseOf({ calibration, measurement }: AdjustOptions): Noise {
-  // The larger of two differences between placings comes to about twice the spread of one placing.
-  const seatRad = (rms(WHEELS.map((wheel) => measurement.wheels[wheel].repeatDiffDeg)) / 2) * RAD_PER_DEG;
-  return {
-    gyroRadPerS: Math.max(TUNING.leastNoiseRadPerS, calibration.gyroNoiseDegPerS * RAD_PER_DEG),
-    seatRad2: Math.max(seatRad ** 2, seatVariance(X, RIM_SEAT_MM[0])),
-  };
-}
-
-/** Follows one front wheel's toe against the rear wheel on its side, whose toe the lap gave. */
+/** Turns the samples of one wheel's visit into what the bracket did, and tells the loop. */
 export class AdjustSession implements Session<AdjustView> {
-  private readonly rear: Wheel;
-  private readonly model: SensorModel;
-  private readonly phoneFromBracket: Mat3;
-  private readonly poses: LapPoses;
-  private readonly capture: HoldCapture;
-  private readonly leans: Leans;
-  private readonly greenInReach: boolean;
-  private follower: Follower | null = null;
+  private readonly lap: LapBasis;
+  private readonly loop: AdjustLoop;
+  private readonly bracketFromPhone: Mat3;
+  private readonly onCue: (cue: Cue) => void;
+  private capture!: HoldCapture;
+  private rechecker!: Rechecker;
   private ticksSeen = 0;
-  private last: LapHold | undefined;
-  private stage: AdjustView['stage'] = 'reference';
-  private referencesTaken = 0;
-  private live: LiveToe | null = null;
-  /** When the interval was last narrow enough, or the bracket landed. */
-  private trustedS = 0;
-  /** When the wheel was last seen nearly at rest in this hold. */
-  private restedS = -Infinity;
-  private ranAway = false;
+  private holdsTaken = 0;
+  private faultsInARow = 0;
+  /** The bracket's stay on the wheel since a reading. */
+  private stay: { from: number; line: LiveLine | null } | null = null;
+  /** Which way is up, while it lies somewhere. */
+  private lying: Vec3 | null = null;
   private failure: string | null = null;
 
   constructor(
-    private readonly options: AdjustOptions,
-    private readonly onCue: (cue: Cue) => void = () => {},
+    private readonly calibration: SensorCalibration,
+    readonly setup: AdjustSetup,
+    { onCue = () => {}, onJob = () => {} }: Listeners = {},
   ) {
-    const { calibration, measurement, wheel } = options;
-    this.rear = isLeft(wheel) ? 'RL' : 'RR';
-    this.model = new SensorModel(calibration.model);
-    this.phoneFromBracket = mountOf(calibration);
-    this.poses = new LapPoses(this.phoneFromBracket);
-    this.leans = leansIn(measurement.readings);
-    this.greenInReach =
-      measurement.wheels[this.rear].toeIntervalDeg <= ADJUST.widestLapShare * ADJUST.greenIntervalDeg;
-    this.capture = new HoldCapture(
-      this.model,
-      {
-        judge: (pose) => this.judge(pose),
-        taken: (hold) => this.take(hold),
-        fault: (fault) => this.fail(FAULT_REASONS[fault]),
-      },
-      onCue,
-    );
+    this.onCue = onCue;
+    this.lap = lapBasisOf(setup);
+    this.loop = new AdjustLoop({ ...setup, lap: this.lap, onJob });
+    this.bracketFromPhone = transpose(mountOf(calibration));
+    this.startCapture(setup.noise);
   }
 
   readonly push: SampleListener = (t, gx, gy, gz, ax, ay, az) => {
-    const { capture } = this;
-    capture.push(t, gx, gy, gz, ax, ay, az);
-    if (capture.ticks.length === this.ticksSeen || this.failure) return;
-    this.ticksSeen = capture.ticks.length;
-    if (this.follower?.catchUp()) this.update();
+    this.capture.push(t, gx, gy, gz, ax, ay, az);
+    const { length } = this.capture.frontEnd.ticks;
+    if (length === this.ticksSeen || this.failure) return;
+    this.ticksSeen = length;
+    this.watch();
   };
 
   view(): AdjustView {
-    const { capture, stage, live, referencesTaken } = this;
-    const up = capture.ticks.length ? this.poses.up(capture.tracker.pose) : UNIT_Y;
-    const shown = capture.view();
-    const reason = this.ranAway ? RAN_AWAY : DRIFTED;
+    const { capture, holdsTaken, failure } = this;
+    const { ticks, tracker, openRest } = capture.frontEnd;
+    const loop = this.loop.view();
+    const { wheel } = this.setup;
     return {
-      ...shown,
-      ...(live && { phase: 'lift', progress: 0, nudge: this.greenInReach ? null : NO_GREEN }),
-      stage,
-      wheel: this.step.wheel,
-      referencesTaken,
-      referenceReason: stage === 'reference' && referencesTaken > 0 ? reason : null,
-      level: levelOf(up, 'wheel'),
-      // A lift or a slipping prong is felt here before the next block shows it.
-      live: live?.green && shown.stillness < 1 ? { ...live, green: false } : live,
-      failure: this.failure,
+      ...capture.view(),
+      ...loop,
+      // The line stands still through a jolt, and must not stay green meanwhile.
+      live: loop.live?.moved && !openRest ? { ...loop.live, green: false } : loop.live,
+      wheel: loop.stage === 'wheel' ? wheel : REFERENCE_OF[wheel],
+      level: levelOf(ticks.length ? this.up(tracker.pose) : UNIT_Y, 'wheel'),
+      holdsTaken,
+      failure,
     };
+  }
+
+  /** The phone's noise model, as this run has refined it. */
+  get noise(): NoiseModel | null {
+    return this.rechecker.noise;
+  }
+
+  answer(moved: Wheel): void {
+    this.loop.answer(moved);
+  }
+
+  /** The user has chosen to stop. */
+  leave(): void {
+    this.loop.leave();
   }
 
   end(): void {
     this.fail(STOPPED);
   }
 
-  private get step(): LapStep {
-    return { round: 1, wheel: this.stage === 'reference' ? this.rear : this.options.wheel, kind: 'A' };
-  }
-
-  private leanDeg(pose: Pose): number {
-    return levelOf(this.poses.up(pose), 'wheel').leanDeg;
-  }
-
-  private judge(pose: Pose): string | null {
-    const { step } = this;
-    // A brisk turn of the tie rod can pass for a lift.
-    if (this.follower?.onAxle) return `Lift the bracket and go to the ${WHEEL_NAMES[step.wheel]} wheel.`;
-    return (
-      this.poses.nudge(pose, step, this.last) ?? wrongWheelNudge(this.leans, step.wheel, this.leanDeg(pose))
+  private startCapture(noise: NoiseModel | null): void {
+    const { calibration } = this;
+    this.capture = new HoldCapture(
+      new SensorModel(calibration.model),
+      {
+        judge: (pose) => levelNudge(this.up(pose), 'wheel'),
+        taken: (hold) => this.take(hold),
+        fault: (fault) => this.recover(fault),
+      },
+      this.onCue,
     );
-  }
-
-  private take(hold: Hold): void {
-    const { ticks } = this.capture;
-    const { step } = this;
-    this.last = { ...hold, ...step };
-    this.leans[step.wheel] = this.leanDeg(hold.pose);
-    this.trustedS = ticks.startS(hold.to);
-    this.restedS = -Infinity;
-    const upset = this.follower?.isUpsetBy(hold) ?? false;
-    // Nothing integrated with the old bias is worth keeping.
-    if (this.stage === 'reference' && (upset || this.ranAway)) this.follower = null;
-    this.ranAway = upset && this.stage === 'adjust';
-    this.follower ??= new Follower(
-      new HeadingLog(ticks, this.model, this.phoneFromBracket, hold),
-      noiseOf(this.options),
+    this.rechecker = new Rechecker(
+      this.capture.frontEnd,
+      calibration,
+      noise,
+      this.setup.wheel,
+      this.lap.measurement,
     );
-    this.follower.place({ axle: axleOf(step.wheel), fromS: ticks.startS(hold.from), toS: this.trustedS });
-    if (this.stage === 'reference') this.referencesTaken++;
-    this.stage = 'adjust';
-    if (this.ranAway) this.askForReference();
-    this.update();
+    this.ticksSeen = 0;
+    this.stay = null;
   }
 
-  private update(): void {
-    const { follower } = this;
-    this.live = null;
-    if (follower?.onAxle !== 'front') return;
-    const { estimate, block } = follower.filter;
-    const gyroIntervalDeg = halfWidthDeg(estimate.varianceRad2);
-    const intervalDeg = Math.hypot(
-      gyroIntervalDeg,
-      this.options.measurement.wheels[this.rear].toeIntervalDeg,
-    );
-    const trusted = this.greenInReach
-      ? intervalDeg <= ADJUST.greenIntervalDeg
-      : gyroIntervalDeg <= ADJUST.coarseIntervalDeg;
-    if (trusted) this.trustedS = block.middleS;
-    if (Math.abs(estimate.rateRadPerS) < ADJUST.runawayRadPerS) this.restedS = block.middleS;
-    this.ranAway ||= block.middleS - this.restedS > ADJUST.runawayS;
-    if (this.ranAway || block.middleS - this.trustedS > ADJUST.askAfterS) this.askForReference();
-    if (this.ranAway) return;
-    const toeDeg = this.toeDeg(estimate.headingRad);
-    const { amountDeg, onTarget } = instructionFor(toeDeg - this.options.targetToeDeg, {
-      minDeg: -1,
-      maxDeg: 1,
-    });
-    const settled = Math.abs(estimate.rateRadPerS) < ADJUST.settledRadPerS;
-    const green = onTarget && settled && trusted && this.greenInReach && this.stage === 'adjust';
-    this.live = { toeDeg, intervalDeg, amountDeg, green };
+  private up(pose: Pose): Vec3 {
+    return apply(this.bracketFromPhone, pose.up);
   }
 
-  private askForReference(): void {
-    if (this.stage === 'adjust') this.onCue('trouble');
-    this.stage = 'reference';
+  private watch(): void {
+    const { capture, loop, stay } = this;
+    const { ticks, tracker, openRest } = capture.frontEnd;
+    const { phase } = capture.view();
+    const rest = openRest && ticks.spanS(openRest) >= ADJUST.restS ? openRest : null;
+    if (phase === 'lift') {
+      if (rest) this.rechecker.stayed(rest);
+      if (stay?.line && openRest) this.follow(stay.line, ticks.offset(ticks.length, -ADJUST.liftGuardS));
+      return;
+    }
+    if (stay) this.endStay(stay.from);
+
+    const { up } = tracker.pose;
+    if (this.lying && dot(this.lying, up) < Math.cos(ADJUST.pickedUpDeg * RAD_PER_DEG)) {
+      this.lying = null;
+      loop.pickedUp();
+    } else if (!this.lying && rest && isOtherPose(levelOf(this.up(tracker.pose), 'wheel'))) {
+      this.lying = up;
+      this.rechecker.laidDown();
+    } else if (phase !== 'place') {
+      loop.placed();
+    }
   }
 
-  /** Toe is taken in the floor's plane: on a slope along the car, a wheel's lean shows as heading. */
-  private toeDeg(headingRad: number): number {
-    const { measurement, wheel } = this.options;
-    const slopeDeg =
-      (this.leans[wheel] - this.leans[this.rear]) * Math.sin(measurement.floorPitchDeg * RAD_PER_DEG);
-    return (
-      measurement.wheels[this.rear].toeDeg + (isLeft(wheel) ? -1 : 1) * headingRad * DEG_PER_RAD + slopeDeg
-    );
+  private follow(line: LiveLine, to: number): void {
+    const pair = line.advance(to);
+    if (pair === null) return;
+    if (pair === 'unseated') this.loop.lifted();
+    if (pair === 'unseated' || !this.loop.follow(pair)) this.stay!.line = null;
+  }
+
+  private endStay(from: number): void {
+    if (this.loop.view().detour !== 'repeat') this.rechecker.mayHaveTurned({ from, to: this.ticksSeen });
+    this.stay = null;
+    this.loop.lifted();
+  }
+
+  private take(hold: Span): void {
+    this.holdsTaken++;
+    const arrival = this.rechecker.arrive(hold);
+    if (arrival.kind === 'faulty') return this.recover(null);
+    if (arrival.kind !== 'reading') return this.redirect(arrival.kind);
+    const { recheck, line } = arrival;
+    this.faultsInARow = 0;
+    this.stay = { from: hold.to, line };
+    this.loop.read(recheck);
+    if (line) this.loop.follow({ ...recheck, driftDeg: 0 });
+  }
+
+  /** A hold that nothing places is taken on trust as the reference. The walk from it then shows if it was. */
+  private redirect(kind: Exclude<Arrival['kind'], 'reading' | 'faulty'>): void {
+    const { loop } = this;
+    const wantedWheel = loop.view().stage === 'wheel';
+    if (kind === 'reference' || (kind !== 'wheel' && !wantedWheel)) return loop.want('wheel');
+    loop.want('reference', kind === 'late' ? 'slow' : 'skipped');
+    this.onCue('trouble');
+  }
+
+  /** A lost heading costs one round of the loop. Null is a round whose sensors disagreed. */
+  private recover(fault: RunFault | null): void {
+    if (fault === 'slow' || fault === 'too-long' || ++this.faultsInARow > ADJUST.mostFaults) {
+      return this.fail(fault ? FAULT_REASONS[fault] : SENSORS_DISAGREE);
+    }
+    const { noise } = this;
+    this.capture.stop();
+    this.startCapture(noise);
+    if (this.loop.upset()) this.onCue('trouble');
   }
 
   private fail(reason: string): void {
     if (this.failure) return;
     this.failure = reason;
-    this.live = null;
+    this.loop.lifted();
     this.capture.stop();
-    this.onCue('trouble');
   }
 }

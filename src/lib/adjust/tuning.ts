@@ -1,112 +1,54 @@
-import { RAD_PER_DEG } from '../inertial/vector';
 import { LIMITS } from '../limits';
 
-const DEG = RAD_PER_DEG;
-
-/** Every tuning value of Adjust, in SI units unless its name says otherwise. Spreads are 1σ. */
+/** Every tuning value of Adjust. An interval is a half-width at 95%. */
 export const ADJUST = {
   /** A spec can be narrower than any reading. The target is then this wide on either side. */
   narrowestBandDeg: 0.015,
 
-  /** The heading is averaged, and the toe updated, this often. */
-  blockS: 0.24,
+  /** A walk between the two wheels of a side goes this far along the car, and a lift under `liftM`. */
+  walkM: [1.3, 5],
+  liftM: 0.6,
+  /** After longer than this between two holds, the first is no reference for the second. */
+  longestWalkS: 20,
+  /** A rest this long shows that the bracket has stayed, or been laid down. Tipping it so far picks it up. */
+  restS: 1,
+  pickedUpDeg: 20,
+  /** Two wheels of a side are never farther from parallel. */
+  widestApartDeg: 20,
 
-  /** Green needs a 95% interval no wider than this, which is 1σ within the band. */
-  greenIntervalDeg: 1.96 * LIMITS.adjustBandDeg,
-  /** A lap whose rear toe takes up more of that interval leaves too little for the gyroscope. */
-  widestLapShare: 0.85,
-  /** Then the reference is asked for only when the gyroscope adds this much. */
-  coarseIntervalDeg: 0.1,
-  /** The interval must stay too wide for this long: it swells for a moment as each turn begins. */
-  askAfterS: 1.5,
-  /** Green also needs the wheel to be turning more slowly than this. */
-  settledRadPerS: 0.012 * DEG,
-  /**
-   * A step in the bias looks like a turn that never ends. The reading is dropped when a turn at this rate
-   * lasts this long, or is already under way at the second tone.
-   */
-  runawayRadPerS: 0.018 * DEG,
-  runawayS: 10,
-  /** Or when a hold's rate is off the known bias by this, plus so many times the noise at 1 s. */
-  stepRadPerS: 0.015 * DEG,
-  stepNoises: 4,
+  /** The rests before a recheck's first hold that its bias is taken from. */
+  recentRests: 8,
+  /** χ² of a hold against the earlier ones on its wheel, from which only the last two holds are used. */
+  disagreeingChiSquared: 12,
+  /** A pair less certain than this is taken again, and the run stops after so many faults with no reading between. */
+  widestPairDeg: 0.15,
+  mostFaults: 3,
 
-  /** No tie rod turns a wheel this fast, and nothing turns the rear wheel. */
-  liftRadPerS: { front: 1.5 * DEG, rear: LIMITS.stillDegPerS * DEG },
+  /** A reading near the target is repeated until its interval is this narrow, or it rests on so many walks. */
+  sureIntervalDeg: 0.025,
+  mostWalks: 5,
+  /** A change is clear when it is this many of its intervals. */
+  clearChange: 1.5,
+  /** A wheel that was not being worked on has moved by more than a lock nut drags it. */
+  surpriseDeg: 0.15,
+
+  /** A coarse turnbuckle on a short arm. Most rods do about half of it, so the first correction falls short. */
+  guessedDegPerTurn: 1.2,
+  /** Outside these, the rod was not turned as asked. */
+  plausibleDegPerTurn: [0.2, 3],
+
+  /** The live line is worked out this often, and this far behind, since a lift is seen only once it has begun. */
+  liveEveryS: 0.25,
+  liftGuardS: 0.4,
+  /** A gyroscope that reads under this many times its noise at rest has its drift cancelled, and gets no live line. */
+  leastBiasNoises: 4,
   /** A prong has left the lip when the lean changes by this, plus what caster makes of the turn. */
-  liftLeanRad: 0.25 * DEG,
+  liftLeanDeg: 0.25,
   leanPerTurn: 0.2,
-  /** This much before a lift is seen already belongs to it, and this much of a hold to its landing. */
-  liftGuardS: 0.7,
-  landingGuardS: 0.15,
-
-  /** A hold is on another wheel when its lean is this far from the wanted one's, and this near that one's. */
-  wrongLeanDeg: 0.25,
-  sameLeanDeg: 0.12,
-
-  /** Below this rate the bracket's tilt is levelled by gravity and its level axes' bias is learnt. */
-  quietRadPerS: 0.1 * DEG,
-  levellingS: 1,
-  levelBiasS: 20,
-  /** Of the bias about the level axes, which enters the heading while the bracket is tipped. */
-  levelBiasRadPerS: 0.004 * DEG,
-  /** Of the gyroscope's scale since calibration, for a user who spins round on the way. */
-  scaleError: 0.001,
-  /** Heading error for each radian of swing. */
-  swingError: 2e-5,
-  /** Of the bias after 1 s, as a share of the gyroscope's noise at 1 s. */
-  biasWalkShare: 0.08,
-  /** Of the bias's ramp as the phone warms, as a share of the same. */
-  rampSharePerS: 0.014,
-  /** What tremor leaves in a block's mean heading. */
-  blockRad: 0.002 * DEG,
+  /** The line ends when drift adds this much, or this share of what is left to turn. */
+  widestDriftDeg: 0.12,
+  driftShare: 0.4,
+  /** Green needs this to cover the interval and the distance left, weighed so, in quadrature. */
+  greenWithinDeg: 2 * LIMITS.adjustBandDeg,
+  greenAmountWeight: 1.5,
 } as const;
-
-export type Mode = 'still' | 'creeping' | 'turning' | 'spinning' | 'upset';
-
-interface ModeTuning {
-  /** Of the wheel's rate as the mode begins. */
-  rateRadPerS: number;
-  /** Of the wheel's own wander after 1 s: a wrench does not turn evenly. */
-  wanderRad: number;
-  /** Of what the bias and heading jump by as the mode begins. */
-  jumpRadPerS: number;
-}
-
-/** What may be going on during a hold. `upset` is a step in the bias, or a heading lost on the way. */
-export const MODES: Record<Mode, ModeTuning> = {
-  still: { rateRadPerS: 0, wanderRad: 0, jumpRadPerS: 0 },
-  creeping: { rateRadPerS: 0.0065 * DEG, wanderRad: 0.003 * DEG, jumpRadPerS: 0 },
-  turning: { rateRadPerS: 0.02 * DEG, wanderRad: 0.01 * DEG, jumpRadPerS: 0 },
-  spinning: { rateRadPerS: 0.15 * DEG, wanderRad: 0.04 * DEG, jumpRadPerS: 0 },
-  upset: { rateRadPerS: 0, wanderRad: 0, jumpRadPerS: 0.2 * DEG },
-};
-
-/** Chance per second of going from one mode to another. */
-export type Hazards = Partial<Record<Mode, Partial<Record<Mode, number>>>>;
-
-export const HAZARDS = {
-  rear: { still: { upset: 0.002 } },
-  /** Until the second tone, the user has been told to keep still. */
-  landing: {
-    still: { turning: 0.002, spinning: 0.002 },
-    turning: { still: 0.2 },
-    spinning: { still: 0.2 },
-  },
-  front: {
-    still: { creeping: 0.04, turning: 0.1, spinning: 0.04 },
-    creeping: { still: 0.06, turning: 0.04, spinning: 0.04 },
-    turning: { still: 0.3, creeping: 0.02, spinning: 0.05 },
-    spinning: { still: 0.6, turning: 0.1 },
-  },
-} as const satisfies Record<string, Hazards>;
-
-/** While the bracket was off it, the front wheel may have been turned by about so much. */
-export const TURNED_MEANWHILE = [
-  { chance: 0.85, sigmaRad: 0 },
-  { chance: 0.1, sigmaRad: 0.1 * DEG },
-  { chance: 0.05, sigmaRad: 1 * DEG },
-] as const;
-
-/** That the heading is upset on the way to the rear wheel. */
-export const UPSET_CHANCE = 0.02;

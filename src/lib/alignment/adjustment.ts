@@ -6,9 +6,6 @@ import type { AlignmentResults } from './results';
 import { midpointDeg, type Range } from './spec';
 import type { Wheel } from './wheels';
 
-export const FRONT_WHEELS = ['FL', 'FR'] as const;
-export type FrontWheel = (typeof FRONT_WHEELS)[number];
-
 export interface Instruction {
   /** Toe less its target: positive when the front of the tire must go out. */
   amountDeg: number;
@@ -34,16 +31,8 @@ export function instructionFor(toeDeg: number, range: Range, display = DEFAULT_T
 export const rearNeedsWork = ({ totalToe, thrust, wheels }: AlignmentResults): boolean =>
   [totalToe.rear, thrust, wheels.RL.toe, wheels.RR.toe].some(clearlyOutside);
 
-export const REAR_FIRST_ADVICE = 'Set the rear first, if it adjusts: it moves the front targets.';
-
-/** In the order of the work. */
-export const wheelsToTurn = (results: AlignmentResults): Wheel[] =>
-  rearNeedsWork(results) ? ['RL', 'RR', ...FRONT_WHEELS] : [...FRONT_WHEELS];
-
 /** What to do at one wheel, going by the lap. */
 export function lapInstruction(results: AlignmentResults, wheel: Wheel, display: ToeDisplay): Instruction {
   const { deg, range } = results.wheels[wheel].toe;
   return instructionFor(deg, range, display);
 }
-
-export const offersThrustLine = (_: AlignmentResults): boolean => false;

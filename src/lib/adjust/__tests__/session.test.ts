@@ -1,206 +1,206 @@
-import { describe, expect, it } from 'vitest';
-import { WHEELS } from '../../alignment/wheels';
-import { FAULT_REASONS } from '../../capture/faults';
+import { describe, expect, test } from 'vitest';
+import { perWheel, WHEELS } from '../../alignment/wheels';
 import { LapSession } from '../../lap/session';
 import { adjustStream } from '../../simulation/adjust-stream';
-import { onWheel } from '../../simulation/car-poses';
-import { drive, driveCalibration, driveLap } from '../../simulation/drive';
+import { withToeChanged } from '../../simulation/car';
+import { onFloor, onWheel } from '../../simulation/car-poses';
+import { drive, driveCalibration, walkLap } from '../../simulation/drive';
 import { Hands } from '../../simulation/hands';
-import { lapStream } from '../../simulation/lap-stream';
 import { slide } from '../../simulation/motion';
 import { tilted, turned } from '../../simulation/pose';
-import { DEMO_CARS, demoWorld } from '../../simulation/presets';
 import { Rig } from '../../simulation/rig';
 import { SampleStream } from '../../simulation/stream';
 import { createWorld } from '../../simulation/world';
+import { mean, rms } from '../../statistics';
+import { NEW_JOB } from '../job-record';
+import { withRodSide } from '../rod';
 import { AdjustSession } from '../session';
+import { plainSetup } from '../setup';
 
-const TARGET = 0.05;
-const BRISK = { lapS: 150, pauseChance: 0, fumbleChance: 0 };
+const CAR = {
+  toeDeg: { FL: -1.15, FR: 0.25, RL: 0.08, RR: 0.08 },
+  camberDeg: { FL: -2, FR: -0.7, RL: -0.4, RR: -0.7 },
+  slopeAcrossDeg: 1,
+  slopeAlongDeg: 2.5,
+};
 
-function measured(world) {
-  const { calibration } = driveCalibration(world).outcome;
-  const lap = new LapSession(calibration);
-  const { measurement } = driveLap(
-    lapStream(world, () => lap.view()),
-    lap,
-    2,
-  ).at(-1);
-  return { world, calibration, measurement };
+/** A lap whose toes are then made true, so that only Adjust's own error is left. */
+function measured(phone, setting) {
+  const user = { lapS: 160, pauseChance: 0, fumbleChance: 0 };
+  const world = createWorld({ seed: 3, phone, setting, car: CAR, user });
+  const { calibration, noise } = driveCalibration(world).outcome;
+  const lap = new LapSession(calibration, undefined, { noise });
+  const { measurement } = walkLap(world, lap).outcome;
+  const wheels = perWheel((wheel) => ({ ...measurement.wheels[wheel], toeDeg: CAR.toeDeg[wheel] }));
+  return { world, calibration, noise: lap.learnt().noise, measurement: { ...measurement, wheels } };
 }
 
-const ideal = measured(demoWorld('ideal', 'toe-in'));
-const typical = measured(demoWorld('typical', 'toe-in'));
+const ideal = measured('ideal', 'workshop');
+const typical = measured('typical', 'driveway');
 
-/** Every view of a session in which the user follows the prompts, with the true toe. */
-function follow({ world: lapWorld, ...lap }, seconds, { wheel = 'FL', ...options } = {}) {
-  const world = { ...lapWorld };
-  const session = new AdjustSession({ ...lap, wheel, targetToeDeg: TARGET });
-  const stream = adjustStream(world, wheel, () => session.view(), options);
-  const views = [];
-  const onView = (view) => views.push({ ...view, trueDeg: world.car.toeDeg[wheel] });
-  drive(stream, session, { onView }, () => stream.elapsedS >= seconds);
-  return { views, last: views.at(-1) };
+function start({ world, calibration, measurement, noise }, wheel) {
+  const visit = { world: { ...world }, job: withRodSide(NEW_JOB, 'front', 'ahead'), views: [] };
+  const setup = { ...plainSetup(measurement, noise, wheel), job: visit.job };
+  const session = new AdjustSession(calibration, setup, { onJob: (job) => (visit.job = job) });
+  const onView = (view) => visit.views.push({ ...view, trueDeg: visit.world.car.toeDeg[wheel] });
+  return Object.assign(visit, { session, onView });
 }
 
-/** Every view of a session in which the user takes the reference, goes to FL, and then does `then`. */
-function scripted({ world, ...lap }, then, targetToeDeg = TARGET) {
-  const session = new AdjustSession({ ...lap, wheel: 'FL', targetToeDeg });
+/** The simulated user follows the prompts until the wheel is on target. */
+function follow(lap, wheel, options) {
+  const visit = start(lap, wheel);
+  const stream = adjustStream(visit.world, wheel, () => visit.session.view(), options);
+  drive(
+    stream,
+    visit.session,
+    visit,
+    ({ stage, live }) => stage === 'done' || live?.green || stream.elapsedS > 900,
+  );
+  return visit;
+}
+
+/** The user does `steps`, whatever the prompts say. `hold` gives the view at its end. */
+function scripted(lap, wheel, steps) {
+  const visit = start(lap, wheel);
+  const { world, session } = visit;
   const rig = new Rig(world, 'test');
-  const hands = new Hands(rig, 180);
-  const views = [];
-  function* hold(wheel, moveS = 2.5) {
-    yield* hands.place(onWheel(rig, world.car, WHEELS.indexOf(wheel)), 'pressed', moveS);
-    yield* hands.wait(3.5);
+  const hands = new Hands(rig, wheel === 'FL' ? 180 : 360);
+  function* hold(at, moveS = 3.5) {
+    yield* hands.place(onWheel(rig, world.car, WHEELS.indexOf(at)), 'pressed', moveS);
+    yield* hands.wait(4);
+    return session.view();
   }
-  function* turnIn(deg, seconds) {
-    const to = turned(hands.pose, [-deg, 0, 0]);
+  function* turnAlone(byDeg, seconds) {
+    yield* hands.place(onFloor(rig, world.car, WHEELS.indexOf(wheel), 90), 'none', 3);
+    yield* hands.wait(seconds);
+    world.car = withToeChanged(world.car, wheel, byDeg);
+  }
+  function* move(to, seconds) {
     yield slide(hands.pose, to, seconds);
     hands.pose = to;
+    yield* hands.wait(2);
+    return session.view();
   }
-  function* script() {
-    yield* hold('RL');
-    yield* hold('FL');
-    views.length = 0;
-    views.push(session.view());
-    yield* then({ rig, hands, hold, turnIn });
-  }
-  const stream = new SampleStream(rig, script());
-  while (!stream.finished) {
-    stream.advance(0.1, session.push);
-    views.push(session.view());
-  }
-  return { views, first: views[0], last: views.at(-1) };
+  drive(new SampleStream(rig, steps({ rig, hands, hold, turnAlone, move })), session, visit, () => false);
+  return visit;
 }
 
-const isGreen = (view) => view.live?.green === true;
+const NO_NUMBER = { reading: null, live: null };
 
-describe('the live toe', () => {
-  it('reads 0.20° out for FL at 0.25° and a target of 0.05°', () => {
-    const { last } = follow(ideal, 20, { mayTurn: () => false });
-    expect(last).toMatchObject({ stage: 'adjust', wheel: 'FL', referencesTaken: 1, live: { green: false } });
-    expect(last.live.amountDeg).toBeCloseTo(0.2, 2);
+describe('working alone', () => {
+  test.each([60, 180])(
+    'a wheel corrected in %i s off the bracket shows no number until the reference is taken',
+    (seconds) => {
+      expect.assertions(5);
+      scripted(typical, 'FL', function* ({ hold, turnAlone }) {
+        yield* hold('RL');
+        expect((yield* hold('FL')).reading.toeDeg).toBeCloseTo(-1.15, 1);
+        yield* turnAlone(1.2, seconds);
+        expect(yield* hold('FL')).toMatchObject(NO_NUMBER);
+        expect(yield* hold('FL', 2)).toMatchObject({ ...NO_NUMBER, stage: 'reference', detour: 'skipped' });
+        expect(yield* hold('RL')).toMatchObject({ ...NO_NUMBER, stage: 'wheel' });
+        expect((yield* hold('FL')).reading.toeDeg).toBeCloseTo(0.05, 1);
+      });
+    },
+  );
+
+  test('toe is read in the floor’s plane, with camber, on either side', () => {
+    expect.assertions(4);
+    for (const [reference, wheel] of [
+      ['RL', 'FL'],
+      ['FR', 'RR'],
+    ]) {
+      scripted(ideal, wheel, function* ({ hold }) {
+        yield* hold(reference);
+        const { reading } = yield* hold(wheel);
+        expect(Math.abs(reading.toeDeg - CAR.toeDeg[wheel])).toBeLessThan(0.01);
+        expect(reading.camberDeg).toBeCloseTo(CAR.camberDeg[wheel], 1);
+      });
+    }
   });
 
-  it.each(['FL', 'FR'])('takes %s in the plane of a floor that slopes along the car', (wheel) => {
-    const car = {
-      ...DEMO_CARS.pothole.car,
-      camberDeg: { FL: 0, FR: -4, RL: -3, RR: -1 },
-      slopeAlongDeg: 2.5,
-      slopeAcrossDeg: -1,
-    };
-    const lap = measured(createWorld({ seed: 4, phone: 'ideal', mount: 'any', car, user: BRISK }));
-    const { last } = follow(lap, 20, { wheel, mayTurn: () => false });
-    expect(last.live.toeDeg).toBeCloseTo(car.toeDeg[wheel], 2);
-  });
-
-  it.each([0.01, 0.05, 0.5])('follows a turn of 0.3° at %f°/s', (rate) => {
-    const { first, last } = scripted(typical, function* ({ hands, turnIn }) {
-      yield* hands.wait(8);
-      yield* turnIn(0.3, 0.3 / rate);
-      yield* hands.wait(5);
+  test.each([
+    ['the wheel before its reference', ['FL', 'RL']],
+    ['the other side of the car', ['RR', 'FR']],
+    ['one wheel on each side', ['RL', 'FR']],
+  ])('holds on %s give no number', (_, order) => {
+    const { views } = scripted(typical, 'FL', function* ({ hold }) {
+      for (const at of order) yield* hold(at, 5);
     });
-    expect(last.live.toeDeg - first.live.toeDeg).toBeGreaterThan(0.2);
-    expect(Math.abs(last.live.toeDeg - 0.55)).toBeLessThan(last.live.intervalDeg);
+    expect(views.at(-1).holdsTaken).toBe(2);
+    expect(views.filter(({ reading }) => reading)).toEqual([]);
   });
 
-  it('holds steady on a wheel left alone, until green is withheld and the reference wanted', () => {
-    const { views, first, last } = scripted(typical, ({ hands }) => hands.wait(120), 0.25);
-    expect(isGreen(first)).toBe(true);
-    expect(Math.abs(last.live.toeDeg - 0.25)).toBeLessThan(0.06);
-    expect(last).toMatchObject({ stage: 'reference', wheel: 'RL', live: { green: false } });
-    expect(last.referenceReason).toMatch(/drifted/);
-    expect(views.filter(isGreen).every((view) => view.live.intervalDeg < 0.06)).toBe(true);
+  test('the user gets to the target and the rod is learnt, though the app was told the wrong side', () => {
+    const { views, job } = follow(typical, 'FL', { rod: { behindAxle: true, degPerTurn: 0.55 } });
+    expect(views.at(-1).stage).toBe('done');
+    expect(Math.abs(views.at(-1).trueDeg - 0.05)).toBeLessThan(0.05);
+    expect(views.some(({ wrongWay }) => wrongWay)).toBe(true);
+    expect(job.rods.front.pitch.degPerTurn).toBeCloseTo(0.55, 1);
   });
 
-  it('is narrower after a second reference than after the first', () => {
-    const { views, first, last } = scripted(typical, function* ({ hands, hold }) {
-      yield* hands.wait(90);
+  test('lost samples cost one round, not the job', () => {
+    const { views } = follow(typical, 'FR', { fault: { kind: 'gap', at: 0, size: 0.8 } });
+    expect(views.some(({ detour }) => detour === 'sensors')).toBe(true);
+    expect(Math.abs(views.at(-1).trueDeg - 0.05)).toBeLessThan(0.05);
+  });
+
+  test('a pair’s own interval is about as wide as its readings scatter', () => {
+    const errorsDeg = [];
+    scripted(typical, 'FL', function* ({ hold, turnAlone }) {
+      for (let round = 0; round < 40; round++) {
+        yield* hold('RL');
+        const { reading } = yield* hold('FL');
+        errorsDeg.push(reading.toeDeg + 1.15);
+        yield* turnAlone(0, 2);
+      }
+    });
+    const { job } = scripted(typical, 'FL', function* ({ hold }) {
       yield* hold('RL');
       yield* hold('FL');
     });
-    expect(last.referencesTaken).toBe(2);
-    expect(last.live.intervalDeg).toBeLessThan(first.live.intervalDeg);
-    expect(views.some((view) => view.live?.intervalDeg > 0.06)).toBe(true);
-  });
-
-  it('never shows green after a lap whose rear toe is too uncertain', () => {
-    const { wheels } = ideal.measurement;
-    const measurement = {
-      ...ideal.measurement,
-      wheels: { ...wheels, RL: { ...wheels.RL, toeIntervalDeg: 0.07 } },
-    };
-    const { last } = scripted({ ...ideal, measurement }, ({ hands }) => hands.wait(5), 0.25);
-    expect(last).toMatchObject({ stage: 'adjust', live: { green: false } });
-    expect(last.nudge).toMatch(/measure again/);
+    const trueDeg = 1.96 * rms(errorsDeg.map((deg) => deg - mean(errorsDeg)));
+    expect(job.wheels.FL.recheckIntervalDeg / trueDeg).toBeGreaterThan(0.75);
+    expect(job.wheels.FL.recheckIntervalDeg / trueDeg).toBeLessThan(1.6);
   });
 });
 
-describe('a user who follows the prompts', () => {
-  it.each([1, 2, 3, 4])('reaches a true green in run %i', (run) => {
-    const green = follow(typical, 150, { run }).views.find(isGreen);
-    expect(Math.abs(green.trueDeg - TARGET)).toBeLessThan(0.06);
-  });
-});
-
-describe('mistakes', () => {
-  it('drops the reading at a lift, and finds a turn made meanwhile', () => {
-    const { views, last } = scripted(
-      ideal,
-      function* ({ hands }) {
-        const seated = hands.pose;
-        yield* hands.pickUp();
-        yield* hands.place(turned(seated, [0.1, 0, 0]), 'pressed', 2);
-        yield* hands.wait(4);
-      },
-      0.25,
-    );
-    expect(views.slice(3).some(isGreen)).toBe(false);
-    expect(views[10].live).toBeNull();
-    expect(last.live.toeDeg).toBeCloseTo(0.15, 2);
+describe('the live line', () => {
+  test('Acceptance 8: says out 0.20° for 0.25° against 0.05°, follows the rod, and turns green', () => {
+    const { views } = follow(ideal, 'FR', { hasHelper: () => true });
+    const lines = views.filter(({ live }) => live);
+    expect(lines[0].live.amountDeg).toBeCloseTo(0.2, 2);
+    expect(views.at(-1)).toMatchObject({ holdsTaken: 2, live: { green: true, moved: true } });
+    expect(Math.abs(views.at(-1).trueDeg - 0.05)).toBeLessThan(0.04);
   });
 
-  it('drops the reading when a prong eases off the lip', () => {
-    const { last } = scripted(ideal, function* ({ hands }) {
-      yield slide(hands.pose, tilted(hands.pose, [0.5, 0.1, 0]), 3);
+  test('widens as the gyroscope drifts, and ends before it could mislead', () => {
+    const { views, job } = scripted(typical, 'FR', function* ({ hold, hands }) {
+      yield* hold('RR');
+      yield* hold('FR');
+      yield* hands.wait(120);
     });
-    expect(last.live).toBeNull();
+    const lines = views.flatMap(({ live }) => live ?? []);
+    expect(lines.length / 10).toSatisfy((seconds) => seconds > 12 && seconds < 70);
+    expect(lines.at(-1).intervalDeg).toBeGreaterThan(1.4 * lines[0].intervalDeg);
+    expect(job.wheels.FR.turned).toBe(false);
   });
 
-  it.each([
-    [{ FL: 'FR' }, /Wrong side/],
-    [{ FL: 'RL' }, /seems to be the rear left/],
-    [{ RL: 'RR' }, /seems to be the rear right/],
-    [{ RL: 'FL' }, /seems to be the front left/],
-  ])('does not take %o', (strays, nudge) => {
-    const { views, last } = follow(ideal, 35, { strays, mayTurn: () => false });
-    expect(views.some((view) => nudge.test(view.nudge))).toBe(true);
-    expect(last.live.toeDeg).toBeCloseTo(0.25, 2);
-  });
-
-  it('asks for the reference again after the user spins round on the way', () => {
-    const { last } = scripted(typical, function* ({ hands }) {
-      yield* hands.place(turned(hands.pose, [360, 0, 0]), 'pressed', 4);
-      yield* hands.wait(6);
+  test('takes a turn too slow to break a rest for a turn, and ends when a prong leaves the lip', () => {
+    expect.assertions(3);
+    const { job } = scripted(ideal, 'FR', function* ({ hold, hands, move }) {
+      yield* hold('RR');
+      yield* hold('FR');
+      expect((yield* move(turned(hands.pose, [0.15, 0, 0]), 10)).live.toeDeg).toBeCloseTo(0.4, 1.5);
+      expect(yield* move(tilted(hands.pose, [0.6, 0, 0]), 0.5)).toMatchObject(NO_NUMBER);
     });
-    expect(last).toMatchObject({ stage: 'reference', live: { green: false } });
+    expect(job.wheels.FR).toMatchObject({ turned: true, unread: true, askedTurns: null });
   });
 
-  it.each([
-    ['gap', 0.8, 'gap'],
-    ['not-a-number', 0.8, 'gap'],
-    ['backward-time', 5, 'clock'],
-    ['clipping', 250, 'clipped'],
-  ])('ends with its reason at a %s', (kind, size, cause) => {
-    const { views, last } = follow(typical, 30, { fault: { kind, size, at: 0 } });
-    expect(last.failure).toBe(FAULT_REASONS[cause]);
-    expect(views.some((view) => view.live)).toBe(false);
-  });
-
-  it.each(['move', 'rest'])('shows no wrong green after a step in the bias in a %s', (during) => {
-    const { views } = follow(typical, 150, { fault: { kind: 'bias-step', size: 0.2, at: 0, during } });
-    const green = views.find(isGreen);
-    expect(green.referencesTaken).toBeGreaterThan(1);
-    expect(Math.abs(green.trueDeg - TARGET)).toBeLessThan(0.06);
+  test('is not shown on a phone that cancels its drift at rest, whose loop still works', () => {
+    const fault = { kind: 'bias-tracked-at-rest', at: 0, size: 10 };
+    const { views } = follow(typical, 'FR', { fault, hasHelper: () => true });
+    expect(views.filter(({ live }) => live)).toEqual([]);
+    expect(Math.abs(views.at(-1).trueDeg - 0.05)).toBeLessThan(0.06);
   });
 });

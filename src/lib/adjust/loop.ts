@@ -1,0 +1,185 @@
+import { instructionFor } from '../alignment/adjustment';
+import type { Range } from '../alignment/spec';
+import { axleOf, type Wheel } from '../alignment/wheels';
+import { LIMITS } from '../limits';
+import { jobAfter, type LapBasis, movedWheel, withWork } from './job';
+import type { Job, WheelWork } from './job-record';
+import { lapShareDeg, type Pair, readingOf, REFERENCE_OF, reversed, type WheelReading } from './reading';
+import { correctionFor, flatsIn } from './rod';
+import { toeRange } from './standing';
+import { ADJUST } from './tuning';
+import type { Detour, LiveToe, LoopView, ShownToe } from './view';
+
+export interface LoopOptions {
+  lap: LapBasis;
+  job: Job;
+  wheel: Wheel;
+  /** The lock nuts are tight. */
+  lastCheck: boolean;
+  /** Called with each change, so that a locked screen loses nothing. */
+  onJob: (job: Job) => void;
+}
+
+/** A pair, and how many walks between its wheels it rests on. */
+export interface Recheck extends Pair {
+  walks: number;
+}
+
+/** The pair again, while the bracket stays on the wheel. */
+export interface Followed extends Pair {
+  /** Of the change since the reading. */
+  driftDeg: number;
+}
+
+/** Sets one wheel: reference, wheel, what to turn, and round again. It is told what the bracket did. */
+export class AdjustLoop {
+  private job: Job;
+  private stage: LoopView['stage'] = 'reference';
+  private detour: Detour | null = null;
+  private range: Range;
+  private recheck: Recheck | null = null;
+  private reading: LoopView['reading'] = null;
+  private live: LiveToe | null = null;
+  /** What the live line last made of a wheel that has turned. */
+  private followed: WheelReading | null = null;
+  private onWheel = false;
+
+  constructor(private readonly options: LoopOptions) {
+    this.job = options.job;
+    this.range = toeRange({ ...options.lap, ...this.job }, options.wheel);
+  }
+
+  view(): LoopView {
+    const { stage, detour, range, reading, live, onWheel, job } = this;
+    const { wheel } = this.options;
+    const turning = stage === 'turn' && reading !== null;
+    const amountDeg = (live ?? reading)?.amountDeg ?? 0;
+    const correction = turning && !live?.onTarget ? correctionFor(amountDeg, job.rods[axleOf(wheel)]) : null;
+    const wrongWay = turning && !live?.moved && (job.wheels[wheel]?.wrongWay ?? false);
+    const askedTurns = job.wheels[wheel]?.askedTurns;
+    const asked = askedTurns ? flatsIn(askedTurns) : null;
+    return { stage, detour, range, reading, live, onWheel, correction, asked, wrongWay };
+  }
+
+  /** Asks for a hold, and shows no number meanwhile. */
+  want(stage: 'reference' | 'wheel', detour: Detour | null = null): void {
+    if (this.stage === 'question') return;
+    this.lifted();
+    // The second half of a repeat is still a repeat.
+    this.detour = detour ?? (stage === 'wheel' && this.detour === 'repeat' ? 'repeat' : null);
+    this.stage = stage;
+    this.reading = null;
+  }
+
+  /** The bracket has been laid down and is in the hand again. */
+  pickedUp(): void {
+    if (this.stage !== 'done') this.want('reference');
+  }
+
+  /** The bracket is being held on a wheel again, so the last instruction is spent. */
+  placed(): void {
+    if (this.stage === 'turn' || this.stage === 'done') this.want('reference');
+  }
+
+  /** The heading has been lost. False if nothing rested on it: an instruction still stands. */
+  upset(): boolean {
+    this.lifted();
+    if (this.stage !== 'wheel') return false;
+    this.want('reference', 'sensors');
+    return true;
+  }
+
+  read(recheck: Recheck): void {
+    const { lap, wheel } = this.options;
+    this.recheck = recheck;
+    this.onWheel = true;
+    const moved = movedWheel(lap, this.job, wheel, recheck);
+    if (moved) return this.answer(moved);
+    this.stage = 'question';
+    this.reading = null;
+  }
+
+  /** `moved` is the wheel of this side that no longer stands as it did. */
+  answer(moved: Wheel): void {
+    const { recheck } = this;
+    const { lap, wheel, lastCheck } = this.options;
+    if (!recheck) return;
+    const now = new Date();
+    if (moved !== wheel) this.job = jobAfter(lap, this.job, REFERENCE_OF[wheel], reversed(recheck), now);
+    this.job = jobAfter(lap, this.job, wheel, recheck, now);
+    this.range = toeRange({ ...lap, ...this.job }, wheel);
+
+    const work = this.job.wheels[wheel]!;
+    this.reading = { ...this.shown(work), camberDeg: work.camberDeg };
+    const { amountDeg, onTarget } = this.reading;
+    const sure = recheck.intervalDeg <= ADJUST.sureIntervalDeg || recheck.walks >= ADJUST.mostWalks;
+    const repeat = !sure && Math.abs(amountDeg) < LIMITS.adjustBandDeg + recheck.intervalDeg;
+    this.detour = repeat ? 'repeat' : null;
+    this.stage = repeat ? 'reference' : onTarget ? 'done' : 'turn';
+    this.save({
+      unread: this.stage === 'turn',
+      askedTurns: this.view().correction?.turns ?? null,
+      checked: this.stage === 'done' && (lastCheck || work.checked),
+    });
+  }
+
+  /** Whether the wheel is still worth following. */
+  follow(pair: Followed): boolean {
+    const { recheck, reading } = this;
+    const { lap, wheel } = this.options;
+    if (!recheck || !reading || !this.onWheel || this.stage === 'reference') return false;
+    const basis = { ...lap, ...this.job };
+    const wasMoved = this.live?.moved ?? false;
+    const moved = wasMoved || Math.abs(pair.toeDeg - recheck.toeDeg) > ADJUST.clearChange * pair.driftDeg;
+    const now = readingOf(basis, wheel, moved ? pair : { ...pair, toeDeg: recheck.toeDeg });
+    const shown = this.shown(now);
+    if (pair.driftDeg > Math.max(ADJUST.widestDriftDeg, ADJUST.driftShare * Math.abs(shown.amountDeg))) {
+      this.endLine();
+      return false;
+    }
+    const doubtDeg = Math.hypot(
+      ADJUST.greenAmountWeight * shown.amountDeg,
+      now.recheckIntervalDeg,
+      lapShareDeg(basis, wheel),
+    );
+    const green = shown.onTarget && (moved ? doubtDeg <= ADJUST.greenWithinDeg : this.stage === 'done');
+    this.live = { ...shown, moved, green };
+    if (moved) this.stage = 'turn';
+    // A turn that was watched was not counted, so it says nothing of the rod.
+    if (moved && !wasMoved) this.save({ unread: true, askedTurns: null, checked: false });
+    this.followed = moved ? now : null;
+    return true;
+  }
+
+  lifted(): void {
+    this.endLine();
+    this.onWheel = false;
+  }
+
+  /** The user is leaving. A wheel that the bracket never left has been seen all along. */
+  leave(): void {
+    if (this.live && !this.live.moved) this.save({ unread: false, askedTurns: null });
+    this.lifted();
+  }
+
+  private endLine(): void {
+    const { live, followed, reading } = this;
+    this.live = this.followed = null;
+    if (!live?.moved || !followed || !reading) return;
+    const turned = Math.abs(live.toeDeg - reading.toeDeg) > live.intervalDeg;
+    if (turned) this.save({ ...followed, turned, unread: !live.green });
+    this.stage = 'reference';
+    this.detour = 'turned';
+    this.reading = null;
+  }
+
+  private shown({ toeDeg, toeIntervalDeg }: Pick<WheelWork, 'toeDeg' | 'toeIntervalDeg'>): ShownToe {
+    const { amountDeg, onTarget } = instructionFor(toeDeg, this.range);
+    return { toeDeg, intervalDeg: toeIntervalDeg, amountDeg, onTarget };
+  }
+
+  private save(change: Partial<WheelWork>): void {
+    this.job = withWork(this.job, this.options.wheel, change);
+    this.options.onJob(this.job);
+  }
+}
