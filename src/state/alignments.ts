@@ -3,7 +3,6 @@ import { useShallow } from 'zustand/react/shallow';
 import { accountChanged } from './car-account';
 import { findById } from './lists';
 import { commit, type Change } from './persistence/session';
-import { hasMechanicTools } from './plan';
 import type { Alignment } from './records';
 import { useData } from './store';
 
@@ -38,15 +37,6 @@ export function alignmentsRemoved(isRemoved: (alignment: Alignment) => boolean):
 
 export const alignmentCount = ({ length }: readonly Alignment[]): string =>
   length === 1 ? '1 alignment' : `${length} alignments`;
-
-/** Labels laps before or after, by id. It does nothing without a Mechanic plan. */
-export function labelAlignments(labels: Record<string, Alignment['label']>): void {
-  if (!hasMechanicTools()) return;
-  const { alignments } = useData.getState();
-  commit({
-    alignments: alignments.map((lap) => (lap.id in labels ? { ...lap, label: labels[lap.id] } : lap)),
-  });
-}
 
 /** An account that was only worked out from the laps is stored first, so that it outlasts this one. */
 export function deleteAlignment(id: string): void {

@@ -77,9 +77,6 @@ export function beginRimCheck(id: string): void {
   if (alignment) commit(accountChanged(alignment.vehicleId, () => ({ rolledFor: 'rim-check' })));
 }
 
-export const markAdjusted = (vehicleId: string): void =>
-  commit(accountChanged(vehicleId, () => ({ adjustedUnread: true })));
-
 /** Only a rim check that completes is stored, in place of any refused one. False when it could not be joined to its first lap. */
 export async function addRimCheck(id: string, rimCheck: LapMeasurement): Promise<boolean> {
   await loadDetail(id);

@@ -1,5 +1,7 @@
 import { type ReactElement, useEffect } from 'react';
+import { AppState } from 'react-native';
 
+import { AppText } from '@/components/app-text';
 import { Button } from '@/components/button';
 import { HoldGauges } from '@/components/measuring/hold-gauges';
 import { HoldPrompt } from '@/components/measuring/hold-prompt';
@@ -9,69 +11,145 @@ import { SpotPictures } from '@/components/measuring/spot-pictures';
 import { INTERRUPTIONS, StoppedPage } from '@/components/measuring/stopped-page';
 import { useRun } from '@/hooks/use-run';
 import { useSpoken } from '@/hooks/use-spoken';
+import { turnsText } from '@/lib/adjust/rod';
 import { AdjustSession } from '@/lib/adjust/session';
+import type { AdjustSetup } from '@/lib/adjust/setup';
 import type { AdjustView } from '@/lib/adjust/view';
-import { WHEEL_NAMES } from '@/lib/alignment/wheels';
+import type { ToeDisplay } from '@/lib/alignment/format';
+import { camberRange } from '@/lib/alignment/spec';
+import { keepRecording } from '@/services/recordings';
+import { measureAgain } from '@/services/vehicle-routes';
+import { saveJob } from '@/state/car-account';
+import { saveNoise } from '@/state/gauge';
+import type { Calibration } from '@/state/records';
 
-import { LiveLine } from './live-line';
+import { MovedQuestion } from './moved-question';
+import { holdDetail, toeText, wheelName } from './prompts';
+import { ReadingPanel } from './reading-panel';
+
+const LEAVE_QUESTION = {
+  title: 'Stop with this wheel?',
+  message: 'What has been read is kept.',
+  confirmLabel: 'Stop',
+  cancelLabel: 'Keep going',
+};
+
+/** Long enough to hear that a wheel has passed its last check. */
+const NEXT_WHEEL_AFTER_MS = 4000;
 
 interface AdjustRunProps {
-  setup: ConstructorParameters<typeof AdjustSession>[0];
-  /** This wheel's line has been on the screen, so its tie rod may have been turned. */
-  wasLive: boolean;
-  onLive: () => void;
+  vehicleId: string;
+  calibration: Calibration;
+  setup: AdjustSetup;
+  display: ToeDisplay;
+  /** Starts this wheel again, with the job as it stands. */
+  onAgain: () => void;
+  /** Goes on to the next wheel once this one is on target. */
+  onNext?: () => void;
   onLeave: () => void;
 }
 
-/** Where the bracket is wanted, while there is no live line. */
-function PlacingGuide({ view }: { view: AdjustView }): ReactElement {
-  const title = `${WHEEL_NAMES[view.wheel]} wheel`;
-  const detail =
-    view.stage === 'reference'
-      ? (view.referenceReason ?? 'The rear comes first, as a reference. Prongs on the lip, at the top.')
-      : 'Go straight there, and keep the prongs on the lip.';
-  useSpoken(`${title}. ${detail}`);
+function HoldGuide({
+  view,
+  setup,
+  display,
+}: { view: AdjustView } & Pick<AdjustRunProps, 'setup' | 'display'>): ReactElement {
+  const { reading, asked, wheel } = view;
+  const detail = holdDetail(view);
+  useSpoken(`${wheelName(wheel)}. ${detail}`);
+  const reminder = reading ? toeText(reading, display) : asked && `Last asked for: ${turnsText(asked)}`;
   return (
     <>
       <HoldPrompt
-        stage={view.stage === 'reference' ? 'Adjust · Reference' : 'Adjust'}
-        title={title}
+        stage={`${setup.lastCheck ? 'Last check' : 'Adjust'} · ${view.stage === 'reference' ? 'Reference' : 'Reading'}`}
+        title={wheelName(wheel)}
         detail={detail}
       />
-      <SpotPictures wheel={view.wheel} spot="wheel" />
+      {view.stage === 'reference' && reminder && (
+        <AppText variant="small" tone="muted" digits>
+          {reminder}
+        </AppText>
+      )}
+      <SpotPictures wheel={wheel} spot="wheel" />
       <HoldGauges view={view} />
       <HoldStatus {...view} />
     </>
   );
 }
 
-export function AdjustRun({ setup, wasLive, onLive, onLeave }: AdjustRunProps): ReactElement {
-  const { view, interruption } = useRun<AdjustSession, AdjustView>(
-    (onCue) => new AdjustSession(setup, onCue),
+/** Calls back once the app is on the screen again. */
+function useReturn(away: boolean, onReturn: () => void): void {
+  useEffect(() => {
+    if (!away) return;
+    if (AppState.currentState === 'active') return onReturn();
+    const changes = AppState.addEventListener('change', (state) => state === 'active' && onReturn());
+    return () => changes.remove();
+  }, [away, onReturn]);
+}
+
+export function AdjustRun(props: AdjustRunProps): ReactElement {
+  const { vehicleId, calibration, setup, display, onAgain, onNext, onLeave } = props;
+  const { wheel, lastCheck } = setup;
+  const { view, interruption, session, recording, mayEnd, release } = useRun<AdjustSession, AdjustView>(
+    (onCue) => new AdjustSession(calibration, setup, { onCue, onJob: (job) => saveJob(vehicleId, job) }),
     {
-      activity: (session) => ({ kind: 'adjust', wheel: setup.wheel, view: () => session.view() }),
+      activity: (started) => ({ kind: 'adjust', wheel, view: () => started.view() }),
       isOver: ({ failure }) => failure !== null,
+      isHolding: ({ phase }) => phase === 'settling' || phase === 'reading',
+      leaveQuestion: LEAVE_QUESTION,
     },
   );
-  const isLive = view.live !== null;
-  useEffect(() => {
-    if (isLive && !wasLive) onLive();
-  }, [isLive, wasLive, onLive]);
+  const { stage, reading, live } = view;
 
+  useReturn(interruption === 'background', onAgain);
+  useEffect(() => {
+    if (interruption) session.end();
+  }, [interruption, session]);
+  useEffect(
+    () => () => {
+      session.leave();
+      if (session.view().holdsTaken < 2) return;
+      saveNoise(session.noise, calibration);
+      keepRecording(`adjust-${session.setup.wheel}`, calibration.id, recording, session.setup);
+    },
+    [session, recording, calibration],
+  );
+  useEffect(() => {
+    if (stage !== 'done' || !onNext) return;
+    const timer = setTimeout(onNext, NEXT_WHEEL_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, [stage, onNext]);
+
+  if (interruption === 'background') return <LivePage back="Results">{null}</LivePage>;
   const stop = interruption ? INTERRUPTIONS[interruption] : view.failure;
-  if (stop) return <StoppedPage eyebrow="Adjust" title="Adjust stopped" reasons={[stop]} onAgain={onLeave} />;
+  if (stop) return <StoppedPage eyebrow="Adjust" title="Adjust stopped" reasons={[stop]} onAgain={onAgain} />;
+  if (stage === 'question') {
+    const newLap = (): void => {
+      release();
+      measureAgain(vehicleId);
+    };
+    return <MovedQuestion wheel={wheel} onAnswer={(moved) => session.answer(moved)} onBoth={newLap} />;
+  }
+
+  const isSet = live ? live.green : stage === 'done';
+  const finish = async (): Promise<void> => {
+    if (isSet || (await mayEnd(LEAVE_QUESTION))) onLeave();
+  };
   return (
     <LivePage back="Results">
-      {view.live ? (
-        <LiveLine view={view} live={view.live} wheel={setup.wheel} />
+      {reading && (stage === 'turn' || stage === 'done') ? (
+        <ReadingPanel
+          {...{ view, reading, wheel, lastCheck, display }}
+          camberRange={camberRange(setup.spec, wheel)}
+        />
       ) : (
-        <PlacingGuide view={view} />
+        <HoldGuide view={view} setup={setup} display={display} />
       )}
-      {wasLive && (
+      {!(isSet && onNext) && (
         <Button
           label="Done with this wheel"
-          kind={view.live?.green ? 'primary' : 'outline'}
-          onPress={onLeave}
+          kind={isSet ? 'primary' : 'outline'}
+          onPress={() => void finish()}
         />
       )}
     </LivePage>

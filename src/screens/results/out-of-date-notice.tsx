@@ -15,11 +15,11 @@ export function OutOfDateNotice({
   alignment,
   results,
   toeDisplay,
-}: Partial<ShownResults> & { alignment: Alignment; latestId?: string }): ReactElement | null {
+}: ShownResults & { alignment: Alignment }): ReactElement | null {
   const { id, vehicleId } = alignment;
   const since = useSinceLap(alignment);
   const currentId = useCurrentLapId(vehicleId);
-  const summary = results && toeDisplay && sinceLapSummary(since, results, toeDisplay);
+  const summary = sinceLapSummary(since, results, toeDisplay);
   if (!summary) return null;
   const openCurrent = (): void => openFromVehicle(vehicleId, `/alignment/${currentId}`);
   return (

@@ -1,0 +1,158 @@
+import type { ReactElement } from 'react';
+
+import { Button } from '@/components/button';
+import { LinkRow } from '@/components/link-row';
+import { type ListPoint, PointList } from '@/components/measuring/point-list';
+import { RunNotice } from '@/components/measuring/run-notice';
+import { SimulatorMark } from '@/components/measuring/simulator-controls';
+import { Notice } from '@/components/notice';
+import { Page } from '@/components/page';
+import { Section } from '@/components/section';
+import { palette } from '@/constants/tokens';
+import type { MeasuredAlignment } from '@/hooks/use-alignment-results';
+import type { Job } from '@/lib/adjust/job-record';
+import { instructionAt, type Standing } from '@/lib/adjust/standing';
+import { rearNeedsWork } from '@/lib/alignment/adjustment';
+import type { ToeDisplay } from '@/lib/alignment/format';
+import { capitalized, wheelsOf, wheelTitle } from '@/lib/alignment/values';
+import type { Axle, Wheel } from '@/lib/alignment/wheels';
+import { measureAgain, openRimCheck } from '@/services/vehicle-routes';
+import { referenceDoubt, rimCheckRefusal, useSinceLap } from '@/state/car-account';
+import { usePlanRights } from '@/state/plan';
+import { useData } from '@/state/store';
+import { vehicleTitle } from '@/state/vehicles';
+
+import { ROD_NAMES, ROD_PLACES } from './rod-question';
+
+const PREPARATION: ListPoint[] = [
+  {
+    icon: 'life-buoy',
+    title: 'Steering wheel centered and held',
+    detail: 'Chocks in, weight on the tires, lock nut loose.',
+  },
+  {
+    icon: 'layers',
+    title: 'Let the tire turn freely',
+    detail:
+      'Measure and adjust on slip plates. Or chalk the tire, and after each turn roll a yard back and forward to the mark.',
+  },
+  {
+    icon: 'arrow-up',
+    title: 'After jacking, measure again',
+    detail: 'Lower the car and roll it to settle, back to the mark. Then read the wheel here.',
+  },
+];
+
+const REAR_FIRST = 'Set the rear first, if it adjusts: it moves the front targets.';
+const NEW_LAP_NEEDS_PLAN = 'Adjust and its checks are free. A new lap afterward needs a plan.';
+
+interface JobPageProps extends MeasuredAlignment {
+  job: Job;
+  display: ToeDisplay;
+  onWheel: (wheel: Wheel) => void;
+  onLastCheck: (axle: Axle) => void;
+  onRod: (axle: Axle) => void;
+}
+
+function wheelState(
+  standing: Standing,
+  wheel: Wheel,
+  display: ToeDisplay,
+  isStale: boolean,
+): { set: boolean; text: string } {
+  const work = standing.wheels[wheel];
+  if (work ? work.unread : isStale) return { set: false, text: 'May have been turned. Read it again.' };
+  const { onTarget, text } = instructionAt(standing, wheel, display);
+  return { set: onTarget, text: onTarget && work?.checked ? 'On target, locked and checked' : text };
+}
+
+function AxleSection({
+  axle,
+  isStale,
+  ...props
+}: JobPageProps & { axle: Axle; isStale: boolean }): ReactElement {
+  const { results, job, display } = props;
+  const wheels = wheelsOf(axle);
+  const rod = job.rods[axle];
+  const isFine = axle === 'rear' && !rearNeedsWork(results);
+  return (
+    <Section title={capitalized(axle)} detail={isFine ? 'The lap gave no reason to turn these.' : undefined}>
+      {wheels.map((wheel) => {
+        const { set, text } = wheelState({ results, ...job }, wheel, display, isStale);
+        return (
+          <LinkRow
+            key={wheel}
+            icon={set ? 'check-circle' : 'tool'}
+            iconColor={set ? palette.good : undefined}
+            title={wheelTitle(wheel)}
+            detail={text}
+            onPress={() => props.onWheel(wheel)}
+          />
+        );
+      })}
+      {wheels.some((wheel) => job.wheels[wheel]?.turned) && (
+        <LinkRow
+          icon="lock"
+          title={`Last check, ${axle}`}
+          detail="Both wheels, once the lock nuts are tight."
+          onPress={() => props.onLastCheck(axle)}
+        />
+      )}
+      {rod && (
+        <LinkRow
+          icon="settings"
+          title={`${capitalized(ROD_NAMES[axle])}: ${ROD_PLACES[rod.side].toLowerCase()}`}
+          detail={rod.pitch ? `${rod.pitch.degPerTurn.toFixed(2)}° a turn` : undefined}
+          onPress={() => props.onRod(axle)}
+        />
+      )}
+    </Section>
+  );
+}
+
+/** Where each wheel stands, in the order of the work. */
+export function JobPage(props: JobPageProps): ReactElement {
+  const { alignment, vehicle, results } = props;
+  const { outOfDate, readings } = useSinceLap(alignment);
+  const { canMeasure } = usePlanRights();
+  const offersRimCheck = useData((data) => rimCheckRefusal(data, alignment.id) === null);
+  const inDoubt = useData((data) => referenceDoubt(data, alignment) !== null);
+  const rearFirst = rearNeedsWork(results);
+  const axles: Axle[] = rearFirst ? ['rear', 'front'] : ['front', 'rear'];
+  const adjustedUnread = outOfDate === 'adjusted' && !readings.some(({ turned }) => turned);
+  return (
+    <Page
+      corner={<SimulatorMark />}
+      eyebrow={vehicleTitle(vehicle)}
+      title="Adjust"
+      intro={rearFirst ? REAR_FIRST : 'Choose a wheel, and follow the voice.'}
+      footer={
+        (outOfDate || inDoubt) && (
+          <Button
+            label="Check with a new lap"
+            icon="refresh-cw"
+            kind="outline"
+            onPress={() => measureAgain(vehicle.id)}
+          />
+        )
+      }
+    >
+      {!canMeasure && <Notice icon="unlock" message={NEW_LAP_NEEDS_PLAN} />}
+      {offersRimCheck && (
+        <LinkRow
+          icon="disc"
+          title="Check the rims first?"
+          detail="It cannot be done after adjusting."
+          onPress={() => openRimCheck(alignment)}
+        />
+      )}
+      {axles.map((axle) => (
+        <AxleSection key={axle} axle={axle} isStale={adjustedUnread && axle === 'front'} {...props} />
+      ))}
+      <Section title="Before you turn">
+        <PointList points={PREPARATION} />
+        <RunNotice />
+      </Section>
+    </Page>
+  );
+}

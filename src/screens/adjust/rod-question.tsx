@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+
+import { Button } from '@/components/button';
+import { ChoiceCard } from '@/components/choice-card';
+import { Page } from '@/components/page';
+import { type Rod, ROD_SIDES } from '@/lib/adjust/job-record';
+import { axleOf, type Wheel } from '@/lib/alignment/wheels';
+
+import { RodPicture } from './rod-picture';
+
+export const ROD_PLACES: Record<Rod['side'], string> = {
+  ahead: 'Ahead of the axle',
+  behind: 'Behind the axle',
+  other: 'A cam bolt or shims',
+};
+
+export const ROD_NAMES = { front: 'tie rod', rear: 'toe link' } as const;
+
+interface RodQuestionProps {
+  wheel: Wheel;
+  onAnswer: (side: Rod['side']) => void;
+  onCancel: () => void;
+}
+
+export function RodQuestion({ wheel, onAnswer, onCancel }: RodQuestionProps): ReactElement {
+  return (
+    <Page
+      eyebrow="Adjust"
+      title={`Where is the ${ROD_NAMES[axleOf(wheel)]}?`}
+      intro="Look behind the wheel. It is kept for this vehicle."
+      footer={<Button label="Not now" kind="outline" onPress={onCancel} />}
+    >
+      {ROD_SIDES.map((side) => (
+        <ChoiceCard key={side} title={ROD_PLACES[side]} onPress={() => onAnswer(side)}>
+          <RodPicture wheel={wheel} side={side} height={80} />
+        </ChoiceCard>
+      ))}
+      <ChoiceCard
+        title={ROD_PLACES.other}
+        detail="No turns to count: you get degrees."
+        onPress={() => onAnswer('other')}
+      />
+    </Page>
+  );
+}
