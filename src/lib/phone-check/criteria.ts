@@ -1,4 +1,4 @@
-import { PHONE_LIMITS } from './limits';
+import { CHECK_TUNING, PHONE_LIMITS } from './limits';
 import type { PhoneCheckResult, PhoneFigures } from './result';
 
 /** One line of the check as it is shown. */
@@ -68,6 +68,16 @@ export function criteriaOf(figures: PhoneFigures): Criterion[] {
     },
   ];
 }
+
+/** Why a check says nothing about the phone. */
+export const RETRY_REASONS = {
+  moved: 'The phone was moved. Lay it on a hard floor, leave it alone and try again.',
+  restless:
+    'The phone did not stay at rest. Lay it on a hard floor, away from machines, and try again. If it was still, its gyroscope is too noisy to measure with.',
+  interrupted: 'The sensor readings were interrupted. Close other apps and try again.',
+  'too-short': `The phone lay still for less than ${CHECK_TUNING.shortestS} seconds, which is too short to judge it.`,
+};
+export type RetryCause = keyof typeof RETRY_REASONS;
 
 export function judge(figures: PhoneFigures): PhoneCheckResult {
   const reasons = criteriaOf(figures)

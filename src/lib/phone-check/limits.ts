@@ -19,21 +19,15 @@ export const CHECK_TUNING = {
   settleS: 2,
   /** Give up when the phone has not come to rest by then. */
   longestWaitS: 30,
-  /** A longer pause between two samples means that some were lost. */
-  gapS: 1,
-  /** A second with more noise than this is motion on any phone. */
-  motionDegPerS: 1.5,
-  /** So is one with this many times the phone's usual noise, unless it stays under `bumpFloorDegPerS`. */
-  bumpRatio: 4,
-  bumpFloorDegPerS: 0.3,
-  /** From one second to the next: more than any bias step, and about 0.6° of tilt. */
-  rateChangeDegPerS: 0.6,
-  gravityChangeMS2: 0.1,
-  /** A change of bias this many times the median one is a step, unless it is under `stepFloorDegPerS`. */
-  stepRatio: 6,
-  stepFloorDegPerS: 0.015,
-  /** More steps than this are not the system correcting its bias: something shook the phone. */
-  mostSteps: 6,
+  /** Samples that come too slowly for this long fail the check at once. */
+  slowS: 3,
+  /** A knock or a step of the bias costs a second or two of rest. More than this, and something shakes the phone. */
+  mostRestlessS: 10,
+  /** From one second to the next: about 0.6° of tilt. */
+  tiltMS2: 0.1,
+  /** A change of bias this many times the median one is an outlier, unless it is under `outlierFloorDegPerS`. */
+  outlierRatio: 6,
+  outlierFloorDegPerS: 0.015,
   /** Times that the tap, the tones and speech are each played at the end of the check. */
   plays: 5,
   /** A turn of a few times this costs a lap nothing, however clearly a quiet gyroscope shows it. */

@@ -14,7 +14,7 @@ export const phoneCheckResultSchema = z.object({
   hasGyroscope: z.boolean(),
   /** RMS about each second's mean, per axis. */
   gyroNoiseDegPerS: figure,
-  /** Allan deviation at 1 s, per axis. */
+  /** Allan deviation at 1 s: the noise model's white noise, as the RMS of its three axes. */
   allanDeviationDegPerS: figure,
   /** Allan deviation at 10 s, on the worst axis. */
   biasStabilityDegPerS: figure,

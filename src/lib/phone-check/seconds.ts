@@ -1,50 +1,60 @@
-import type { SampleListener } from '../inertial/sample';
-import { DEG_PER_RAD } from '../inertial/vector';
+import type { FrontEnd } from '../front-end/front-end';
+import { DEG_PER_RAD, scale, type Vec3 } from '../inertial/vector';
 
-/** One second of samples, reduced. */
+/** One second of the front end's ticks, reduced. */
 export interface Second {
+  /** The phone lay at rest all through it. */
+  atRest: boolean;
+  meanRateDegPerS: Vec3;
+  meanAccelMS2: Vec3;
   samples: number;
-  meanRateDegPerS: number[];
-  /** RMS about the mean, per axis. */
+  durationS: number;
+  /** RMS of the samples about their mean, per axis. */
   noiseDegPerS: number;
-  meanGravityMS2: number[];
 }
 
-/** Reduces a stream of samples to one summary a second. */
-export function summariseSeconds(onSecond: (second: Second) => void): SampleListener {
-  const sums = new Float64Array(6);
-  let sumOfSquares = 0;
-  let samples = 0;
-  let endS: number | null = null;
+/** Groups ticks into seconds, and adds what ticks do not keep: the samples' number and scatter. */
+export class SecondLog {
+  private from = 0;
+  private endS = NaN;
+  private lastS = -Infinity;
+  private samples = 0;
+  /** Of each axis's rate, then of their squares. */
+  private readonly sums = new Float64Array(4);
 
-  function close(): void {
-    const means = Array.from(sums, (sum) => sum / samples);
-    const rate = means.slice(0, 3);
-    const scatter = sumOfSquares - samples * Math.hypot(...rate) ** 2;
-    onSecond({
-      samples,
-      meanRateDegPerS: rate.map((radPerS) => radPerS * DEG_PER_RAD),
-      noiseDegPerS: Math.sqrt(Math.max(0, scatter) / (3 * Math.max(1, samples - 1))) * DEG_PER_RAD,
-      meanGravityMS2: means.slice(3),
-    });
-    sums.fill(0);
-    sumOfSquares = 0;
-    samples = 0;
-  }
+  constructor(private readonly frontEnd: FrontEnd) {}
 
-  return (t, gx, gy, gz, ax, ay, az) => {
-    endS ??= t + 1;
-    if (t >= endS) {
-      close();
-      endS += 1;
-    }
+  add(t: number, gx: number, gy: number, gz: number): void {
+    if (t === this.lastS || !Number.isFinite(t + gx + gy + gz)) return;
+    const { sums } = this;
+    this.lastS = t;
+    this.samples += 1;
     sums[0] += gx;
     sums[1] += gy;
     sums[2] += gz;
-    sums[3] += ax;
-    sums[4] += ay;
-    sums[5] += az;
-    sumOfSquares += gx * gx + gy * gy + gz * gz;
-    samples += 1;
-  };
+    sums[3] += gx * gx + gy * gy + gz * gz;
+  }
+
+  /** Call it after each tick. It gives the second that the tick completed, if it did. */
+  take(): Second | null {
+    const { ticks, detector } = this.frontEnd;
+    this.endS ||= ticks.startS(0) + 1;
+    if (ticks.startS(ticks.length) < this.endS) return null;
+
+    const { sums, samples } = this;
+    const span = { from: this.from, to: ticks.length };
+    const scatter = sums[3] - Math.hypot(sums[0], sums[1], sums[2]) ** 2 / samples;
+    this.from = span.to;
+    this.endS += 1;
+    this.samples = 0;
+    sums.fill(0);
+    return {
+      atRest: detector.since !== null && detector.since <= span.from,
+      meanRateDegPerS: scale(ticks.meanRate(span), DEG_PER_RAD),
+      meanAccelMS2: ticks.meanAccel(span),
+      samples,
+      durationS: ticks.spanS(span),
+      noiseDegPerS: Math.sqrt(Math.max(0, scatter) / (3 * Math.max(1, samples - 1))) * DEG_PER_RAD,
+    };
+  }
 }

@@ -1,11 +1,19 @@
+import { uncalibrated } from '../calibration/priors';
 import type { Cue, Session } from '../capture/view';
+import type { NoiseModel } from '../estimator/noise-model';
+import { Smoother } from '../estimator/smoother';
+import { FrontEnd } from '../front-end/front-end';
+import type { SampleFault } from '../front-end/intake';
+import { IDENTITY } from '../inertial/rotation';
 import type { SampleListener } from '../inertial/sample';
-import { judge } from './criteria';
-import { figuresOf, hasTilted, showsMotion } from './figures';
-import { CHECK_TUNING } from './limits';
+import { SensorModel } from '../inertial/sensor-model';
+import { norm, subtract } from '../inertial/vector';
+import { judge, RETRY_REASONS, type RetryCause } from './criteria';
+import { figuresOf } from './figures';
+import { CHECK_TUNING, PHONE_LIMITS } from './limits';
 import type { Feedback, PhoneCheckResult } from './result';
-import { type Second, summariseSeconds } from './seconds';
-import { disturbancesIn, playingAt, QUIET_S, trialStartS } from './trials';
+import { type Second, SecondLog } from './seconds';
+import { disturbancesIn, playingAt, QUIET_S } from './trials';
 
 export interface PhoneCheckView {
   /** The phone has not yet come to rest. */
@@ -18,42 +26,29 @@ export interface PhoneCheckView {
   outcome: PhoneCheckResult | null;
 }
 
-const RETRY = {
-  moved: 'The phone was moved or bumped. Lay it on a hard floor, leave it alone and try again.',
-  interrupted: 'The sensor readings were interrupted. Close other apps and try again.',
-  tooShort: `The phone lay still for less than ${CHECK_TUNING.shortestS} seconds, which is too short to judge it.`,
-};
-
-/** Judges a phone's gyroscope from two minutes of lying still. */
+/** Judges a phone's gyroscope from two minutes of lying still: first in silence, then under its own feedback. */
 export class PhoneCheckSession implements Session<PhoneCheckView> {
-  private atRest: Second[] = [];
-  /** The first second that the trials shook, if any did. */
-  private shakenS = Infinity;
-  private waitedS = 0;
-  private waiting = true;
-  private lastT: number | null = null;
+  private readonly frontEnd = new FrontEnd(new SensorModel(), (fault) => this.onTick(fault));
+  private readonly smoother = new Smoother(this.frontEnd, uncalibrated(IDENTITY), null);
+  private readonly log = new SecondLog(this.frontEnd);
+  /** The seconds before the phone came to rest, and those since. */
+  private readonly waited: Second[] = [];
+  private readonly counted: Second[] = [];
+  private noiseModel: NoiseModel | null | undefined;
   private outcome: PhoneCheckResult | null = null;
-  private readonly summarise = summariseSeconds((second) =>
-    this.waiting ? this.awaitRest(second) : this.count(second),
-  );
 
   constructor(private readonly onCue?: (cue: Cue) => void) {}
 
   readonly push: SampleListener = (t, gx, gy, gz, ax, ay, az) => {
     if (this.outcome) return;
-    const stepS = t - (this.lastT ?? t);
-    this.lastT = t;
-    if (stepS >= 0 && stepS < CHECK_TUNING.gapS && Number.isFinite(gx + gy + gz + ax + ay + az)) {
-      this.summarise(t, gx, gy, gz, ax, ay, az);
-    } else {
-      this.finish(RETRY.interrupted);
-    }
+    this.log.add(t, gx, gy, gz);
+    this.frontEnd.push(t, gx, gy, gz, ax, ay, az);
   };
 
   view(): PhoneCheckView {
-    const doneS = this.waiting ? 0 : this.atRest.length;
+    const doneS = this.counted.length;
     return {
-      waiting: this.waiting,
+      waiting: doneS === 0,
       progress: doneS / CHECK_TUNING.durationS,
       secondsLeft: CHECK_TUNING.durationS - doneS,
       playing: this.outcome ? null : playingAt(doneS),
@@ -62,39 +57,58 @@ export class PhoneCheckSession implements Session<PhoneCheckView> {
   }
 
   end(): void {
-    if (!this.outcome) this.finish(this.atRest.length < CHECK_TUNING.shortestS ? RETRY.tooShort : null);
+    if (!this.outcome) this.finish(this.counted.length < CHECK_TUNING.shortestS ? 'too-short' : null);
+  }
+
+  /** The phone's first noise model, from the silent part. Ask only once that part, or the check, has ended. */
+  noise(): NoiseModel | null {
+    if (this.noiseModel !== undefined) return this.noiseModel;
+    this.smoother.learnNoise();
+    return (this.noiseModel = this.smoother.noise());
+  }
+
+  private onTick(fault: SampleFault | null): void {
+    if (fault && this.counted.length > 0) return this.finish('interrupted');
+    const second = this.log.take();
+    if (!second) return;
+    if (this.counted.length === 0) this.awaitRest(second);
+    else this.count(second);
   }
 
   private awaitRest(second: Second): void {
-    this.waitedS += 1;
-    this.atRest = showsMotion(this.atRest, second) ? [] : [...this.atRest, second];
-    if (this.atRest.length > CHECK_TUNING.settleS) {
-      this.atRest = [second];
-      this.waiting = false;
-    } else if (this.waitedS >= CHECK_TUNING.longestWaitS) {
-      this.finish(RETRY.moved);
-    }
+    const { ticks, openRest } = this.frontEnd;
+    this.waited.push(second);
+    const lately = this.waited.slice(-CHECK_TUNING.slowS);
+    const isSlow = ({ samples, durationS }: Second): boolean =>
+      Math.round(samples / durationS) < PHONE_LIMITS.sampleHz;
+    // The front end finds no rest in samples this slow, so there is nothing else to wait for.
+    if (lately.length === CHECK_TUNING.slowS && lately.every(isSlow))
+      this.conclude(judge(figuresOf(lately, null)));
+    else if (openRest && ticks.spanS(openRest) > CHECK_TUNING.settleS) this.counted.push(second);
+    else if (this.waited.length >= CHECK_TUNING.longestWaitS) this.finish('restless');
   }
 
   private count(second: Second): void {
-    const doneS = this.atRest.length;
-    if (showsMotion(this.atRest, second)) {
-      if (doneS < QUIET_S || hasTilted(this.atRest[doneS - 1], second)) return this.finish(RETRY.moved);
-      this.shakenS = Math.min(this.shakenS, doneS);
-    }
-    this.atRest.push(second);
-    if (this.atRest.length >= CHECK_TUNING.durationS) this.finish(null);
+    const { counted } = this;
+    const tiltMS2 = norm(subtract(second.meanAccelMS2, counted[counted.length - 1].meanAccelMS2));
+    if (tiltMS2 > CHECK_TUNING.tiltMS2) return this.finish('moved');
+    counted.push(second);
+    const restlessS = counted.slice(0, QUIET_S).filter(({ atRest }) => !atRest).length;
+    if (restlessS > CHECK_TUNING.mostRestlessS) this.finish('restless');
+    else if (counted.length === QUIET_S) this.noise();
+    else if (counted.length === CHECK_TUNING.durationS) this.finish(null);
   }
 
-  private finish(retryReason: string | null): void {
-    const disturbances =
-      this.atRest.length === CHECK_TUNING.durationS ? disturbancesIn(this.atRest) : undefined;
-    const calmS = Math.min(this.shakenS, ...(disturbances ?? []).map(trialStartS));
-    const { figures, steps } = figuresOf(this.atRest.slice(0, calmS));
-    const reason = retryReason ?? (steps > CHECK_TUNING.mostSteps ? RETRY.moved : null);
-    this.outcome = reason
-      ? { ...figures, verdict: 'retry', reasons: [reason] }
-      : judge({ ...figures, disturbances });
-    this.onCue?.(this.outcome.verdict === 'pass' ? 'finished' : 'trouble');
+  private finish(retry: RetryCause | null): void {
+    const { counted } = this;
+    const figures = figuresOf(counted.slice(0, QUIET_S), this.noise());
+    if (retry) return this.conclude({ ...figures, verdict: 'retry', reasons: [RETRY_REASONS[retry]] });
+    const isWhole = counted.length === CHECK_TUNING.durationS;
+    this.conclude(judge({ ...figures, ...(isWhole && { disturbances: disturbancesIn(counted) }) }));
+  }
+
+  private conclude(outcome: PhoneCheckResult): void {
+    this.outcome = outcome;
+    this.onCue?.(outcome.verdict === 'pass' ? 'finished' : 'trouble');
   }
 }

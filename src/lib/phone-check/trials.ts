@@ -18,9 +18,6 @@ const PLAYS = ((): { feedback: Feedback; fromS: number }[] => {
 /** The check is silent until then. */
 export const QUIET_S = PLAYS[0].fromS;
 
-export const trialStartS = (feedback: Feedback): number =>
-  PLAYS.find((play) => play.feedback === feedback)!.fromS;
-
 export const playingAt = (second: number): Feedback | null =>
   PLAYS.find(({ feedback, fromS }) => second >= fromS && second < fromS + TRIALS[feedback].playsS)
     ?.feedback ?? null;

@@ -8,6 +8,7 @@ import { INTERRUPTIONS, StoppedPage } from '@/components/measuring/stopped-page'
 import { Page } from '@/components/page';
 import { palette } from '@/constants/tokens';
 import { useRun } from '@/hooks/use-run';
+import type { NoiseModel } from '@/lib/estimator/noise-model';
 import type { Feedback, PhoneCheckResult } from '@/lib/phone-check/result';
 import { PhoneCheckSession, type PhoneCheckView } from '@/lib/phone-check/session';
 import { giveTap, playTone } from '@/services/feedback/cues';
@@ -71,12 +72,12 @@ function Countdown({ progress, secondsLeft }: PhoneCheckView): ReactElement {
 }
 
 interface PhoneCheckRunProps {
-  onResult: (result: PhoneCheckResult) => void;
+  onResult: (result: PhoneCheckResult, noise: NoiseModel | null) => void;
   onAgain: () => void;
 }
 
 export function PhoneCheckRun({ onResult, onAgain }: PhoneCheckRunProps): ReactElement {
-  const { view, interruption, recording } = useRun<PhoneCheckSession, PhoneCheckView>(
+  const { view, interruption, session, recording } = useRun<PhoneCheckSession, PhoneCheckView>(
     (onCue) => new PhoneCheckSession(onCue),
     {
       activity: (session) => ({ kind: 'phone-check', view: () => session.view() }),
@@ -90,8 +91,8 @@ export function PhoneCheckRun({ onResult, onAgain }: PhoneCheckRunProps): ReactE
   useEffect(() => {
     if (!view.outcome || interruption) return;
     keepPhoneCheck(recording);
-    onResult(view.outcome);
-  }, [view.outcome, interruption, recording, onResult]);
+    onResult(view.outcome, session.noise());
+  }, [view.outcome, interruption, session, recording, onResult]);
 
   if (interruption) {
     return (

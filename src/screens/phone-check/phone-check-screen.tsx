@@ -8,12 +8,13 @@ import { SimulatorControls, SimulatorMark } from '@/components/measuring/simulat
 import { StoppedPage } from '@/components/measuring/stopped-page';
 import { Page } from '@/components/page';
 import { useTask } from '@/hooks/use-task';
+import type { NoiseModel } from '@/lib/estimator/noise-model';
 import { NO_GYROSCOPE } from '@/lib/phone-check/criteria';
 import type { PhoneCheckResult } from '@/lib/phone-check/result';
 import { useDevice } from '@/services/device';
 import { goBack } from '@/services/go-back';
 import { sensors } from '@/services/sensors';
-import { savePhoneCheck } from '@/state/gauge';
+import { saveNoise, savePhoneCheck } from '@/state/gauge';
 
 import { PhoneCheckRun } from './phone-check-run';
 
@@ -26,7 +27,7 @@ const STEPS: ListPoint[] = [
   {
     icon: 'bell-off',
     title: 'Do Not Disturb on, volume up',
-    detail: 'It tries its own tap, tones and speech. Any other buzz means starting again.',
+    detail: 'It tries its own tap, tones and speech. Any other buzz gets in the way.',
   },
   {
     icon: 'clock',
@@ -41,8 +42,9 @@ export function PhoneCheckScreen(): ReactElement {
   const again = (): void => setStage('ready');
 
   const finish = useCallback(
-    (result: PhoneCheckResult) => {
+    (result: PhoneCheckResult, noise: NoiseModel | null = null) => {
       if (result.verdict !== 'retry') savePhoneCheck(result, device);
+      if (result.verdict === 'pass') saveNoise(noise, device);
       setStage(result);
     },
     [device],
