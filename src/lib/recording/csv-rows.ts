@@ -117,5 +117,3 @@ export function forEachRow(
   });
   if (rows === 0) throw new RecordingError('The recording has a header but no samples.');
 }
-
-export { RecordingError };
