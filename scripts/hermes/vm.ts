@@ -1,0 +1,66 @@
+import { execFileSync } from 'node:child_process';
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { transformSync } from '@babel/core';
+import { buildSync } from 'esbuild';
+import type * as workload from './workload';
+
+type Workload = typeof workload;
+
+const BINARIES: Record<string, string | undefined> = {
+  'linux x64': 'linux64-bin/hermes',
+  'darwin x64': 'osx-bin/hermes',
+  'darwin arm64': 'osx-bin/hermes',
+  'win32 x64': 'win64-bin/hermes.exe',
+};
+const binary = BINARIES[`${process.platform} ${process.arch}`];
+
+/** Hermes publishes no VM for Linux on Arm. */
+export const hasHermes = binary !== undefined;
+
+/** What the app's Hermes has, and this older one lacks. */
+const NEWER_BUILT_INS = `
+[Array, Object.getPrototypeOf(Int8Array), String].forEach(function (type) {
+  Object.defineProperty(type.prototype, 'at', { value: function (i) { return this[i < 0 ? this.length + i : i]; } });
+});`;
+
+let compiled: string | undefined;
+
+/** The workload as one script, through the Babel preset that the app's bundle goes through. */
+function compile(): string {
+  const { outputFiles } = buildSync({
+    entryPoints: ['scripts/hermes/workload.ts'],
+    bundle: true,
+    globalName: 'workload',
+    write: false,
+  });
+  const caller = { name: 'metro', bundler: 'metro', platform: 'android', engine: 'hermes', isDev: false };
+  return transformSync(outputFiles[0].text, {
+    filename: 'workload.js',
+    sourceType: 'script',
+    configFile: false,
+    compact: true,
+    presets: [[require.resolve('expo/internal/babel-preset'), { enableBabelRuntime: false }]],
+    caller,
+  })!.code!;
+}
+
+/** Calls one of the workload's functions on the Hermes VM. The argument and the result pass as JSON. */
+export function onHermes<Name extends keyof Workload>(
+  name: Name,
+  input: Parameters<Workload[Name]>[0],
+): Awaited<ReturnType<Workload[Name]>> {
+  compiled ??= compile();
+  const call = `Promise.resolve(workload.${name}(JSON.parse(${JSON.stringify(JSON.stringify(input))})))
+    .then(function (result) { print(JSON.stringify(result)); }, function (error) { print(error.stack); });`;
+  const folder = mkdtempSync(join(tmpdir(), 'hermes-'));
+  try {
+    const script = join(folder, 'workload.js');
+    writeFileSync(script, [NEWER_BUILT_INS, compiled, call].join('\n'));
+    const vm = join('node_modules/hermes-engine-cli', binary!);
+    return JSON.parse(execFileSync(vm, ['-O', '-w', script], { encoding: 'utf8', maxBuffer: Infinity }));
+  } finally {
+    rmSync(folder, { recursive: true });
+  }
+}
