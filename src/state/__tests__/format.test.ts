@@ -1,13 +1,18 @@
+import { readFileSync } from 'node:fs';
 import { expect, test } from 'vitest';
 import { deriveResults } from '@/lib/alignment/results';
+import { FREE_ENTITLEMENT } from '@/lib/plans/entitlement';
 import { planRights } from '@/lib/plans/rights';
 import { loadDetail } from '../alignment-detail';
 import { deleteAlignment } from '../alignments';
+import { FORMAT_VERSION } from '../persistence/format';
 import formatOne from './format-1.json';
 import formatTwo from './format-2.json';
-import { data, launch, relaunch, visibleRecords } from './phone';
+import formatThree from './format-3.json';
+import { data, launch, relaunch, restore, visibleRecords } from './phone';
 
-// Each sample is what a release stored for one simulated car. Every later release must open them as they are.
+// Each sample is what a release stored for one simulated car; format 3's has each new field set to a made-up value.
+// Every later release must open them as they are.
 
 test.each([
   [1, formatOne, {}],
@@ -58,4 +63,32 @@ test('no field of format 2 is dropped or changed', async () => {
     const held = name === 'lap' ? await loadDetail(id) : data()[name];
     expect(held).toMatchObject(JSON.parse(text).data);
   }
+});
+
+test('data in format 3 opens whole, and no field has been added, dropped or changed without a new format', async () => {
+  const phone = await launch(formatThree);
+  expect(data()).toMatchObject({ status: 'ready', setAsideFrom: [], recoveredLaps: 0, unfinishedSaves: 0 });
+  for (const [key, text] of Object.entries(formatThree)) {
+    const [name, id] = key.split('/');
+    const summary = data().alignments.find((lap) => lap.id === id);
+    const held = name === 'lap' ? { ...(await loadDetail(id)), summary } : data()[name];
+    expect({ version: FORMAT_VERSION, data: held }).toEqual(JSON.parse(text));
+  }
+  expect(phone.contents()).toEqual(formatThree);
+});
+
+test('a backup in format 3 restores whole', async () => {
+  await launch(formatThree);
+  const { settings, shopProfile, phoneCheck, calibration, entitlement, ...records } = await visibleRecords();
+  const phone = await launch();
+  await restore(readFileSync(new URL('./format-3-backup.jsonl', import.meta.url)));
+  expect(await visibleRecords()).toEqual({
+    ...records,
+    settings: { ...settings, safetyAccepted: false },
+    shopProfile: { ...shopProfile, logoUri: expect.any(String) },
+    phoneCheck: null,
+    calibration: null,
+    entitlement: FREE_ENTITLEMENT,
+  });
+  expect(await phone.logos.read(data().shopProfile.logoUri)).toBe(shopProfile.logoUri);
 });

@@ -158,7 +158,7 @@ describe('while the copy cannot be written', () => {
 
   test('a calibration that has been ended does not come back as valid', async () => {
     const phone = await launchFrom(sound, (each) => (each.copyFails = (operation) => operation === 'set'));
-    commit({ calibration: { ...data().calibration, voidedBy: 'phone-removed' } });
+    commit({ calibration: { ...data().calibration, voidedBy: 'evidence' } });
     await saveNow();
     await launchFrom({ ...disk(phone), values: damaged(phone.contents(), 'calibration', DAMAGE.emptied) });
     expect(data()).toMatchObject({ calibration: null, setAsideFrom: ['calibration'] });
