@@ -3,7 +3,9 @@ import Papa from 'papaparse';
 import { shownDeg } from '@/lib/alignment/angle';
 import { headline } from '@/lib/alignment/findings';
 import type { AlignmentResults } from '@/lib/alignment/results';
-import { allValues } from '@/lib/alignment/values';
+import { clearlyOutside } from '@/lib/alignment/rated-angle';
+import { allValues, type NamedValue } from '@/lib/alignment/values';
+import { TOO_CLOSE_WORDS } from '@/lib/alignment/written-value';
 import { spreadsheetText } from '@/lib/spreadsheet-text';
 import type { OutgoingFile } from '@/services/files/large-file';
 import { resultsOf } from '../alignment-detail';
@@ -28,13 +30,16 @@ const yesOrNo = (isSo: boolean): string => (isSo ? 'yes' : 'no');
 const typed = (texts: Record<string, string | undefined>): Row =>
   Object.fromEntries(Object.entries(texts).map(([column, text = '']) => [column, spreadsheetText(text)]));
 
+const labelsOf = (values: NamedValue[]): string => values.map(({ label }) => label).join(', ');
+
 function resultCells(results: AlignmentResults): Row {
   const values = allValues(results);
   const cells: Row = {
     Result: headline(results).title,
     Confidence: results.confidence.level,
     'Judged against': results.spec.mode === 'generic' ? 'generic targets' : 'vehicle’s spec',
-    'Not in range': values.flatMap(({ state, label }) => (state === 'in' ? [] : [label])).join(', '),
+    'Outside its range': labelsOf(values.filter(clearlyOutside)),
+    [TOO_CLOSE_WORDS]: labelsOf(values.filter(({ tooClose }) => tooClose)),
     'Rim check': yesOrNo(results.rimCheck.state === 'removed'),
   };
   for (const { label, deg, intervalDeg } of values) {
