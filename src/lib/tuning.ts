@@ -122,7 +122,7 @@ export const SENSOR_NOISE = {
   /** Error in a rest's mean force, m/s². */
   accelMS2: { usual: 0.001, spread: 1, least: 0.0005, most: 0.025 },
   /** Error for each angle turned, as from a gyroscope that is not linear. */
-  turnShare: { usual: 2e-5, spread: 1.3, least: 1e-5, most: 3e-3 },
+  turnShare: { usual: 1e-5, spread: 1.3, least: 5e-6, most: 3e-3 },
   /** What is left of each spread once an earlier run has measured the level. */
   learntSpread: 0.7,
   /** χ² of gravity against the gyroscope, over one move, that is no noise. */
@@ -161,7 +161,7 @@ export const SENSOR_PRIORS = {
     mountRad: 0.01 * DEG,
   },
   /** 1σ of each change in the first second of a run, as the phone warms or cools, and how soon that dies away. */
-  warming: { biasRadPerS: 1e-4 * DEG, gyroScale: 8e-7, accelBiasMS2: 2e-5, timeConstantS: 600 },
+  warming: { biasRadPerS: 1e-4 * DEG, gyroScale: 6e-7, accelBiasMS2: 2e-5, timeConstantS: 600 },
   /** 1σ of each part of the Earth's rotation, whose direction is not known. */
   earthRadPerS: 0.0025 * DEG,
 } as const;
@@ -181,8 +181,8 @@ export const SEATS = {
 export const SURFACES = {
   toeMm: { usual: 0.02, spread: 0.6, least: 0.01, most: 0.4 },
   camberMm: { usual: 0.02, spread: 0.6, least: 0.01, most: 0.4 },
-  sillMm: { usual: 0.06, spread: 0.9, least: 0.02, most: 1.5 },
-  floorMm: { usual: 0.12, spread: 1, least: 0.03, most: 1 },
+  sillMm: { usual: 0.045, spread: 0.9, least: 0.02, most: 1.5 },
+  floorMm: { usual: 0.1, spread: 1, least: 0.03, most: 1 },
   smoothMm: { usual: 0.06, spread: 0.6, least: 0.04, most: 1 },
   unevenRad: { usual: 0.04 * DEG, spread: 1.2, least: 0.01 * DEG, most: 1 * DEG },
 } as const satisfies Record<string, LevelPrior>;

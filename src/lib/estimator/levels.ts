@@ -17,7 +17,7 @@ export const usualLevels = <Name extends string>(priors: Record<Name, LevelPrior
 export interface LearntLevels<Name extends string> {
   /** Where the next search should start. */
   likeliest: Levels<Name>;
-  /** The root mean square of each under its posterior, which allows for how little a run may say of it. */
+  /** The mean of each under its posterior, which allows for how little a run may say of it. */
   expected: Levels<Name>;
 }
 
@@ -50,7 +50,7 @@ export function learnLevels<Name extends string>(
     const weighted = (power: number): number =>
       trials.reduce((sum, { level, score }) => sum + (Math.exp(score - top.score) || 0) * level ** power, 0);
     likeliest[name] = top.level;
-    expected[name] = Math.sqrt(weighted(2) / weighted(0)) || top.level;
+    expected[name] = weighted(1) / weighted(0) || top.level;
     best = top.fit;
   }
   return { likeliest, expected };
