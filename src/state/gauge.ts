@@ -12,8 +12,6 @@ import {
   sensorNoiseSchema,
   type Calibration,
   type Device,
-  type SensorNoise,
-  type Settings,
 } from './records';
 import { useData } from './store';
 
@@ -66,15 +64,15 @@ export function markSeatMoved(): void {
   commit({ calibration: calibration && { ...calibration, seatMovedDeg: calibration.seatMovedDeg ?? 0 } });
 }
 
-let sensorNoise: SensorNoise | undefined;
-
 /** What earlier runs found of this phone's noise. */
 export function noiseOf(device: Device): NoiseModel | null {
+  const { sensorNoise } = useData.getState();
   return sensorNoise && isSameDevice(sensorNoise, device) ? noiseModelSchema.parse(sensorNoise) : null;
 }
 
 export function saveNoise(noise: NoiseModel | null, { deviceModel, simulated }: Device): void {
-  sensorNoise = sensorNoiseSchema.safeParse({ ...noise, deviceModel, simulated }).data ?? sensorNoise;
+  const { data: sensorNoise } = sensorNoiseSchema.safeParse({ ...noise, deviceModel, simulated });
+  if (sensorNoise) commit({ sensorNoise });
 }
 
 /** Acts on what a lap, however it ended, showed of the phone and of the calibration that it started from. */
@@ -94,13 +92,4 @@ export function learnFromLap(
       ...(isEnded && { voidedBy: 'evidence' }),
     },
   });
-}
-
-export const voidCalibration = markSeatMoved;
-
-export function setProngMark(prongMark: Settings['prongMark']): void {
-  const { settings } = useData.getState();
-  if (prongMark === settings.prongMark) return;
-  markSeatMoved();
-  commit({ settings: { ...settings, prongMark } });
 }

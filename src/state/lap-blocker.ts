@@ -1,6 +1,8 @@
 import { isViewOnlyVehicle, planRights } from '@/lib/plans/rights';
+import { bracketBlocker } from './bracket';
 import { rimCheckRefusal } from './car-account';
 import { CALIBRATION_MESSAGES, calibrationState, isSameDevice } from './gauge';
+import { findById } from './lists';
 import type { Device, PhoneCheck } from './records';
 import type { DataState } from './store';
 import { placeInPlan } from './vehicles';
@@ -14,7 +16,7 @@ interface LapRequest {
 
 export interface LapBlocker {
   /** The screen that clears it, if there is one. */
-  remedy: 'phone-check' | 'calibrate' | 'plans' | null;
+  remedy: 'phone-check' | 'get-bracket/check' | 'calibrate' | 'plans' | null;
   message: string;
   /** The vehicle that a plan is needed for. */
   vehicleId?: string;
@@ -63,6 +65,9 @@ function gaugeBlocker(
 
   const message = planRefusal(data, position, isNewLap, now);
   if (message !== null) return { remedy: 'plans', message, vehicleId };
+
+  const ofBracket = bracketBlocker(data.settings, findById(data.vehicles, vehicleId)?.rims);
+  if (ofBracket !== null) return ofBracket;
 
   const state = calibrationState(data.calibration, device, now);
   return state === 'valid' ? null : { remedy: 'calibrate', message: CALIBRATION_MESSAGES[state] };

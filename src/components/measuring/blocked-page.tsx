@@ -12,6 +12,7 @@ import { SimulatorMark } from './simulator-controls';
 const REMEDIES = {
   'phone-check': { title: 'Phone Check first', action: 'Run Phone Check', icon: 'smartphone' },
   calibrate: { title: 'Calibrate first', action: 'Calibrate', icon: 'crosshair' },
+  'get-bracket/check': { title: 'Check the bracket', action: 'Check the bracket', icon: 'check-square' },
   plans: { title: 'Choose a plan', action: 'See plans', icon: 'unlock' },
 } as const;
 

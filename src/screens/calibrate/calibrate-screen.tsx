@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { type ReactElement, useState } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 
 import { Button } from '@/components/button';
 import { LinkRow } from '@/components/link-row';
@@ -10,6 +11,7 @@ import { SimulatorControls, SimulatorMark } from '@/components/measuring/simulat
 import { Page } from '@/components/page';
 import { ProngMarkRow } from '@/components/prong-mark-row';
 import { useDevice } from '@/services/device';
+import { bracketBlocker } from '@/state/bracket';
 import { phoneBlocker } from '@/state/lap-blocker';
 import { useData } from '@/state/store';
 
@@ -36,9 +38,8 @@ const NEEDS: ListPoint[] = [
 
 export function CalibrateScreen(): ReactElement {
   const device = useDevice();
-  const blocker = phoneBlocker(
-    useData((data) => data.phoneCheck),
-    device,
+  const blocker = useData(
+    useShallow((data) => phoneBlocker(data.phoneCheck, device) ?? bracketBlocker(data.settings)),
   );
   const isFirst = useData((data) => data.calibration === null);
   const [running, setRunning] = useState(false);

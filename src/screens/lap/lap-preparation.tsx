@@ -106,7 +106,7 @@ export function LapPreparation({ vehicle, rimCheck, onStart }: LapPreparationPro
         <Button label={rimCheck ? 'Start the rim check' : 'Start the lap'} icon="play" onPress={onStart} />
       }
     >
-      <ProngMarkRow />
+      <ProngMarkRow vehicleId={vehicle.id} />
       <PointList points={[...points, SMOOTH_SPOT]} />
       {!rimCheck && (
         <SwitchRow
