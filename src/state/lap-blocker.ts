@@ -3,7 +3,7 @@ import { bracketBlocker } from './bracket';
 import { rimCheckRefusal } from './car-account';
 import { CALIBRATION_MESSAGES, calibrationState, isSameDevice } from './gauge';
 import { findById } from './lists';
-import type { Device, PhoneCheck } from './records';
+import type { Calibration, Device, PhoneCheck } from './records';
 import type { DataState } from './store';
 import { placeInPlan } from './vehicles';
 
@@ -34,6 +34,15 @@ export function phoneBlocker(phoneCheck: PhoneCheck | null, device: Device): Lap
     };
   }
   return null;
+}
+
+export function calibrationBlocker(
+  calibration: Calibration | null,
+  device: Device,
+  now = new Date(),
+): LapBlocker | null {
+  const state = calibrationState(calibration, device, now);
+  return state === 'valid' ? null : { remedy: 'calibrate', message: CALIBRATION_MESSAGES[state] };
 }
 
 function planRefusal(data: DataState, position: number, isNewLap: boolean, now: Date): string | null {
@@ -69,8 +78,7 @@ function gaugeBlocker(
   const ofBracket = bracketBlocker(data.settings, findById(data.vehicles, vehicleId)?.rims);
   if (ofBracket !== null) return ofBracket;
 
-  const state = calibrationState(data.calibration, device, now);
-  return state === 'valid' ? null : { remedy: 'calibrate', message: CALIBRATION_MESSAGES[state] };
+  return calibrationBlocker(data.calibration, device, now);
 }
 
 /** Why a lap cannot start, or null if it can. */

@@ -1,6 +1,6 @@
 import type { Pose } from '../front-end/attitude-tracker';
 import { apply, fromColumns, transpose, type Mat3 } from '../inertial/rotation';
-import { angleBetweenRad, cross, DEG_PER_RAD, dot, scale, unit, type Vec3 } from '../inertial/vector';
+import { add, angleBetweenRad, cross, DEG_PER_RAD, dot, scale, unit, type Vec3 } from '../inertial/vector';
 import type { CalibrationHold } from './view';
 
 export type TakenPoses = Partial<Record<CalibrationHold, Pose>>;
@@ -15,10 +15,15 @@ const NOT_ON_WALL = 'Put all three prongs against the same wall.';
 
 const apartDeg = (a: Vec3, b: Vec3): number => angleBetweenRad(a, b) * DEG_PER_RAD;
 
+/** The bracket's Z in the phone's axes. The floor's slope cancels between its two holds. */
+const normalOf = ({ floor, 'floor-half-turn': turned = floor }: TakenPoses): Vec3 =>
+  unit(add(floor!.up, turned!.up));
+
 /** `phoneFromBracket` to a few degrees, from gravity on the floor and at the wall. */
-export function roughMount(floor: Pose, wall: Pose): Mat3 {
-  const x = unit(cross(wall.up, floor.up));
-  return fromColumns(x, cross(floor.up, x), floor.up);
+export function roughMount(taken: TakenPoses): Mat3 {
+  const z = normalOf(taken);
+  const x = unit(cross(taken.wall!.up, z));
+  return fromColumns(x, cross(z, x), z);
 }
 
 /** Not on the surface that `floor` was on. */
@@ -39,14 +44,15 @@ export function judgePose(hold: CalibrationHold, pose: Pose, taken: TakenPoses):
       ? null
       : 'Turn it half way round on the same spot.';
   }
+  const normal = normalOf(taken);
   if (hold === 'face-down') {
-    return apartDeg(pose.up, scale(floor.up, -1)) < FACE_DOWN_DEG ? null : 'Turn it over, screen down.';
+    return apartDeg(pose.up, scale(normal, -1)) < FACE_DOWN_DEG ? null : 'Turn it over, screen down.';
   }
-  const leanDeg = (of: Pose): number => 90 - apartDeg(of.up, floor.up);
+  const leanDeg = (of: Pose): number => 90 - apartDeg(of.up, normal);
   if (!wall) return Math.abs(leanDeg(pose)) < FLAT_DEG ? null : 'Hold it upright, prongs against the wall.';
 
-  const [x, y] = apply(transpose(roughMount(floor, wall)), pose.up);
-  const facing = (of: Pose): Vec3 => apply(of.worldFromPhone, floor.up);
+  const [x, y] = apply(transpose(roughMount(taken)), pose.up);
+  const facing = (of: Pose): Vec3 => apply(of.worldFromPhone, normal);
   const near = (rollDeg: number): boolean =>
     dot([x, y, 0], [Math.sin(rollDeg / DEG_PER_RAD), Math.cos(rollDeg / DEG_PER_RAD), 0]) >
     Math.cos(TURN_DEG / DEG_PER_RAD);

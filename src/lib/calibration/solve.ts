@@ -3,7 +3,7 @@ import { halfWidthDeg } from '../estimator/posterior';
 import { Smoother, type SensorFit } from '../estimator/smoother';
 import type { FrontEnd } from '../front-end/front-end';
 import type { Hold } from '../front-end/hold-capture';
-import { column, X, type Mat3 } from '../inertial/rotation';
+import { column, X } from '../inertial/rotation';
 import { angleBetweenRad, DEG_PER_RAD } from '../inertial/vector';
 import { rms } from '../statistics';
 import { CALIBRATION } from '../tuning';
@@ -39,7 +39,11 @@ export function solveCalibration(
   taken: Record<CalibrationHold, Hold>,
   earlier: NoiseModel | null,
 ): Verdict {
-  const rough: Mat3 = roughMount(taken.floor.pose, taken.wall.pose);
+  const rough = roughMount({
+    floor: taken.floor.pose,
+    'floor-half-turn': taken['floor-half-turn'].pose,
+    wall: taken.wall.pose,
+  });
   const smoother = new Smoother(frontEnd, uncalibrated(rough), earlier);
   const { fit, surfaces } = fitHolds(
     smoother,

@@ -3,12 +3,12 @@ import { GRAVITY_M_S2 } from './sample';
 import { scale, subtract, type Vec3 } from './vector';
 
 /**
- * Where each unknown stands in the fit's state. The first `MODEL_SIZE` are what a calibration stores:
+ * Where each part stands among the values that a calibration stores, and in their covariance:
  *
  *     rate  = (I + gyroMatrix) (gyro − bias − gSensitivity · accel / g)
  *     force = (I + accelMatrix) (accel − accelBias)
  */
-export const STATE = {
+export const LAYOUT = {
   /** 3×3 by rows. */
   gyroMatrix: 0,
   /** 3×3 by rows, rad/s per g. */
@@ -17,18 +17,10 @@ export const STATE = {
   accelBias: 18,
   /** Symmetric, which fixes the phone's axes: xx, yy, zz, xy, xz, yz. */
   accelMatrix: 21,
-  /** A small turn about the bracket's axes on top of the mount, rad. */
+  /** A small turn about the bracket's axes on top of the mount, rad. Its values are zero. */
   mount: 27,
-  /** rad/s, and its ramp in rad/s². */
-  bias: 30,
-  ramp: 33,
-  /** In the world's axes, rad/s. */
-  earth: 36,
-  /** A small turn about the world's axes on top of the integrated attitude, rad. */
-  attitude: 39,
 } as const;
 export const MODEL_SIZE = 30;
-export const STATE_SIZE = 42;
 
 /** The entry of `accelMatrix` for each row and column. */
 export const SYMMETRIC_ENTRY: Mat3 = [0, 3, 4, 3, 1, 5, 4, 5, 2];
@@ -68,14 +60,14 @@ export class SensorModel {
   private readonly accelGain: Mat3;
 
   constructor(readonly values: readonly number[] = new Array<number>(MODEL_SIZE).fill(0)) {
-    this.gyroMatrix = matrixAt(values, STATE.gyroMatrix);
-    this.gSensitivity = matrixAt(values, STATE.gSensitivity);
-    this.accelBias = vectorAt(values, STATE.accelBias);
+    this.gyroMatrix = matrixAt(values, LAYOUT.gyroMatrix);
+    this.gSensitivity = matrixAt(values, LAYOUT.gSensitivity);
+    this.accelBias = vectorAt(values, LAYOUT.accelBias);
     this.gyroGain = matrixAt(
       this.gyroMatrix.map((entry, at) => entry + IDENTITY[at]),
       0,
     );
-    this.accelGain = accelGainOf(values.slice(STATE.accelMatrix));
+    this.accelGain = accelGainOf(values.slice(LAYOUT.accelMatrix));
   }
 
   /** The gyroscope's reading without the part that the accelerometer's explains. */
@@ -95,8 +87,8 @@ export class SensorModel {
 
 /** Where `gyroMatrix`, `gSensitivity`, `accelBias` and `accelMatrix` start and end among a model's values. */
 export const MODEL_PARTS = [
-  [STATE.gyroMatrix, STATE.gSensitivity],
-  [STATE.gSensitivity, STATE.accelBias],
-  [STATE.accelBias, STATE.accelMatrix],
-  [STATE.accelMatrix, STATE.mount],
+  [LAYOUT.gyroMatrix, LAYOUT.gSensitivity],
+  [LAYOUT.gSensitivity, LAYOUT.accelBias],
+  [LAYOUT.accelBias, LAYOUT.accelMatrix],
+  [LAYOUT.accelMatrix, LAYOUT.mount],
 ] as const;
