@@ -1,4 +1,4 @@
-import type { CaptureView } from '../capture/view';
+import type { CaptureView, LevelView } from '../capture/view';
 import { subtract, type Vec3 } from '../inertial/vector';
 import { move, spin, stay, type Motion, type Script } from './motion';
 import { inTheAir, tilted, turned, type Pose, type Stance } from './pose';
@@ -23,6 +23,8 @@ export const MOVE_S = { lift: 1.9, reach: 2.6, alongCar: 4.6, roundCar: 6.2 } as
 
 /** From where it lands to where the bubble is centred. It comes out of the move's time, down to this share of it. */
 const SLIDE = { s: [0.6, 1.8], leastMoveShare: 0.7 } as const;
+/** A bubble farther off than this makes the user place the bracket again. */
+const FARTHEST_SLIDE_DEG = 12;
 /** The hand keeps one rate of creep for this long, and turns back once the bubble is this far off. */
 const CREEP = { s: [2, 8], noticedDeg: 0.4 } as const;
 
@@ -31,6 +33,8 @@ export class Hands {
   pose: Pose;
   private grip: Motion['grip'] = 'free';
   private placeM: Vec3 | undefined;
+  /** Where the screen's bubble is centred, against true level. */
+  private bubbleZeroDeg = 0;
   private creep = { degPerS: 0, leftS: 0, soFarDeg: 0 };
 
   constructor(
@@ -54,9 +58,10 @@ export class Hands {
     this.grip = 'free';
   }
 
-  /** A bracket that is pressed on something may land off level, and is then slid to `to`. */
-  *place(to: Pose, grip: Motion['grip'], durationS: number, sway = 1): Script {
+  /** A bracket that is pressed on something may land off level, and is then slid there. */
+  *place(level: Pose, grip: Motion['grip'], durationS: number, sway = 1): Script {
     const { random, world } = this.rig;
+    const to = grip === 'pressed' ? tilted(level, [0, 0, this.bubbleZeroDeg]) : level;
     const sigmaDeg = grip === 'pressed' ? world.placing.landsOffDeg * world.user.imprecision : 0;
     if (sigmaDeg === 0) return yield* this.land(to, grip, durationS, sway);
     const offDeg = random.normal(sigmaDeg);
@@ -72,6 +77,23 @@ export class Hands {
     this.grip = grip;
     this.creep = { degPerS: 0, leftS: 0, soFarDeg: 0 };
     this.rig.knockNow(this.rig.random.uniform(0.5, 1.5));
+  }
+
+  private canCenter({ sideDeg, sideLimitDeg }: LevelView): boolean {
+    return (
+      this.grip === 'pressed' &&
+      Math.abs(sideDeg) > sideLimitDeg / 2 &&
+      Math.abs(sideDeg) < FARTHEST_SLIDE_DEG
+    );
+  }
+
+  /** Slides to where the screen has its bubble in the middle, and aims for that from now on. */
+  private *center(sideDeg: number): Script {
+    yield* this.react();
+    yield spin(this.pose, -sideDeg, this.rig.random.uniform(...SLIDE.s), false);
+    this.pose = tilted(this.pose, [0, 0, -sideDeg]);
+    this.bubbleZeroDeg -= sideDeg;
+    yield* this.react();
   }
 
   /** Takes the bracket off and tips it back to read the screen. */
@@ -126,13 +148,22 @@ export class Hands {
   }
 
   /** Holds until `taken`, or until the user loses patience. `fidget` takes the place of holding still. */
-  *holdUntil(taken: () => boolean, view: () => CaptureView, fidget?: () => Script): Script<boolean> {
+  *holdUntil(
+    taken: () => boolean,
+    view: () => CaptureView & { level?: LevelView },
+    fidget?: () => Script,
+  ): Script<boolean> {
     const startS = this.rig.timeS;
     let unnudgedS = startS;
     while (!taken()) {
       const nowS = this.rig.timeS;
-      if (view().nudge === null) unnudgedS = nowS;
+      const { nudge, level } = view();
+      if (nudge === null) unnudgedS = nowS;
       if (nowS - startS > HOLD_PATIENCE_S || nowS - unnudgedS > NUDGE_PATIENCE_S) return false;
+      if (nudge !== null && level && this.canCenter(level)) {
+        yield* this.center(level.sideDeg);
+        unnudgedS = this.rig.timeS;
+      }
       yield* fidget ? fidget() : this.wait(GLANCE_S);
     }
     yield* this.react();

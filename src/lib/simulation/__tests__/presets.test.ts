@@ -92,6 +92,15 @@ describe('the user', () => {
     expect(wheels.FL.toeDeg).toBeCloseTo(0.05 - (1 / 280) * (180 / Math.PI), 2);
   });
 
+  it('follows the bubble on the screen, where that is not true level', () => {
+    const fault = { kind: 'phone-reseated', at: 0, size: 1.5, axis: 'z' };
+    const nudges = new Set();
+    const onView = ({ nudge }) => nudges.add(nudge);
+    const { outcome } = walk(demoWorld('ideal', 'in-spec'), { fault, onView, seatCheck: false });
+    expect([...nudges]).toContainEqual(expect.stringMatching(/^Lower/));
+    expect(outcome.state).toBe('complete');
+  });
+
   it('waits for Retry when asked to', () => {
     const session = new LapSession(ideal.calibration);
     const options = { fault: DEMO_MISTAKES.slip.lap, waitsForRetry: true };
