@@ -1,4 +1,4 @@
-import { adjustStream } from '@/lib/simulation/adjust-stream';
+import { demoAdjustStream } from '@/lib/simulation/adjust-stream';
 import { calibrationStream } from '@/lib/simulation/calibration-stream';
 import { lapStream } from '@/lib/simulation/lap-stream';
 import { DEMO_MISTAKES, demoWorld } from '@/lib/simulation/presets';
@@ -9,19 +9,16 @@ import { useDemo } from './demo-settings';
 import { pace, type Stream } from './pace';
 import type { Activity, SensorSource } from './source';
 
-/** At the front wheel, the simulated user reads the line for this long before turning the tie rod. */
-const READS_THE_LINE_S = 4;
-
 /** The live line of Adjust is there to be watched, so it runs this much slower than the rest. */
 const LIVE_LINE_SLOWER = 10;
 
-let kept: { id: string; reseats: number; world: World; laps: number } | undefined;
+let kept: { id: string; reseats: number; world: World; laps: number; adjustments: number } | undefined;
 
 /** One car for as long as it and the phone stay chosen, so that a new lap sees what Adjust changed. */
 function current(): NonNullable<typeof kept> {
   const { phone, car, reseats } = useDemo.getState();
   const id = `${phone} ${car}`;
-  if (kept?.id !== id) kept = { id, reseats, world: demoWorld(phone, car, reseats), laps: 0 };
+  if (kept?.id !== id) kept = { id, reseats, world: demoWorld(phone, car, reseats), laps: 0, adjustments: 0 };
   if (kept.reseats !== reseats) {
     kept = { ...kept, reseats, world: { ...demoWorld(phone, car, reseats), car: kept.world.car } };
   }
@@ -52,17 +49,8 @@ function streamFor(activity: Activity): Stream {
         waitsForRetry: true,
         run: current().laps++,
       });
-    case 'adjust': {
-      let arrivedS: number | undefined;
-      const mayTurn = (): boolean => stream.elapsedS - (arrivedS ??= stream.elapsedS) > READS_THE_LINE_S;
-      const stream = adjustStream(
-        world,
-        activity.wheel as Parameters<typeof adjustStream>[1],
-        activity.view,
-        { mayTurn },
-      );
-      return stream;
-    }
+    case 'adjust':
+      return demoAdjustStream(world, activity.wheel, activity.view, current().adjustments++);
   }
 }
 
