@@ -37,7 +37,8 @@ export function ListPage<Item extends { id: string }>({
           {...PAGE_SCROLLING}
           data={items}
           renderItem={({ item }) => renderItem(item)}
-          windowSize={7}
+          windowSize={3}
+          initialNumToRender={6}
           ListHeaderComponent={
             <>
               <PageHeading eyebrow={eyebrow} title={title} intro={intro} />

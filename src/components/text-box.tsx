@@ -23,6 +23,9 @@ export interface TextBoxProps extends Omit<
 
 export const NAME_KEYBOARD = { autoCapitalize: 'words', autoCorrect: false } as const;
 
+/** Paper animates its own label, which is not used here, through several redraws at every key. */
+const UNANIMATED = { animation: { scale: 0 } };
+
 const COUNTED_FROM = 0.8;
 
 export function TextBox({
@@ -59,6 +62,7 @@ export function TextBox({
       </Row>
       <TextInput
         mode="outlined"
+        theme={UNANIMATED}
         aria-label={label}
         accessibilityHint={note}
         error={error !== undefined}

@@ -7,7 +7,7 @@ import { palette, size, space } from '@/constants/tokens';
 
 import { Notice } from './notice';
 
-/** Each sits under the top bar, which leaves Back in sight. Good news lets taps through. */
+/** Each slides out from under the top bar, which leaves Back in sight. Good news lets taps through. */
 const TOASTS: ToastConfig = {
   success: ({ text1, isVisible }) =>
     isVisible && (
@@ -25,7 +25,12 @@ const TOASTS: ToastConfig = {
 
 /** Mounted once, at the root. */
 export function ToastHost(): ReactElement {
-  return <Toast config={TOASTS} topOffset={useSafeAreaInsets().top + size.target + space.gap} />;
+  const top = useSafeAreaInsets().top + size.target + space.gap;
+  return (
+    <View style={[StyleSheet.absoluteFill, styles.underBar, { top }]}>
+      <Toast config={TOASTS} topOffset={0} />
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
@@ -37,5 +42,6 @@ const styles = StyleSheet.create({
     backgroundColor: palette.page,
     boxShadow: `0 12px 16px 0 ${palette.page}`,
   },
+  underBar: { overflow: 'hidden', pointerEvents: 'box-none' },
   passive: { pointerEvents: 'none' },
 });
