@@ -1,4 +1,4 @@
-import { type ReactElement, startTransition, useMemo, useState } from 'react';
+import { memo, type ReactElement, startTransition, useMemo, useState } from 'react';
 
 import { TextBox } from '@/components/text-box';
 import { searchOf } from '@/lib/search';
@@ -13,7 +13,7 @@ interface SearchBoxProps {
 }
 
 /** It holds its own text, so that a key shows at once and the list follows when it can. */
-function SearchBox({ label, foundNothing, onSearch }: SearchBoxProps): ReactElement {
+const SearchBox = memo(function SearchBox({ label, foundNothing, onSearch }: SearchBoxProps): ReactElement {
   const [text, setText] = useState('');
   return (
     <TextBox
@@ -28,7 +28,7 @@ function SearchBox({ label, foundNothing, onSearch }: SearchBoxProps): ReactElem
       returnKeyType="search"
     />
   );
-}
+});
 
 /**
  * Filters a list, and gives the box to type in once the list is long. Adding or deleting an item ends the search.
@@ -39,21 +39,18 @@ export function useSearch<Item>(
   items: readonly Item[],
   fieldsOf: (item: Item) => string[],
 ): { found: readonly Item[]; searchBox: ReactElement | null } {
-  const [{ query, count }, setSearch] = useState({ query: '', count: items.length });
-  if (count !== items.length) setSearch({ query: '', count: items.length });
+  const [query, setQuery] = useState('');
+  const [count, setCount] = useState(items.length);
+  if (count !== items.length) {
+    setCount(items.length);
+    setQuery('');
+  }
   const search = useMemo(() => searchOf(items, fieldsOf), [items, fieldsOf]);
   const found = useMemo(() => search(query), [search, query]);
   if (count < SEARCHABLE_FROM) return { found: items, searchBox: null };
 
   return {
     found,
-    searchBox: (
-      <SearchBox
-        key={count}
-        label={label}
-        foundNothing={found.length === 0}
-        onSearch={(typed) => setSearch({ query: typed, count })}
-      />
-    ),
+    searchBox: <SearchBox key={count} label={label} foundNothing={found.length === 0} onSearch={setQuery} />,
   };
 }

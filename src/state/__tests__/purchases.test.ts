@@ -1,10 +1,10 @@
 import { addYears } from 'date-fns';
 import { expect, test, vi } from 'vitest';
 import { saveNotes } from '../alignment-detail';
-import { labelAlignments } from '../alignments';
 import { addCustomer, updateCustomer } from '../customers';
 import { SAMPLE_PHONE } from '../dev/shop-data';
 import { lapBlocker } from '../lap-blocker';
+import { unpairLap } from '../pairs';
 import { currentRights } from '../plan';
 import { buy, restorePurchases } from '../purchases';
 import { updateShopProfile } from '../settings';
@@ -113,10 +113,10 @@ test('an expired yearly plan leaves everything readable, and renewing opens it a
 test('after a yearly plan has ended, Restore says that it was not renewed and labels cannot change', async () => {
   const { vehicleId } = await readyPhone('mech_yearly');
   const id = measure(vehicleId);
-  labelAlignments({ [id]: 'before' });
+  await saveNotes(id, { notes: '', label: 'after' });
   vi.useFakeTimers({ now: addYears(new Date(), 2) });
-  labelAlignments({ [id]: 'after' });
-  expect(data().alignments[0].label).toBe('before');
+  unpairLap(data().alignments[0]);
+  expect(data().alignments[0].label).toBe('after');
   expect(await restorePurchases()).toEqual({ kind: 'not-renewed' });
   await buy('diyer');
   expect(await restorePurchases()).toEqual({ kind: 'done' });
