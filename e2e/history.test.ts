@@ -36,7 +36,7 @@ test('History lists a vehicle’s laps newest first, each with its verdict, and 
   await screenshot(page, 'history');
   const text = await page.getByRole('main').innerText();
   expect(text).toMatch(
-    /Jan 4.*All in range\s+Front toe \+0\.10°.*After.*High confidence.*Jan 3[^°]*Cancelled[^°]*Jan 2[^°]*no results[^°]*Jan 1.*Needs attention\s+Front toe \+0\.55°.*Before.*Rim check refused/s,
+    /Jan 4.*All in range · Front toe \+0\.10°.*After.*High confidence.*Jan 3[^°]*Cancelled[^°]*Jan 2[^°]*no results[^°]*Jan 1.*Needs attention · Front toe \+0\.55°.*Before.*Rim check refused/s,
   );
   expect(text).not.toMatch(/Jan 5/);
 
@@ -52,7 +52,7 @@ test('Home and the trend judge stored laps against the vehicle’s present spec'
   const alignments = [{ startedAt: onJanuary(1), measurement: sampleMeasurement({ FL: 0.3, FR: 0.3 }) }, {}];
   const vehicles = [{ spec: { ...GENERIC_SPEC, mode: 'custom', front } }];
   const page = await openApp('/', { storage: seed({ plan: 'garage', vehicles, alignments }) });
-  await tap(page, /^Car A.*Needs attention Front toe \+0\.10° High confidence/);
+  await tap(page, /^Car A.*Needs attention · Front toe \+0\.10° High confidence/);
   await page
     .getByRole('img', { name: 'Front total toe, oldest first: +0.60° In range, +0.10° Out of range' })
     .waitFor();

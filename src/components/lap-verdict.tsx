@@ -1,5 +1,4 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { useLapsResults } from '@/hooks/use-alignment-results';
 import { useToeDisplay } from '@/hooks/use-toe-display';
@@ -9,8 +8,7 @@ import { written } from '@/lib/alignment/written-value';
 import type { Alignment, Vehicle } from '@/state/records';
 
 import { AppText } from './app-text';
-import { Row } from './row';
-import { SpecStateIcon, STATE_TONES } from './spec-state-mark';
+import { STATE_TONES } from './spec-state-mark';
 
 /** A complete lap's verdict and front total toe, for a row of a list. */
 export const LapVerdict = memo(function LapVerdict({
@@ -22,7 +20,8 @@ export const LapVerdict = memo(function LapVerdict({
 }): ReactElement {
   const [results] = useLapsResults([alignment], vehicle);
   const toeDisplay = useToeDisplay(vehicle);
-  if (results === 'loading') return <View style={styles.line} />;
+  // One line high while it loads too, so that a list does not jump.
+  if (results === 'loading') return <AppText variant="small">{'\u00a0'}</AppText>;
   if (results === 'unreadable') {
     return (
       <AppText variant="small" tone="caution">
@@ -30,24 +29,13 @@ export const LapVerdict = memo(function LapVerdict({
       </AppText>
     );
   }
-  const { title, ...verdict } = headline(results);
+  const verdict = headline(results);
   return (
-    <Row wrap style={styles.line}>
-      <Row style={styles.verdict}>
-        <SpecStateIcon {...verdict} />
-        <AppText variant="label" tone={STATE_TONES[verdict.state]}>
-          {title}
-        </AppText>
-      </Row>
-      <AppText variant="small" digits>
-        Front toe {written(totalToeValue(results, 'front'), toeDisplay).figure}
+    <AppText variant="small">
+      <AppText variant="label" tone={STATE_TONES[verdict.state]}>
+        {verdict.title}
       </AppText>
-    </Row>
+      {` · Front toe ${written(totalToeValue(results, 'front'), toeDisplay).figure}`}
+    </AppText>
   );
-});
-
-const styles = StyleSheet.create({
-  /** As high before the readings have loaded as after, so that a list does not jump. */
-  line: { minHeight: 19, columnGap: 8, rowGap: 0 },
-  verdict: { columnGap: 4, flexShrink: 1 },
 });

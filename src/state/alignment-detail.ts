@@ -49,8 +49,9 @@ export async function loadDetail(id: string): Promise<AlignmentDetail | null> {
   const { details, alignments } = useData.getState();
   useData.setState({ details: { ...details, [id]: stored.kind === 'found' ? stored.value : 'unreadable' } });
   if (stored.kind !== 'found') return null;
+  if (stored.value.rimCheck === null) return stored.value;
 
-  // The app may have stopped between saving a rim check and saving its summary.
+  // The app may have stopped between saving a rim check and saving its summary, or an older release rated it.
   const summary = summaryOf(alignment, stored.value);
   if (Object.entries(summary).some(([field, value]) => alignment[field as keyof Alignment] !== value)) {
     commit({ alignments: withChanged(alignments, id, summary) });
