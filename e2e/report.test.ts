@@ -131,7 +131,7 @@ test('After an adjustment the report gives what Adjust read and no turns, and it
     alignments: [{ measurement: pothole(), rimCheck, startedAt: anHourAgo }],
   });
   const pages = pdfPages(await printed(page, 'report adjusted'));
-  expect(pages[0]).toMatch(/Adjusted since this lap.*Front left +Toe \+0\.15°/s);
+  expect(pages[0]).toMatch(/Adjusted since this lap.*Front left: Toe \+0\.15°/s);
   expect(pages[0]).not.toContain('Turn the front');
   expect(pages[0]).toContain('A rim may be bent: rear right.');
   expect(pages[2]).toMatch(/Rear right.*May be bent/s);
