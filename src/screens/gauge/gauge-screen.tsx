@@ -1,5 +1,7 @@
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { LinkRow } from '@/components/link-row';
 import { SimulatorControls, SimulatorMark } from '@/components/measuring/simulator-controls';
 import { SpeechSwitch } from '@/components/measuring/speech-switch';
 import { Page } from '@/components/page';
@@ -14,6 +16,12 @@ export function GaugeScreen(): ReactElement {
   return (
     <Page corner={<SimulatorMark />} eyebrow="Phone and bracket" title="Your gauge">
       <CalibrationCard />
+      <LinkRow
+        icon="check-circle"
+        title="Shim check"
+        detail="Test the gauge on your car, with no rack."
+        onPress={() => router.push('/shim-check')}
+      />
       <SimulatorControls />
       <PhoneCheckSection />
       <Section title="Settings">

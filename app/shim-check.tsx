@@ -1,0 +1,1 @@
+export { ShimCheckScreen as default } from '@/screens/shim-check/shim-check-screen';
