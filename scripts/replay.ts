@@ -1,15 +1,28 @@
 import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
+import { RecordingError } from '@/lib/recording/recording-error';
+import { type AdjustReplay, printAdjust, replayAdjust } from './replay/adjust';
 import { lapJson, printCalibration, printLap } from './replay/output';
 import { phoneCheckJson, printPhoneCheck, replayPhoneCheck } from './replay/phone-check';
-import { replayCalibration, replayLap } from './replay/run';
+import { replayCalibration, type ReplayedLap, replayRuns } from './replay/run';
 
 const USAGE = `Usage: npm run -s replay -- [--json] FOLDER...
        npm run -s replay -- [--json] --phone-check RECORDING...
        npm run -s replay -- [--json] --calibration RECORDING...
 
 A RECORDING is a CSV file, gzipped or not, a phyphox export (folder or zip), or the zip that the app shares.
-A FOLDER, or a zip such as the app's, holds two recordings named calibration and lap.`;
+A FOLDER, or a zip such as the app's, holds two recordings named calibration and lap,
+and any of adjust-FL, adjust-FR, adjust-RL and adjust-RR.`;
+
+/** An Adjust recording that cannot be read does not take the lap's result with it. */
+function adjustRunsAfter(lap: ReplayedLap): { adjust?: AdjustReplay; adjustReasons?: string[] } {
+  try {
+    return { adjust: replayAdjust(lap) };
+  } catch (error) {
+    if (error instanceof RecordingError) return { adjustReasons: [error.message] };
+    throw error;
+  }
+}
 
 function main(): void {
   const { values, positionals } = parseArgs({
@@ -35,9 +48,15 @@ function main(): void {
       if (values.json) console.log(JSON.stringify(outcome));
       else printCalibration(name, outcome);
     } else {
-      const outcome = replayLap(path);
-      if (values.json) console.log(JSON.stringify(lapJson(outcome)));
-      else printLap(name, outcome);
+      const replayed = replayRuns(path);
+      const adjusted = adjustRunsAfter(replayed);
+      if (values.json) {
+        console.log(JSON.stringify({ ...lapJson(replayed.outcome), ...adjusted }));
+        continue;
+      }
+      printLap(name, replayed.outcome);
+      if (adjusted.adjust) printAdjust(adjusted.adjust);
+      for (const reason of adjusted.adjustReasons ?? []) console.log(`\nAdjust was not replayed. ${reason}`);
     }
   }
 }

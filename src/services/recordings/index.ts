@@ -63,10 +63,12 @@ export const keepPhoneCheck = (recording: Recording): void => keep('phone-check'
 /** The runs that sharing would give, in the order of their names, each with the name that it is kept under. */
 export function keptRuns(): { name: RunName; keptAs: string }[] {
   const lap = lastLap();
-  const sharedAs = (keptAs: string): string =>
-    runOf(keptAs) === 'calibration' && lap && calibrationOf(lap) !== calibrationOf(keptAs)
-      ? 'newer-calibration'
-      : runOf(keptAs);
+  function sharedAs(keptAs: string): string | null {
+    const calibration = calibrationOf(keptAs);
+    if (!lap || !calibration || calibration === calibrationOf(lap)) return runOf(keptAs);
+    // An Adjust run on a newer calibration would be replayed on the lap's.
+    return runOf(keptAs) === 'calibration' ? 'newer-calibration' : null;
+  }
   const kept = keptNames();
   return RUN_NAMES.flatMap((name) =>
     kept.filter((keptAs) => sharedAs(keptAs) === name).map((keptAs) => ({ name, keptAs })),

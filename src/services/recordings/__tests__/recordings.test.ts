@@ -41,6 +41,7 @@ it('always shares the last lap with the calibration that it was measured on', as
   keep('lap', 'a', 3);
   keep('calibration', 'b', 4);
   keep('calibration', 'c', 5);
+  keep('adjust-FL', 'c', 9);
   expect(await shared()).toEqual({ 'calibration.csv.gz': 1, 'lap.csv.gz': 3, 'newer-calibration.csv.gz': 5 });
 
   keep('lap', 'c', 6);
