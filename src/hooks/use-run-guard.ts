@@ -26,19 +26,16 @@ async function mayEnd(question: Question): Promise<boolean> {
  * While `running`, no swipe leaves the screen, and Back asks first. `leaving` is true from that question until
  * it is declined; the question outlasts the run.
  */
-export function useRunGuard(
-  running: boolean,
-  question: Question | undefined,
-): RunGuard & { leaving: boolean } {
+export function useRunGuard(running: boolean, question: Question): RunGuard & { leaving: boolean } {
   const navigation = useNavigation();
   const released = useRef(false);
   const [leaving, setLeaving] = useState(false);
   const guarded = running || leaving;
 
-  useHeldScreen(guarded && question !== undefined, async () => {
+  useHeldScreen(guarded, async () => {
     if (released.current) return true;
     setLeaving(true);
-    const confirmed = await mayEnd(question!);
+    const confirmed = await mayEnd(question);
     setLeaving(confirmed);
     return confirmed;
   });

@@ -16,7 +16,7 @@ interface ScreenPlan<S, View> extends RunPlan<S, View> {
   /** A hold is settling or being read, so nothing may be spoken. */
   isHolding?: (view: View) => boolean;
   /** Asked before Back or Cancel ends the run. */
-  leaveQuestion?: Question;
+  leaveQuestion: Question;
 }
 
 /**

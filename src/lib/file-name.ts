@@ -10,5 +10,3 @@ export function portableFileName(stem: string, extension: string): string {
   const shortened = characters.slice(0, LONGEST_STEM).join('').trim().replaceAll(' ', '-');
   return `${shortened || 'file'}.${extension}`;
 }
-
-export const safeFileName = portableFileName;
