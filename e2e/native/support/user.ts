@@ -1,0 +1,44 @@
+import { jest } from '@jest/globals';
+import { act } from '@testing-library/react-native';
+
+import { adjustStream } from '@/lib/simulation/adjust-stream';
+import { calibrationStream } from '@/lib/simulation/calibration-stream';
+import { lapStream } from '@/lib/simulation/lap-stream';
+import { stillStream } from '@/lib/simulation/still-stream';
+import { sensors } from '@/services/sensors';
+
+import { tap, wait } from './app';
+import { phone } from './phone';
+import { deliverSample, sensorsAreOn } from './sensors';
+
+const SHAKES_FOR_MS = 400;
+
+/** Taken from what the app asked of the motor and the speaker, not from what its session meant to. */
+function playing() {
+  const last = phone.played.at(-1);
+  return last && Date.now() - last.atMs < SHAKES_FOR_MS ? last.what : null;
+}
+
+/** Taps the button that starts a run. The simulated user then follows the prompts, with the phone in hand. */
+export async function startRun(button, world, options = {}) {
+  const start = jest.spyOn(sensors, 'start');
+  await tap(button);
+  const { kind, view, shimMm, wheel } = start.mock.lastCall[0].activity;
+  const stream = {
+    'phone-check': () => stillStream(world, { view: () => ({ playing: playing() }) }),
+    calibration: () => calibrationStream(world, view, options),
+    adjust: () => adjustStream(world, wheel, view),
+    lap: () => lapStream(world, view, { shimMm, ...options }),
+  }[kind]();
+
+  /** Until the sensors stop, or `until`. The screen is drawn once a step; a long step is faster than life. */
+  async function carryOn({ until = () => false, stepS = 2, onStep = () => {} } = {}) {
+    while (sensorsAreOn() && !until()) {
+      if (!stream.finished) act(() => stream.advance(stepS, deliverSample));
+      await wait(stepS < 1 ? 1000 * stepS : 40);
+      onStep();
+    }
+    await wait();
+  }
+  return { view, stream, carryOn };
+}
