@@ -2,10 +2,10 @@ import { describe, expect, test } from 'vitest';
 
 import { PRONG_MARKS, RIM_SIZES, riseAtMarkMm, type RimInches } from '@/lib/bracket/dimensions';
 import { riseAtSettingMm, settingFor } from '@/lib/bracket/grip';
-import { handmadeRiseMm } from '@/lib/bracket/handmade';
+import { HALF_BOARD_OUTLINE_MM, handmadeRiseMm } from '@/lib/bracket/handmade';
 
 import { asOneSolid, assemble, assembleBoltedBody } from '../assembly';
-import { box, Solid } from '../kernel';
+import { alongZ, box, polygon, Solid, withTwin } from '../kernel';
 import { phone, USUAL_PHONE } from '../models/phone';
 import { SIGHT_LINE, wheel } from '../models/wheel';
 import { centroid, LARGEST_PHONE, overlap, TOUCHING, withPhone } from './support';
@@ -68,6 +68,12 @@ function faults(rim: RimInches, riseMm: number, overhangMm: number, missMm: numb
   return [...new Set(found)];
 }
 
+/** From the left of the centre tip, towards the eye. */
+function sightRay(riseMm: number, [x, y, z]: readonly number[]) {
+  const start = box([-4.6, -4.1], [-1, 1], [0.5, 1.5]).translate(0, riseMm, 0);
+  return start.add(start.translate(150 * x, 150 * y, 150 * z)).hull();
+}
+
 describe.each(RIM_SIZES)('on a %i in rim', (rim) => {
   const rims = { front: rim, rear: rim };
   const setting = settingFor(rims)!;
@@ -85,11 +91,14 @@ describe.each(RIM_SIZES)('on a %i in rim', (rim) => {
     const whole = withPhone(riseMm, LARGEST_PHONE).add(Solid.union(assembleBoltedBody().bolts));
     expect(whole.trimByPlane([0, 0, 1], 29.9).minGap(others, 6)).toBeGreaterThan(5);
 
-    const start = box([-4.6, -4.1], [-1, 1], [0.5, 1.5]).translate(0, riseMm, 0);
-    const ray = start
-      .add(start.translate(...(SIGHT_LINE.map((part) => 150 * part) as [number, number, number])))
-      .hull();
+    const ray = sightRay(riseMm, SIGHT_LINE);
     expect(overlap(ray, whole) + overlap(ray, others)).toBeLessThan(TOUCHING);
+  });
+
+  test('the centre tip can be seen over the plywood board, from a little higher', () => {
+    const board = withTwin(alongZ(polygon(HALF_BOARD_OUTLINE_MM), [30, 42]));
+    const ray = sightRay(handmadeRiseMm(rims), [-1.6, 0.62, 1]);
+    expect(overlap(ray, board) + overlap(ray, others)).toBeLessThan(TOUCHING);
   });
 
   test('the phone clears a fender 60 mm above the lip and 50 mm proud of it', () => {

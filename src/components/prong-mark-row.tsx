@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { gripAt, HAND_MM, settingFor } from '@/lib/bracket/grip';
+import { gripAt } from '@/lib/bracket/grip';
 import { formatRims } from '@/lib/bracket/rims';
 import { formatSetting, gripAdvice } from '@/lib/bracket/words';
-import { drilledFor, moveProng, prongSetting, riseInUseMm } from '@/state/bracket';
+import { drilledFor, moveProng, prongSetting, riseInUseMm, settingToMake } from '@/state/bracket';
 import { useData } from '@/state/store';
 import { useVehicle } from '@/state/vehicles';
 
@@ -18,10 +18,10 @@ export function ProngMarkRow({ vehicleId }: { vehicleId?: string }): ReactElemen
   const rims = useVehicle(vehicleId)?.rims;
   const drilled = drilledFor(settings);
   const grip = rims && gripAt(riseInUseMm(settings), rims);
-  const wanted = rims && !drilled && settingFor(rims);
+  const wanted = settingToMake(settings, rims);
   const open = (): void => router.push({ pathname: '/get-bracket/rim-size', params: { vehicleId } });
 
-  if (grip && wanted && grip.toleranceMm < Math.min(wanted.toleranceMm, HAND_MM.easy)) {
+  if (rims && wanted) {
     return (
       <Notice
         tone="caution"

@@ -37,6 +37,14 @@ export function riseInUseMm(settings: BracketSettings): number {
   return drilled ? handmadeRiseMm(drilled) : riseAtSettingMm(prongSetting(settings));
 }
 
+/** The setting that the prong must be moved to for these rims, or null when it serves as it is, or none would. */
+export function settingToMake(settings: BracketSettings, rims: Rims | null | undefined): ProngSetting | null {
+  const best = rims && !drilledFor(settings) && settingFor(rims);
+  if (!best) return null;
+  const { toleranceMm } = gripAt(riseInUseMm(settings), rims);
+  return toleranceMm < Math.min(best.toleranceMm, HAND_MM.easy) ? best : null;
+}
+
 export function planRims({ front, rear }: Rims): void {
   const bracketFit = { ...stored().bracketFit, otherRims: false };
   updateSettings({ rimSizeIn: front, rearRimSizeIn: rear === front ? null : rear, bracketFit });

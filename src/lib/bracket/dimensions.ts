@@ -158,7 +158,9 @@ const ARM_OUTLINE_MM: PointMm[] = [
   ...ARM_MM.map(({ x, low }): PointMm => [x, low]).reverse(),
 ];
 
-const mirrored = (points: PointMm[]): PointMm[] => points.map(([x, y]): PointMm => [-x, y]).reverse();
+/** The left half of an outline whose right half this is. */
+export const mirrored = (points: readonly PointMm[]): PointMm[] =>
+  points.map(([x, y]): PointMm => [-x, y]).reverse();
 
 /** The spine that carries the centre prong, the arch, and the link down to the crossbar. */
 const UPPER_RIGHT_MM: PointMm[] = [[9, 79], ...ARM_OUTLINE_MM, [6, 9], [6, -13]];

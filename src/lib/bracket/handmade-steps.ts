@@ -51,7 +51,7 @@ export const MAKING_STEPS: readonly Step[] = [
   },
   {
     title: 'Mark the board',
-    text: 'Tape the template to the front. Prick through with a nail: the nine dowel holes, the four screw holes, the corners of the fence and the block, and the two spots for your thumbs. Draw in the corners, and ring the thumb spots.',
+    text: 'Tape the template to the front. Prick through with a nail: the nine dowel holes, the four screw holes, the corners of the fence and the block, and the two spots for your thumbs. Draw in the corners, and ring the thumb spots. Trace the board’s two top corners and saw them out, so that you can see the center prong.',
   },
   {
     title: 'Drill the board',

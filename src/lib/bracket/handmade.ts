@@ -14,6 +14,20 @@ import type { Rims } from './rims';
 
 export const BOARD_MM = { width: 310, height: 150, thickness: 12, bottomY: -67 } as const;
 
+const HALF_WIDTH_MM = BOARD_MM.width / 2;
+const TOP_MM = BOARD_MM.bottomY + BOARD_MM.height;
+const TONGUE_MM = { halfWidth: 20, rootY: 51 } as const;
+
+/** The board's right half, from the top of its centre line. Its top corners are cut out, so that the centre tip shows. */
+export const HALF_BOARD_OUTLINE_MM: readonly PointMm[] = [
+  [0, TOP_MM],
+  [TONGUE_MM.halfWidth, TOP_MM],
+  [TONGUE_MM.halfWidth, TONGUE_MM.rootY],
+  [HALF_WIDTH_MM, TONGUE_MM.rootY],
+  [HALF_WIDTH_MM, BOARD_MM.bottomY],
+  [0, BOARD_MM.bottomY],
+];
+
 export const DOWEL_MM = PRONG.tipDiameterMm;
 export const STRIP_MM = 25;
 /** What is left of the strip's foot once one side leans over the phone. */

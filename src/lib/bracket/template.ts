@@ -7,7 +7,15 @@ import { drawingPdf } from './drawing/pdf';
 import { PAGE_MARGIN_MM, TextSheets } from './drawing/text-sheets';
 import { footprint, handmadeClampDrawing, handmadeWedgeDrawing } from './drawing/views';
 import { gripAt, hubDepthMm } from './grip';
-import { BLOCK, BOARD_MM, DOWEL_MM, dowelHoles, FENCE, handmadeRiseMm } from './handmade';
+import {
+  BLOCK,
+  BOARD_MM,
+  DOWEL_MM,
+  dowelHoles,
+  FENCE,
+  HALF_BOARD_OUTLINE_MM,
+  handmadeRiseMm,
+} from './handmade';
 import { BITS_MM, CUT_LIST, MAKING_STEPS, MATERIALS, TOOLS, WEDGE_STEPS } from './handmade-steps';
 import { formatRims, type Rims } from './rims';
 import { formatBothUnits, type Step } from './words';
@@ -32,7 +40,7 @@ function lipEdge(rim: RimInches, rims: Rims, side: -1 | 1): Mark[] {
   const isSmaller = rim === Math.min(rims.front, rims.rear);
   return [
     { kind: 'path', points, ink: 'guide' },
-    label([x, y + (isSmaller ? 3 : -7)], `Lip’s edge, ${rim} in`, TEXT_MM, 'guide', true),
+    label([x, y + (isSmaller ? 5 : -7)], `Lip’s edge, ${rim} in`, TEXT_MM, 'guide', true),
   ];
 }
 
@@ -53,12 +61,7 @@ function halfBoard(rims: Rims, side: -1 | 1): Mark[] {
     ...strip.screws.flatMap((screw) => [circle(screw, BITS_MM.clearance), ...crosshair(screw, 3.5)]),
     label([strip.screws[0][0], strip.bottomY + strip.length / 2 - 1], strip.name, TEXT_MM, 'solid', true),
   ];
-  const outline: PointMm[] = [
-    [0, top],
-    [edge, top],
-    [edge, bottom],
-    [0, bottom],
-  ];
+  const outline = HALF_BOARD_OUTLINE_MM.map(([x, y]): PointMm => [side * x, y]);
   return [
     { kind: 'path', points: outline, ink: 'outline' },
     line([0, bottom - 6], [0, top + 6], 'guide'),

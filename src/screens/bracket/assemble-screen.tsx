@@ -28,7 +28,7 @@ const BUILDING_STEPS: PicturedStep[] = [
   },
   {
     title: 'Screw on the prongs',
-    text: `Drop the three ${BOLT_LENGTH_MM.prong} mm bolts down their wells from the front, and turn a prong onto each from behind. Make the outer two as tight as fingers can: they stay on for good.`,
+    text: `Drop the three ${BOLT_LENGTH_MM.prong} mm bolts down their wells from the front, hold each down with a pencil, and turn a prong onto it from behind. Make the outer two as tight as fingers can: they stay on for good.`,
     picture: { name: 'stepProngs', alt: 'Three bolts above the body and three prongs below it' },
   },
   {

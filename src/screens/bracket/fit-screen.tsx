@@ -49,7 +49,7 @@ function PhoneSizeField({ name }: { name: PhoneSizeName }): ReactElement {
       onChangeText={type}
       onBlur={() => answerFit({ [name]: text })}
       hint={sizeMm === null ? `${rangeMm.join(' to ')} mm fits.` : formatBothUnits(sizeMm)}
-      error={unreadable ? 'Give one number, in millimeters or inches.' : undefined}
+      error={unreadable ? `Give one number in millimeters, such as ${rangeMm[0] + 2}.` : undefined}
     />
   );
 }

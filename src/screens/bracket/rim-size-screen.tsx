@@ -7,11 +7,18 @@ import { Notice } from '@/components/notice';
 import { Page } from '@/components/page';
 import { RimsChoice } from '@/components/rims-choice';
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
-import { gripAt, riseAtSettingMm, settingFor } from '@/lib/bracket/grip';
+import { gripAt } from '@/lib/bracket/grip';
 import { formatRims, type Rims } from '@/lib/bracket/rims';
 import { formatSetting, gripAdvice } from '@/lib/bracket/words';
 import { goBack } from '@/services/go-back';
-import { drilledFor, moveProng, prongSetting, rimsRefusal, riseInUseMm } from '@/state/bracket';
+import {
+  drilledFor,
+  moveProng,
+  prongSetting,
+  rimsRefusal,
+  riseInUseMm,
+  settingToMake,
+} from '@/state/bracket';
 import { useData } from '@/state/store';
 import { updateVehicle, useVehicle, vehicleTitle } from '@/state/vehicles';
 
@@ -25,9 +32,9 @@ export function RimSizeScreen(): ReactElement {
   const [rims, setRims] = useState(vehicle?.rims ?? null);
   const drilled = drilledFor(settings);
   const refusal = rims && rimsRefusal(settings, rims);
-  const wanted = (rims && !drilled && settingFor(rims)) || prongSetting(settings);
-  const riseMm = drilled ? riseInUseMm(settings) : riseAtSettingMm(wanted);
-  const mustMove = riseMm !== riseInUseMm(settings);
+  const toMake = settingToMake(settings, rims);
+  const mustMove = toMake !== null;
+  const wanted = toMake ?? prongSetting(settings);
   const step = setProngStep(wanted);
   const release = useLeaveGuard(mustMove, {
     title: 'Leave the prong as it was?',
@@ -71,7 +78,7 @@ export function RimSizeScreen(): ReactElement {
         <Notice
           tone={mustMove ? 'caution' : 'good'}
           title={mustMove ? step.title : `Right for ${formatRims(rims)}`}
-          message={mustMove ? step.text : gripAdvice(gripAt(riseMm, rims))}
+          message={mustMove ? step.text : gripAdvice(gripAt(riseInUseMm(settings), rims))}
         />
       )}
       {!drilled && <Picture {...step.picture} />}

@@ -10,6 +10,7 @@ import {
   plannedRims,
   planRims,
   prongSetting,
+  settingToMake,
 } from '../bracket';
 import { bracketSettingsSchema } from '../bracket-record';
 import { data, launch, readyPhone, relaunch } from './phone';
@@ -73,6 +74,13 @@ test.each([
   act();
   expect(seatMoved()).toBe(true);
   expect(data().calibration.voidedBy).toBeNull();
+});
+
+test('the prong is to be moved only where its setting would not serve', () => {
+  const settings = bracketSettingsSchema.parse({ prongMark: '19-20', prongOffsetMm: -1 });
+  expect(settingToMake(settings, both(20))).toBeNull();
+  expect(settingToMake(settings, { front: 19, rear: 17 })).toMatchObject({ mark: '17-18', offsetMm: -1 });
+  expect(settingToMake({ ...settings, bracketKind: 'plywood' }, both(13))).toBeNull();
 });
 
 test('rims that no one setting serves are refused', () => {

@@ -6,6 +6,7 @@ import {
   CRADLE,
   FRONT_OUTLINE_MM,
   LEAN,
+  mirrored,
   type PointMm,
   PRONG,
   SCALE_PLATE_MM,
@@ -22,6 +23,7 @@ import {
   DOWELS,
   FENCE,
   type FixedStrip,
+  HALF_BOARD_OUTLINE_MM,
   handmadeRiseMm,
   jawFootXMm,
   STRIP_MM,
@@ -81,8 +83,8 @@ export function handmadeDrawing(rims: Rims): Drawing {
   const textMm = 14;
   const riseMm = handmadeRiseMm(rims);
   const holes = dowelHoles(rims).flatMap(({ letter, atMm: [x, y] }) => {
-    // The three holes up the middle are lettered at the side, where there is room.
-    const letterAt: PointMm = Math.abs(x) < DOWEL_MM ? [-13, y - 5] : [x, y + 7];
+    // The posts and the holes up the middle are lettered at the side, where there is room.
+    const letterAt: PointMm = Math.abs(x) < DOWEL_MM || letter === 'C' ? [x - 13, y - 5] : [x, y + 7];
     return [
       circle([x, y], DOWEL_MM, letter === 'A' ? 'prong' : 'board'),
       label(letterAt, letter, textMm, 'solid', true),
@@ -90,7 +92,7 @@ export function handmadeDrawing(rims: Rims): Drawing {
   });
   return {
     marks: [
-      rectangle([-HALF_BOARD_MM, BOARD_MM.bottomY], BOARD_MM.width, BOARD_MM.height, 'board'),
+      shape([...HALF_BOARD_OUTLINE_MM, ...mirrored(HALF_BOARD_OUTLINE_MM)], 'board'),
       ...[FENCE, BLOCK].flatMap((strip) => [
         footprint(strip),
         label([(strip.leftX + strip.rightX) / 2, strip.bottomY - 14], strip.name, 12, 'solid', true),
