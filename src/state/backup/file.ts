@@ -94,7 +94,7 @@ export async function readBackup(
   let text = '';
   for (let start = 0; start < file.size;) {
     const { lines, next } = await readLines(file, start);
-    for (const line of lines) {
+    for (const [index, line] of lines.entries()) {
       if (last === undefined) {
         last = line;
         continue;
@@ -103,7 +103,7 @@ export async function readBackup(
       last = await platform().checksum(last + text);
       if (!line.startsWith(`["${last}",`) || !line.endsWith(']')) throw new BackupRefused('damaged');
       if (text !== END) await take(fromJson(text));
-      await step(start / file.size);
+      await step((start + ((next - start) * index) / lines.length) / file.size);
     }
     start = next;
   }
