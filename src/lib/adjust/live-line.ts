@@ -30,6 +30,7 @@ export class LiveLine {
   private last: SensorFit['last'];
   private knot: Span;
   private biasS: number;
+  private changeDeg = 0;
 
   constructor(
     private readonly ticks: TickLog,
@@ -62,6 +63,9 @@ export class LiveLine {
     if (Math.abs(turn.leanDeg) > ADJUST.liftLeanDeg + ADJUST.leanPerTurn * Math.abs(turn.headingDeg))
       return 'unseated';
     const change = anglesOf(turn, this.wheel, this.measurement);
+    // The line is behind the wheel, which may have gone on at the same rate.
+    const lagDeg = (change.toeDeg - this.changeDeg) * (1 + ADJUST.liftGuardS / ADJUST.liveEveryS);
+    this.changeDeg = change.toeDeg;
     const turned: Term[] = [
       [last.attitude, Z, 1],
       [fit.last.attitude, Z, -1],
@@ -69,7 +73,7 @@ export class LiveLine {
     return {
       toeDeg: recheck.pair.toeDeg + change.toeDeg,
       camberDeg: recheck.pair.camberDeg + change.camberDeg,
-      intervalDeg: intervalDegOf(posterior, [...recheck.apart, ...turned]),
+      intervalDeg: Math.hypot(intervalDegOf(posterior, [...recheck.apart, ...turned]), lagDeg),
       driftDeg: intervalDegOf(posterior, turned),
     };
   }

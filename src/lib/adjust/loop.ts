@@ -53,7 +53,7 @@ export class AdjustLoop {
     const { stage, detour, range, reading, live, onWheel, job } = this;
     const { wheel } = this.options;
     const turning = stage === 'turn' && reading !== null;
-    const amountDeg = (live ?? reading)?.amountDeg ?? 0;
+    const amountDeg = (live?.moved ? live : reading)?.amountDeg ?? 0;
     const correction = turning && !live?.onTarget ? correctionFor(amountDeg, job.rods[axleOf(wheel)]) : null;
     const wrongWay = turning && !live?.moved && (job.wheels[wheel]?.wrongWay ?? false);
     const askedTurns = job.wheels[wheel]?.askedTurns;
@@ -129,25 +129,30 @@ export class AdjustLoop {
     const { lap, wheel } = this.options;
     if (!recheck || !reading || !this.onWheel || this.stage === 'reference') return false;
     const basis = { ...lap, ...this.job };
-    const wasMoved = this.live?.moved ?? false;
-    const moved = wasMoved || Math.abs(pair.toeDeg - recheck.toeDeg) > ADJUST.clearChange * pair.driftDeg;
-    const now = readingOf(basis, wheel, moved ? pair : { ...pair, toeDeg: recheck.toeDeg });
-    const shown = this.shown(now);
-    if (pair.driftDeg > Math.max(ADJUST.widestDriftDeg, ADJUST.driftShare * Math.abs(shown.amountDeg))) {
+    const followed = readingOf(basis, wheel, pair);
+    const { amountDeg, onTarget } = this.shown(followed);
+    if (pair.driftDeg > Math.max(ADJUST.widestDriftDeg, ADJUST.driftShare * Math.abs(amountDeg))) {
       this.endLine();
       return false;
     }
+    // The line stays on the reading while drift could explain the change, so that it does not wander.
+    const drifts = Math.abs(pair.toeDeg - recheck.toeDeg) / Math.hypot(pair.driftDeg, ADJUST.tremorDeg);
+    const wasMoved = this.followed !== null;
+    const moved = wasMoved || drifts > (onTarget && !reading.onTarget ? 1 : ADJUST.clearChange);
+    const shown = this.shown(moved || drifts > 1 ? followed : { ...followed, toeDeg: reading.toeDeg });
     const doubtDeg = Math.hypot(
-      ADJUST.greenAmountWeight * shown.amountDeg,
-      now.recheckIntervalDeg,
+      ADJUST.greenAmountWeight * amountDeg,
+      followed.recheckIntervalDeg,
       lapShareDeg(basis, wheel),
     );
-    const green = shown.onTarget && (moved ? doubtDeg <= ADJUST.greenWithinDeg : this.stage === 'done');
-    this.live = { ...shown, moved, green };
-    if (moved) this.stage = 'turn';
+    const green = shown.onTarget && onTarget && doubtDeg <= ADJUST.greenWithinDeg;
+    // A wheel that was read on target is still watched, but has a line only while that can vouch for it.
+    this.live = moved || green || this.stage === 'turn' ? { ...shown, moved, green } : null;
+    if (!moved) return true;
+    this.stage = 'turn';
+    this.followed = followed;
     // A turn that was watched was not counted, so it says nothing of the rod.
-    if (moved && !wasMoved) this.save({ unread: true, askedTurns: null, checked: false });
-    this.followed = moved ? now : null;
+    if (!wasMoved) this.save({ unread: true, askedTurns: null, checked: false });
     return true;
   }
 

@@ -39,9 +39,11 @@ export const ADJUST = {
 
   /** The live line is worked out this often, and this far behind, since a lift is seen only once it has begun. */
   liveEveryS: 0.25,
-  liftGuardS: 0.4,
+  liftGuardS: 0.25,
   /** A gyroscope that reads under this many times its noise at rest has its drift cancelled, and gets no live line. */
   leastBiasNoises: 4,
+  /** What a hand's tremor adds to the line. */
+  tremorDeg: 0.01,
   /** A prong has left the lip when the lean changes by this, plus what caster makes of the turn. */
   liftLeanDeg: 0.25,
   leanPerTurn: 0.2,
