@@ -1,5 +1,6 @@
+import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { type ScrollViewProps, StyleSheet, View } from 'react-native';
 
 import { space } from '@/constants/tokens';
 
@@ -17,7 +18,14 @@ interface ListPageProps<Item> extends PageProps {
   after?: ReactElement;
 }
 
-/** A page whose list is virtualised, so that thousands of items cost no more than a screenful. */
+const renderScroller = (props: ScrollViewProps): ReactElement => <FieldScroller {...props} />;
+/** Left to itself, the list would scroll to keep a row in place when a search or a new record comes above it. */
+const FROM_THE_TOP = { disabled: true };
+
+/**
+ * A page whose list is virtualised, so that thousands of items cost no more than a screenful.
+ * Its rows are reused for other items, so they must keep no state of their own.
+ */
 export function ListPage<Item extends { id: string }>({
   items,
   renderItem,
@@ -32,20 +40,21 @@ export function ListPage<Item extends { id: string }>({
   return (
     <PageFrame {...frame}>
       <Appear style={styles.fill}>
-        <FlatList
-          renderScrollComponent={(props) => <FieldScroller {...props} />}
+        <FlashList
+          renderScrollComponent={renderScroller}
           {...PAGE_SCROLLING}
+          contentContainerStyle={styles.content}
           data={items}
-          renderItem={({ item }) => renderItem(item)}
-          windowSize={3}
-          initialNumToRender={6}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item }) => <View style={styles.spaced}>{renderItem(item)}</View>}
+          maintainVisibleContentPosition={FROM_THE_TOP}
           ListHeaderComponent={
             <>
               <PageHeading eyebrow={eyebrow} title={title} intro={intro} />
               {children}
             </>
           }
-          ListHeaderComponentStyle={styles.stack}
+          ListHeaderComponentStyle={[styles.stack, styles.spaced]}
           ListEmptyComponent={empty}
           ListFooterComponent={after}
           ListFooterComponentStyle={styles.stack}
@@ -55,4 +64,9 @@ export function ListPage<Item extends { id: string }>({
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 }, stack: { gap: space.gap } });
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  content: { padding: space.page, paddingTop: space.tight },
+  spaced: { paddingBottom: space.gap },
+  stack: { gap: space.gap },
+});
