@@ -103,7 +103,7 @@ test('specs typed from a manual are echoed, saved, and come back as typed', asyn
   const [stored] = await page.evaluate(() => JSON.parse(localStorage['vehicles/0']).data);
   expect(stored).toMatchObject({ withoutSills: true, rims: { front: 17, rear: 18 } });
   await tap(page, 'Edit vehicle');
-  expect(await field(page, 'Front camber').inputValue()).toBe("-0°34' ± 45'");
+  expect(await field(page, 'Front left camber').inputValue()).toBe("-0°34' ± 45'");
   await page.getByRole('switch', { name: 'Toe is given per wheel' }).scrollIntoViewIfNeeded();
   await screenshot(page, 'spec form');
 });

@@ -8,6 +8,9 @@ import type { Form } from './forms';
 import { SpecProblem } from './problem';
 import { limitsOf } from './shapes';
 
+/** Two numbers that are a whole last digit apart are not one number rounded twice. */
+const ALMOST = 0.99;
+
 const ascending = (limits: Decimal[]): number[] =>
   // Adding zero turns a negative zero into a plain one.
   limits.map((limit) => limit.toNumber() + 0).sort((a, b) => a - b);
@@ -49,7 +52,7 @@ export function requireAgreement(forms: [Form, Form], diameterMm: () => number):
   const [first, second] = forms.map((form) => limitsDegOf(form, diameterMm));
   const [firstSlack, secondSlack] = forms.map((form) => roundingDeg(form, diameterMm));
   const agrees = (limit: number, end: number): boolean =>
-    Math.abs(limit - second[end]) <= firstSlack[end] + secondSlack[end] + 1e-9;
+    Math.abs(limit - second[end]) <= ALMOST * (firstSlack[end] + secondSlack[end]) + 1e-9;
   if (first.length === second.length && first.every(agrees)) return;
   const [outside, inside] = [first, second].map((limits) =>
     limits.map((deg) => formatSigned(deg)).join(' to '),

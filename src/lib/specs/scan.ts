@@ -34,7 +34,7 @@ const TOKENS_OF: Record<SpecKind, [RegExp, string][]> = {
     [/^toe[ -]?in(?=[ :()]*(-|in|out|minimum|nominal|maximum))/, ''],
     [words('(toe[ -]?)?in'), 'i'],
     [words('(toe[ -]?)?out'), 'o'],
-    [words('toe|distance'), ''],
+    [words('toe|distance|tire|tyre|rim( inner)?'), ''],
   ],
   camber: [
     [words('p|pos|positive'), 'i'],
@@ -90,5 +90,6 @@ export function scan(tidied: string, typed: string, kind: SpecKind, plainUnit: P
       rest = rest.slice(text.length);
     }
   }
+  if (scanned.amounts.length === 0) throw new SpecProblem('There is no number in this.');
   return scanned;
 }

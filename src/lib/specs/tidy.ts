@@ -32,6 +32,7 @@ const WORDS: [RegExp, string][] = [
   [word('zero|parallel'), '$10'],
   [word('max|or less|(?:less|not? more) than|within'), '$1maximum '],
   [/<=?|≤|^ ?up to/g, ' maximum '],
+  [/^(.*\d.*?)(?:=|\bor\b)(.*\d.*)$/, '$1($2)'],
   [word('nom|preferred|pref|standard|std|target'), '$1nominal '],
   [word('(?:up )?to|through|thru|and'), '$1~'],
   [word('degrees?|degs?'), '$1°'],
@@ -43,6 +44,7 @@ const WORDS: [RegExp, string][] = [
   [word('millimet(?:er|re)s?|mm'), '$1mm '],
   [word('inch(?:es)?|in(?=\\.(?!\\d))'), '$1inch '],
   [/mm +\(in(?:ch )?\)/g, 'mm '],
+  [/(\d) ?\(in\)/g, '$1 in'],
   [/\.? *$/, ''],
   [/ +/g, ' '],
 ];

@@ -70,6 +70,8 @@ describe('toe as manuals print it', () => {
     [`10' ± 10' (0 to 0.33°)`, {}, 0, 0.33],
     [`±12' (±0.2°)`, {}, -0.2, 0.2],
     [`15' (0.25°) +15' (0.25°) / -10' (0.17°)`, {}, 0.08, 0.5],
+    [`0°12' = 0.2°`, {}, 0.1, 0.3],
+    ['Tire: 2 mm or 0.08 in', { diameterMm: 600 }, 0.09, 0.29],
     // Columns.
     ['Min. 0.05° Nominal 0.15° Max. 0.25°', {}, 0.05, 0.25],
     ['min.0.05, max.0.25', {}, 0.05, 0.25],
@@ -126,6 +128,9 @@ describe('toe as manuals print it', () => {
     ['Min 0.05 Nominal 0.35 Max 0.25', /not between/],
     ['0.3 (0.05 to 0.25)', /not between/],
     ['Min 0.05 Nominal 0.15', /one minimum and one maximum/],
+    ['0.1 (0.2)', /disagree/],
+    ['0 to 1/8 (in)', /inches or toe-in/],
+    ['-', /no number/],
     ['max 0.25', /one limit/],
     ['0.1 to 0.1', /same/],
     ['-0.3 -0.1 +0.1', /three columns/],
