@@ -71,6 +71,8 @@ function understand(sheet: SpecSheet, line: SheetLine, diameterMm?: number): Und
 /** The words that say how a line was understood. */
 export function echoOf(line: SheetLine, understood: Understood): string {
   if (!understood) return 'Left empty, it is the same as the left.';
+  if (understood.generic && line.endsWith('CrossCamber'))
+    return `Generic: left less right is within ${formatInterval(understood.range.maxDeg)} of its target.`;
   const { range, generic, perWheel, diameterMm, proposedDeg } = understood;
   return [
     `${generic ? 'Generic:' : 'Read as'} ${formatRange(range)}`,
