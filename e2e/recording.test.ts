@@ -54,8 +54,9 @@ test('a failed lap can be shared, and replays to the same reasons after a refuse
   const cutShort = new Recording();
   const record = cutShort.recordInto();
   for (let sample = 0; sample < 100; sample += 1) record(sample / 100, 0, 0, 0, 0, 0, 9.81);
-  await tap(page, 'Re-measure');
-  await tap(page, 'No: calibrate again');
+  await tap(page, 'Back');
+  await tap(page, /Gauge/, 'tab');
+  await tap(page, 'Calibrate');
   await tap(page, /^Simulator/);
   await loadRecording(page, 'calibration', await writeRecording(cutShort));
   await tap(page, 'Start calibration');

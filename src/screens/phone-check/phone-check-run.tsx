@@ -114,7 +114,7 @@ export function PhoneCheckRun({ onResult, onAgain }: PhoneCheckRunProps): ReactE
       intro={
         view.waiting
           ? 'The check starts once the phone is at rest.'
-          : 'Measuring the gyroscope. Toward the end the phone taps, beeps and speaks: leave it be.'
+          : 'Toward the end it taps, beeps and speaks. Wait for the verdict.'
       }
     >
       <Countdown {...view} />
