@@ -209,7 +209,7 @@ export const MISHAPS = {
   /** One less likely than this, after the evidence, is left out of the result. */
   negligible: 0.002,
   /** Log odds against noise from which a mishap is named, is too large for noise, and stops the lap at once. */
-  odds: { named: 2.5, sure: 6, stopping: 12 },
+  odds: { named: 2.5, sure: 6, stopping: 9 },
 } as const;
 
 export const LAP_GATES = {

@@ -1,6 +1,7 @@
 import type { Wheel } from '../alignment/wheels';
 import { priorFrom } from '../calibration/priors';
 import type { SensorCalibration } from '../calibration/record';
+import { Mixture } from '../estimator/mixture';
 import type { NoiseModel } from '../estimator/noise-model';
 import { Smoother, type SensorFit } from '../estimator/smoother';
 import type { FrontEnd } from '../front-end/front-end';
@@ -16,7 +17,7 @@ import { isMendable, type Finding } from './findings';
 import { resultFindings, roundFindings, type Comparison } from './gates';
 import type { LapMeasurement } from './measurement';
 import type { LapHold, TakenLap } from './order';
-import { seatsOf, type Seat } from './seat';
+import { overSeats, seatsOf, type Seat } from './seat';
 import { TiedFit, type WeighedMishap } from './tied-fit';
 import { UntiedFit, type LearntSurfaces } from './untied-fit';
 
@@ -60,15 +61,17 @@ export class LapJudge {
 
   /** |A − B| in heading, and anything in the sensors that would explain it. */
   repeat(a: LapHold, b: LapHold): { diffDeg: number; cause: Finding | null } {
-    const { posterior, poses, legs, posed } = this.smoother.fit([a, b], {
+    const { posterior, poses, legs, posed, state } = this.smoother.fit([a, b], {
       recentRests: LAP_GATES.recentRests,
     });
-    const [first, second] = poses.map((pose) => {
-      const [x, y] = column(posterior.get(pose), Z);
-      return Math.atan2(y, x);
+    const turnRad = new Mixture(
+      overSeats({ posterior, chance: 1 }, this.seats, state.reseat, poses),
+    ).expected((account) => {
+      const [first, second] = poses.map((pose) => column(account.posterior.get(pose), Z));
+      return wrapRad(Math.atan2(second[1], second[0]) - Math.atan2(first[1], first[0]));
     });
     return {
-      diffDeg: Math.abs(wrapRad(second - first)) * DEG_PER_RAD,
+      diffDeg: Math.abs(turnRad) * DEG_PER_RAD,
       cause: sensorCause(legs.slice(legs.indexOf(posed[0]) + 1), this.smoother.levels()),
     };
   }
@@ -76,19 +79,19 @@ export class LapJudge {
   /** `lap` ends with a whole visit. */
   visit(lap: TakenLap, repeatDiffDeg: Record<Wheel, number>): Verdict {
     const { wheel, round } = lap.holds[lap.holds.length - 1];
-    // Learning the noise is slow, so it is done a visit before each round's verdict is due.
-    const sensors = this.fitSensors(lap, wheel === 'RR');
+    // Learning the noise levels is slow, so it is spread over the two visits before each round's verdict.
+    const sensors = this.fitSensors(lap, wheel === 'RL');
     if (!sensors.sensorsAgree) return failed({ kind: 'sensors-disagree' });
     this.phoneFromBracket = sensors.posterior.get(sensors.state.mount);
     if (round === 1 && wheel !== 'FR') return { state: 'go-on', doubtful: false };
 
-    const fits = this.fitCar(lap, sensors);
+    const fits = this.fitCar(lap, sensors, wheel === 'RR');
     const isWhole = wheel === 'FR' && round > 1;
     const { mishap, comparisons } = fits;
     // One wheel that leans differently may be another wheel read in its place; the next visit will tell.
     const oddLeans = comparisons[0]?.findings.filter(({ kind }) => kind === 'camber-revisit') ?? [];
     const slipOdds = isWhole ? MISHAPS.odds.sure : oddLeans.length === 1 ? Infinity : MISHAPS.odds.stopping;
-    if (mishap.what === 'slip' && mishap.odds > slipOdds) {
+    if (mishap.what === 'slip' && mishap.firmOdds > slipOdds) {
       const slipRad = Math.hypot(...fits.tied.given(mishap, [mishap.size]).get(mishap.size));
       this.seatMovedDeg = Math.hypot(this.seatMovedDeg ?? 0, slipRad * DEG_PER_RAD);
       return failed(...(oddLeans.length === 1 ? oddLeans : []), { kind: 'slip', wheel: mishap.wheel });
@@ -97,7 +100,10 @@ export class LapJudge {
     if (stale && (isWhole || round === 1)) return failed(stale);
     if (isWhole) return this.wholeRounds(lap, fits, repeatDiffDeg);
     const broken = comparisons[0]?.findings.length > 0;
-    return { state: 'go-on', doubtful: broken && (oddLeans.length > 0 || mishap.odds > MISHAPS.odds.sure) };
+    return {
+      state: 'go-on',
+      doubtful: broken && (oddLeans.length > 0 || mishap.firmOdds > MISHAPS.odds.sure),
+    };
   }
 
   private wholeRounds(lap: TakenLap, fits: Fits, repeatDiffDeg: Record<Wheel, number>): Verdict {
@@ -115,7 +121,7 @@ export class LapJudge {
     }
 
     // Two rounds that agree do not make the lap if the car has moved since, or before.
-    if (rounds > 2 && mishap.odds > MISHAPS.odds.sure && !isOutlier(mishap, rounds)) {
+    if (rounds > 2 && mishap.firmOdds > MISHAPS.odds.sure && !isOutlier(mishap, rounds)) {
       return failed(mishapCause(mishap)!, ...comparisons[comparisons.length - 1].findings);
     }
     const angles = anglesOf(mixture, tied.posterior, car, repeatDiffDeg);
@@ -165,7 +171,7 @@ export class LapJudge {
     return fit();
   }
 
-  private fitCar(taken: TakenLap, sensors: SensorFit): Fits {
+  private fitCar(taken: TakenLap, sensors: SensorFit, learns: boolean): Fits {
     const seatHolds = taken.seatCheck.length;
     const lap = {
       ...taken,
@@ -178,7 +184,7 @@ export class LapJudge {
         lap.poses.map((pose) => sensors.posterior.get(pose)),
       ),
     );
-    const untied = new UntiedFit(lap, car, sensors, this.surfaces);
+    const untied = new UntiedFit(lap, car, sensors, { earlier: this.surfaces, learns });
     this.surfaces = untied.surfaces;
     const tied = new TiedFit(lap, car, sensors, this.seats, untied.surfaces.expected);
     const rounds = Array.from({ length: lap.holds[lap.holds.length - 1].round }, (_, k) => k + 1);

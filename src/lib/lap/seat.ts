@@ -1,4 +1,6 @@
 import type { SensorCalibration } from '../calibration/record';
+import { withPrior, type Hypothesis } from '../estimator/mixture';
+import type { Variable, VectorVariable } from '../estimator/variables';
 import { RAD_PER_DEG } from '../inertial/vector';
 import { SEATS } from '../tuning';
 
@@ -17,3 +19,20 @@ export function seatsOf({ seatMovedDeg }: SensorCalibration): Seat[] {
     chance,
   }));
 }
+
+export interface Account extends Hypothesis {
+  seat: Seat;
+}
+
+/** One account for each seat, from a posterior that was fitted with the widest. */
+export const overSeats = (
+  { posterior, chance }: Hypothesis,
+  seats: readonly Seat[],
+  reseat: VectorVariable,
+  keep: readonly Variable[],
+): Account[] =>
+  seats.map((seat) => ({
+    posterior: withPrior(posterior, reseat, seats[seats.length - 1].rad, seat.rad, keep),
+    chance: chance * seat.chance,
+    seat,
+  }));

@@ -1,5 +1,5 @@
 import { WHEELS } from '../alignment/wheels';
-import { Mixture, withPrior, type Hypothesis } from '../estimator/mixture';
+import { Mixture, withPrior } from '../estimator/mixture';
 import type { Posterior } from '../estimator/posterior';
 import { Problem } from '../estimator/problem';
 import type { SensorFit } from '../estimator/smoother';
@@ -7,19 +7,19 @@ import { RAD_PER_DEG } from '../inertial/vector';
 import { MISHAPS } from '../tuning';
 import { carFactors, type CarState, type PosedLap, type SurfaceLevels } from './car-graph';
 import { mishapsOf, type Mishap } from './mishaps';
-import type { Seat } from './seat';
+import { overSeats, type Account, type Seat } from './seat';
 
 export interface WeighedMishap extends Mishap {
   /** How much likelier it makes the evidence than noise alone does, as a logarithm. */
   odds: number;
-}
-
-export interface Account extends Hypothesis {
-  seat: Seat;
+  /** The same, allowing for how poorly the scatter that it shows against is known. */
+  firmOdds: number;
 }
 
 /** A mishap is fitted as all but nil. Widening that prior afterwards gives the fit in which it happened. */
 const NIL_RAD = 0.0005 * RAD_PER_DEG;
+/** About how many of the floor holds' readings go to finding the floor itself. */
+const FLOOR_UNKNOWNS = 6;
 
 /** The fit in which every visit to a wheel shares its plane, weighed against each thing that could have gone wrong. */
 export class TiedFit {
@@ -46,12 +46,8 @@ export class TiedFit {
     ];
     const factors = carFactors(lap, car, mishaps, () => NIL_RAD);
     this.posterior = new Problem(factors, keep, sensors.posterior).solve(surfaces).posterior;
-    this.mishaps = mishaps
-      .map((mishap) => ({
-        ...mishap,
-        odds: this.given(mishap, []).logLikelihood - this.posterior.logLikelihood,
-      }))
-      .sort((a, b) => b.odds - a.odds);
+    const floorHolds = lap.holds.filter(({ kind }) => kind === 'floor').length;
+    this.mishaps = mishaps.map((mishap) => this.weigh(mishap, floorHolds)).sort((a, b) => b.odds - a.odds);
   }
 
   /** Had this mishap happened. */
@@ -63,23 +59,31 @@ export class TiedFit {
   mixture(): Mixture<Account> {
     const { seats, sensors } = this;
     const keep = this.results();
-    const oddsOf = ({ odds, chance }: WeighedMishap): number => odds + Math.log(chance);
+    const oddsOf = ({ firmOdds, chance }: WeighedMishap): number => firmOdds + Math.log(chance);
     const least = Math.max(0, ...this.mishaps.map(oddsOf)) + Math.log(MISHAPS.negligible);
     const accounts = [
       { posterior: this.posterior, chance: 1 },
       ...this.mishaps
         .filter((mishap) => oddsOf(mishap) > least)
-        .map((mishap) => ({ posterior: this.given(mishap, keep), chance: mishap.chance })),
-    ];
-    return new Mixture(
-      accounts.flatMap(({ posterior, chance }) =>
-        seats.map((seat) => ({
-          posterior: withPrior(posterior, sensors.state.reseat, seats.at(-1)!.rad, seat.rad, keep),
-          chance: chance * seat.chance,
-          seat,
+        .map((mishap) => ({
+          posterior: this.given(mishap, keep),
+          chance: mishap.chance * Math.exp(mishap.firmOdds - mishap.odds),
         })),
-      ),
-    );
+    ];
+    return new Mixture(accounts.flatMap((account) => overSeats(account, seats, sensors.state.reseat, keep)));
+  }
+
+  private weigh(mishap: Mishap, floorHolds: number): WeighedMishap {
+    const { what, size } = mishap;
+    const given = this.given(mishap, [size]);
+    const odds = given.logLikelihood - this.posterior.logLikelihood;
+    if (what !== 'slip') return { ...mishap, odds, firmOdds: odds };
+    // A slip shows mostly against the floor's roughness, which so few holds measure that it takes Student's t.
+    const freedom = Math.max(2, 2 * floorHolds - FLOOR_UNKNOWNS);
+    const penalty = Math.log(MISHAPS.slip.rad ** 4 / (given.between(size, 0) * given.between(size, 1))) / 2;
+    const gain = Math.max(0, odds + penalty);
+    const firmOdds = Math.min(odds, (1 + freedom / 2) * Math.log1p((2 * gain) / freedom) - penalty);
+    return { ...mishap, odds, firmOdds };
   }
 
   private results(): Posterior['variables'] {

@@ -33,7 +33,7 @@ export class UntiedFit {
     private readonly lap: PosedLap,
     private readonly car: CarState,
     private readonly sensors: SensorFit,
-    earlier: LearntSurfaces | undefined,
+    surfaces: { earlier: LearntSurfaces | undefined; learns: boolean },
   ) {
     const free = mishapsOf(lap).filter(
       (it) => it.what === 'wheel' || (it.what === 'slip' && isBetweenRounds(it)),
@@ -42,12 +42,15 @@ export class UntiedFit {
     const factors = carFactors(lap, car, free, ({ what }) =>
       what === 'wheel' ? CAR.unknownRad : MISHAPS.slip.rad,
     );
-    const likelihood = new Problem(factors, [], sensors.posterior);
-    this.surfaces = learnLevels(
-      SURFACES,
-      (levels) => likelihood.solve(levels).posterior.logLikelihood,
-      earlier?.likeliest,
-    );
+    const likelihood =
+      surfaces.learns || !surfaces.earlier ? new Problem(factors, [], sensors.posterior) : null;
+    this.surfaces = likelihood
+      ? learnLevels(
+          SURFACES,
+          (levels) => likelihood.solve(levels).posterior.logLikelihood,
+          surfaces.earlier?.likeliest,
+        )
+      : surfaces.earlier!;
     const keep = [...WHEELS.map((wheel) => car.toe[wheel]), ...this.visits.map(({ size }) => size)];
     this.posterior = new Problem(factors, keep, sensors.posterior).solve(this.surfaces.likeliest).posterior;
   }
