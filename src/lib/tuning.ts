@@ -90,6 +90,13 @@ export const SEATING = {
   flatCreepRadPerS: { usual: 0.004 * DEG, spread: 2, least: 0.001 * DEG, most: 0.2 * DEG },
   /** How far the prongs' plane rocks about the bracket's X and Y, for each angle slid along a real lip. */
   slideRock: [0.008, 0.003],
+  /**
+   * 1σ of how far the axis that slides seem to turn about lies from the normal. A system that follows the bias takes
+   * part of each slide for bias, axis by axis, and then slides say nothing of the mount.
+   */
+  slideAxisRad: { raw: 0.04 * DEG, followed: 2 * DEG },
+  /** A gyroscope that reads less than this at rest may have such a system behind it. */
+  followedRadPerS: 0.06 * DEG,
 } as const;
 
 export const BIAS_STEPS = {
@@ -119,6 +126,8 @@ export const SENSOR_NOISE = {
   walkShare: { usual: 0.1, spread: 1, least: 0.03, most: 5 },
   /** One axis's wander against that of all three. */
   walkAxis: { usual: 1, spread: 0.5, least: 0.2, most: 8 },
+  /** More wander about the bracket's normal, from a system that takes a hand's creep for bias. Rests cannot show it. */
+  creepWalkRadPerS: { usual: 0.0002 * DEG, spread: 2.5, least: 0.0002 * DEG, most: 0.1 * DEG },
   /** Error in a rest's mean force, m/s². */
   accelMS2: { usual: 0.001, spread: 1, least: 0.0005, most: 0.025 },
   /** Error for each angle turned, as from a gyroscope that is not linear. */

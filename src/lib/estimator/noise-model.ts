@@ -21,13 +21,14 @@ export const noiseModelSchema = z.object({
 });
 export type NoiseModel = z.infer<typeof noiseModelSchema>;
 
-/** The noise as the factors take it, in SI units, with the one level that is the user's and not the phone's. */
+/** The noise as the factors take it, in SI units, with the levels that are the hand's and not the phone's. */
 export interface SensorLevels {
   white: Vec3;
   walk: Vec3;
   accel: number;
   turn: number;
   flatCreep: number;
+  slideAxis: number;
 }
 
 export const whiteNoiseOf = (model: NoiseModel | null): WhiteNoise | null =>
@@ -45,7 +46,7 @@ export interface NoisePriors {
   /** What the rates at rest show. The wander of each axis is `walk` times its own level. */
   atRest: Record<'walk' | 'walkX' | 'walkY' | 'walkZ' | 'flatCreep', LevelPrior>;
   /** What only gravity against the gyroscope shows. */
-  inMotion: Record<'accel' | 'turn', LevelPrior>;
+  inMotion: Record<'creepWalk' | 'accel' | 'turn', LevelPrior>;
 }
 
 /** Centered on what earlier runs found, or else on what is usual for a gyroscope with this white noise. */
@@ -69,6 +70,10 @@ export function noisePriors(earlier: NoiseModel | null, white: Vec3): NoisePrior
       walkY,
       walkZ,
     },
-    inMotion: { accel: from(accelMS2, earlier?.accelMS2), turn: from(turnShare, earlier?.turnShare) },
+    inMotion: {
+      creepWalk: SENSOR_NOISE.creepWalkRadPerS,
+      accel: from(accelMS2, earlier?.accelMS2),
+      turn: from(turnShare, earlier?.turnShare),
+    },
   };
 }

@@ -4,6 +4,7 @@ import { SENSOR_PRIORS, type ModelSpread } from '../tuning';
 import { packed } from './covariance';
 import type { Factor } from './factor';
 import { priorFactor } from './factors/linear';
+import type { SensorLevels } from './noise-model';
 import { Posterior } from './posterior';
 import { frameVariable, vectorVariable, zeroVariable, type Variable, type VectorVariable } from './variables';
 
@@ -48,6 +49,8 @@ export class SensorState {
   readonly calibratedMount: Variable<Mat3>;
   readonly mount: Variable<Mat3>;
   readonly reseat = zeroVariable(2);
+  /** From the bracket's normal to the axis that its slides turn about, as a turn about its X and Y. */
+  readonly slideAxis = zeroVariable(2);
   /** The changes for each second of `warmedS`. */
   readonly biasRamp = zeroVariable(3);
   readonly scaleRamp = zeroVariable(3);
@@ -68,13 +71,14 @@ export class SensorState {
   }
 
   /** The priors of all that no calibration stores. */
-  priorFactors(): Factor[] {
+  priorFactors(): Factor<SensorLevels>[] {
     const { warming, earthRadPerS } = SENSOR_PRIORS;
     return [
       priorFactor(this.biasRamp, warming.biasRadPerS),
       priorFactor(this.scaleRamp, warming.gyroScale),
       priorFactor(this.accelRamp, warming.accelBiasMS2),
       priorFactor(this.earth, earthRadPerS),
+      priorFactor<SensorLevels>(this.slideAxis, (levels) => levels.slideAxis),
       priorFactor(this.reseat, this.known.reseatRad),
     ];
   }

@@ -4,8 +4,7 @@ import type { Span } from '../front-end/ticks';
 import { Trajectory } from '../front-end/trajectory';
 import { column, Z, type Mat3 } from '../inertial/rotation';
 import type { SensorModel } from '../inertial/sensor-model';
-import { scale } from '../inertial/vector';
-import { SENSOR_NOISE } from '../tuning';
+import { SEATING, SENSOR_NOISE } from '../tuning';
 import { BiasSteps } from './bias-steps';
 import { learnLevels, usualLevels, type LearntLevels, type Levels } from './levels';
 import {
@@ -32,6 +31,7 @@ export interface SensorFit {
   posed: LabelledLeg[];
   legs: LabelledLeg[];
   last: SensorGraph['last'];
+  levels: SensorLevels;
   /** False if the phone turned and the gyroscope did not see it. */
   sensorsAgree: boolean;
 }
@@ -105,9 +105,10 @@ export class Smoother {
       last.bias,
       ...poses,
     ];
-    const { posterior, surprises } = new Problem(factors, keep, state.prior).solve(this.levels());
+    const levels = this.levels();
+    const { posterior, surprises } = new Problem(factors, keep, state.prior).solve(levels);
     const sensorsAgree = gravity.every((at) => surprises[at] < SENSOR_NOISE.disagreeingChiSquared);
-    return { state, posterior, poses, posed, legs, last, sensorsAgree };
+    return { state, posterior, poses, posed, legs, last, levels, sensorsAgree };
   }
 
   /** Moves each noise level to what the run so far makes likeliest. It costs several fits. */
@@ -141,12 +142,13 @@ export class Smoother {
     const priors = this.priors();
     const { walk, walkX, walkY, walkZ, flatCreep } =
       trial.atRest ?? this.atRest?.expected ?? usualLevels(priors.atRest);
-    return {
-      white: this.rests.whiteNoise().sigma,
-      walk: scale([walkX, walkY, walkZ], walk),
-      flatCreep,
-      ...(trial.inMotion ?? this.inMotion?.expected ?? usualLevels(priors.inMotion)),
-    };
+    const { creepWalk, accel, turn } =
+      trial.inMotion ?? this.inMotion?.expected ?? usualLevels(priors.inMotion);
+    const [x, y, z] = [walkX, walkY, walkZ].map((own, k) =>
+      Math.hypot(walk * own, creepWalk * this.rests.normal[k]),
+    );
+    const slideAxis = SEATING.slideAxisRad[this.rests.mayFollowBias() ? 'followed' : 'raw'];
+    return { white: this.rests.whiteNoise().sigma, walk: [x, y, z], flatCreep, slideAxis, accel, turn };
   }
 
   private priors(): NoisePriors {

@@ -1,5 +1,6 @@
-import { dot, norm, subtract, ZERO, type Vec3 } from '../inertial/vector';
-import { RESTS } from '../tuning';
+import { cross, dot, norm, subtract, ZERO, type Vec3 } from '../inertial/vector';
+import { median } from '../statistics';
+import { RESTS, SEATING } from '../tuning';
 import type { FrontEnd, StillSpan } from './front-end';
 import { gravityIn, type Gravity } from './gravity';
 import { scatterOf, unsteadinessOf, WhiteNoisePool, type Scatter, type WhiteNoise } from './gyro-noise';
@@ -52,6 +53,12 @@ export class RestLog {
   whiteNoise(): WhiteNoise {
     this.closed();
     return this.pool.estimate();
+  }
+
+  /** Whether the system may be following the gyroscope's bias, as some Android phones do: it reads nil at rest. */
+  mayFollowBias(): boolean {
+    const across = this.closed().map(({ stillRate }) => norm(cross(stillRate, this.normal)));
+    return !(median(across) > SEATING.followedRadPerS);
   }
 
   /** Those that will not change any more. */

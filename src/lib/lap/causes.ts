@@ -1,43 +1,74 @@
 import { axleOf } from '../alignment/wheels';
-import type { SensorLevels } from '../estimator/noise-model';
-import type { LabelledLeg } from '../estimator/sensor-graph';
 import type { SensorFit } from '../estimator/smoother';
 import { apply, column, Y } from '../inertial/rotation';
 import { matrixAt } from '../inertial/sensor-model';
 import { dot, norm } from '../inertial/vector';
-import { LAP_GATES, SEATS } from '../tuning';
-import type { Finding } from './findings';
+import { LAP_GATES, MISHAPS, SEATS } from '../tuning';
+import { isMendable, type Finding } from './findings';
+import type { LapFit } from './lap-fit';
 import type { Mishap } from './mishaps';
-import type { TiedFit } from './tied-fit';
 
-/** What the sensors did in these legs, beyond their usual noise, that spoils a heading. */
-export function sensorCause(legs: readonly LabelledLeg[], { white, walk }: SensorLevels): Finding | null {
-  const doubt = legs.reduce((sum, { move }) => sum + (move?.doubt ?? 0), 0);
+/** What the sensors did since the fit's first hold, beyond their usual noise, that spoils a heading. */
+export function sensorCause({ legs, posed, levels }: SensorFit): Finding | null {
+  const since = legs.slice(legs.indexOf(posed[0]) + 1);
+  const doubt = since.reduce((sum, { move }) => sum + (move?.doubt ?? 0), 0);
   if (doubt > LAP_GATES.lostRad ** 2) return { kind: 'samples-lost' };
-  if (legs.some(({ label, move }) => label === 'step' && move)) return { kind: 'bias-step' };
-  return norm(walk) > LAP_GATES.wanderShare * norm(white) ? { kind: 'bias-wander' } : null;
+  if (since.some(({ label, move }) => label === 'step' && move)) return { kind: 'bias-step' };
+  return norm(levels.walk) > LAP_GATES.wanderShare * norm(levels.white) ? { kind: 'bias-wander' } : null;
 }
 
-/** Null for the seat check, which is no part of the rounds. */
-export function mishapCause({ what, wheel }: Mishap): Finding | null {
-  const causes: Record<typeof what, Finding | null> = {
-    wheel: { kind: 'wheel-moved', wheel },
-    sill: { kind: 'sill-revisit', wheel },
-    steering: { kind: 'steering-moved' },
-    car: { kind: 'car-moved' },
-    slip: { kind: 'slip', wheel },
-    spot: null,
+function mishapCause({ what, wheel }: Mishap): Finding {
+  if (what === 'steering' || what === 'car') return { kind: `${what}-moved` };
+  return { kind: what === 'wheel' ? 'wheel-moved' : what === 'sill' ? 'sill-revisit' : 'slip', wheel };
+}
+
+/** The one wheel that leaned differently in two rounds, if no other did. */
+export function oddLean({ comparisons }: LapFit): Finding | null {
+  const leans = comparisons[0]?.findings.filter(({ kind }) => kind === 'camber-revisit') ?? [];
+  return leans.length === 1 ? leans[0] : null;
+}
+
+/** The phone's turn in its cradle, if that is the likeliest mishap and has these log odds. */
+export function slipIn({ mishap, tied }: LapFit, odds: number): { finding: Finding; rad: number } | null {
+  if (mishap.what !== 'slip' || mishap.firmOdds <= odds) return null;
+  return {
+    finding: mishapCause(mishap),
+    rad: Math.hypot(...tied.given(mishap, [mishap.size]).get(mishap.size)),
   };
-  return causes[what];
 }
 
-/** Whether the other rounds still describe the car as it stands. A front wheel's outlier may be the steering. */
-export const isOutlier = ({ what, wheel, round }: Mishap, rounds: number): boolean =>
-  what === 'sill' || (what === 'wheel' && axleOf(wheel) === 'rear' && round < rounds);
+/** The gates that even the best two rounds break, after their likeliest cause. Null if those two make the lap. */
+export function disagreement({
+  comparisons,
+  mishap,
+  sensors,
+}: LapFit): { findings: Finding[]; mayBeNoise: boolean } | null {
+  const [{ findings, drift }] = comparisons;
+  if (findings.length === 0) return null;
+  const ofSensors = sensorCause(sensors);
+  const isSmall = drift.closureResidualDeg <= LAP_GATES.noisiestClosureDeg || ofSensors !== null;
+  const isSure = mishap.odds > MISHAPS.odds.sure && mishap.what !== 'sill';
+  const mayBeNoise = isSmall && !isSure && findings.every(isMendable);
+  // A lean or a sill that differs is its own cause, unless the steering changed both front wheels' leans.
+  if ('wheel' in findings[0] && mishap.what !== 'steering') return { findings, mayBeNoise };
+  const cause = mishap.odds > MISHAPS.odds.named ? mishapCause(mishap) : (ofSensors ?? { kind: 'noise' });
+  return { findings: [cause, ...findings], mayBeNoise };
+}
+
+/**
+ * Two rounds of three that agree do not make the lap if the car has changed before or since. A sill, or a rear wheel
+ * in an earlier round, may be a mere outlier; a front wheel's may be the steering.
+ */
+export function laterChange({ mishap, round, comparisons }: LapFit): Finding[] | null {
+  const { what, wheel, firmOdds } = mishap;
+  const isOutlier = what === 'sill' || (what === 'wheel' && axleOf(wheel) === 'rear' && mishap.round < round);
+  if (round < 3 || firmOdds <= MISHAPS.odds.sure || isOutlier) return null;
+  return [mishapCause(mishap), ...comparisons[comparisons.length - 1].findings];
+}
 
 /** What the lap shows that the stored calibration no longer fits. */
-export function calibrationFinding({ posterior }: TiedFit, { state }: SensorFit): Finding | null {
-  const { reseat, gyroMatrix, mount } = state;
+export function calibrationFinding({ tied: { posterior }, sensors }: LapFit): Finding | null {
+  const { reseat, gyroMatrix, mount } = sensors.state;
   const doubtRad = Math.sqrt(posterior.between(reseat, 0) + posterior.between(reseat, 1));
   if (Math.hypot(...posterior.get(reseat)) - doubtRad > SEATS.farthestRad) return { kind: 'other-mount' };
   const up = column(mount.initial, Y);

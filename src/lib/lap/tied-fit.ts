@@ -21,11 +21,13 @@ const NIL_RAD = 0.0005 * RAD_PER_DEG;
 /** About how many of the floor holds' readings go to finding the floor itself. */
 const FLOOR_UNKNOWNS = 6;
 
+const rank = ({ what, odds }: WeighedMishap): number => odds + Math.log(MISHAPS[what].chance);
+
 /** The fit in which every visit to a wheel shares its plane, weighed against each thing that could have gone wrong. */
 export class TiedFit {
   /** With no mishap, and the widest seat. */
   readonly posterior: Posterior;
-  /** Those that explain the most come first. */
+  /** The likeliest come first. */
   readonly mishaps: WeighedMishap[];
 
   constructor(
@@ -47,7 +49,7 @@ export class TiedFit {
     const factors = carFactors(lap, car, mishaps, () => NIL_RAD);
     this.posterior = new Problem(factors, keep, sensors.posterior).solve(surfaces).posterior;
     const floorHolds = lap.holds.filter(({ kind }) => kind === 'floor').length;
-    this.mishaps = mishaps.map((mishap) => this.weigh(mishap, floorHolds)).sort((a, b) => b.odds - a.odds);
+    this.mishaps = mishaps.map((mishap) => this.weigh(mishap, floorHolds)).sort((a, b) => rank(b) - rank(a));
   }
 
   /** Had this mishap happened. */

@@ -23,7 +23,7 @@ const PLAIN = {
     "The gyroscope's zero wandered. Let the phone settle to the temperature here, and keep the moves short.",
   'samples-lost': FAULT_REASONS.gap,
   'steering-moved': `Both front wheels turned the same way, so the steering most likely moved. ${RECENTER}`,
-  'car-moved': 'The heading jumped part way round: the car moved, or the phone was jolted in its cradle.',
+  'car-moved': 'The heading jumped part way round: the steering or the car moved, or the phone was jolted.',
   'badly-seated': 'Clean the lip, keep the prongs off the tire and wheel weights, and use the same spot.',
   clockwise:
     "The lap went clockwise round the car, so left and right are most likely swapped. Left is as seen from the driver's seat: start at the front left and keep the car on your left.",

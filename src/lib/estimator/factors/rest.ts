@@ -5,6 +5,7 @@ import {
   apply,
   column,
   crossMatrix,
+  fromRotationVector,
   multiply,
   partWay,
   row,
@@ -39,17 +40,25 @@ export function seatedFactor(
   rest: Rest,
   isTurning: boolean,
   { start, end }: Ends,
-  { mount }: SensorState,
+  { mount, slideAxis }: SensorState,
 ): Factor<SensorLevels> {
   return {
-    variables: [end, start, mount],
+    variables: [end, start, mount, slideAxis],
     linearize(values) {
-      const [first, last] = [start, end].map((attitude) => multiply(values.get(attitude), values.get(mount)));
+      const [x, y] = values.get(slideAxis);
+      const phoneFromAxes = multiply(values.get(mount), fromRotationVector([x, y, 0]));
+      const [first, last] = [start, end].map((attitude) => multiply(values.get(attitude), phoneFromAxes));
       const turn = toRotationVector(multiply(transpose(first), last));
       const bracketFromWorld = transpose(partWay(first, last, 0.5));
+      const byMount = crossMatrix(turn);
       return {
         residual: turn,
-        jacobians: [bracketFromWorld, times(bracketFromWorld, -1), crossMatrix(turn)],
+        jacobians: [
+          bracketFromWorld,
+          times(bracketFromWorld, -1),
+          byMount,
+          byMount.filter((_, at) => at % 3 < 2),
+        ],
       };
     },
     noise: (levels) => turnVariances(rest, isTurning, levels),
