@@ -1,4 +1,4 @@
-import type { SampleFault } from '../inertial/intake';
+import type { SampleFault } from '../front-end/intake';
 import { LIMITS } from '../limits';
 
 export type RunFault = SampleFault | 'too-long';

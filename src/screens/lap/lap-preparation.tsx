@@ -12,6 +12,7 @@ import { Page } from '@/components/page';
 import { ProngMarkRow } from '@/components/prong-mark-row';
 import { Row } from '@/components/row';
 import { SwitchRow } from '@/components/switch-row';
+import { settingToMake } from '@/state/bracket';
 import { isRolledForRimCheck } from '@/state/car-account';
 import type { Vehicle } from '@/state/records';
 import { useData } from '@/state/store';
@@ -89,6 +90,7 @@ interface LapPreparationProps {
 
 export function LapPreparation({ vehicle, rimCheck, onStart }: LapPreparationProps): ReactElement {
   const isRolled = useData((data) => isRolledForRimCheck(data, vehicle.id));
+  const mustSetProng = useData((data) => settingToMake(data.settings, vehicle.rims) !== null);
   const points = rimCheck
     ? [...(isRolled ? [ALREADY_ROLLED] : ROLL), ...RIM_CHECK]
     : [...FIRST_LAP, ...(vehicle.withoutSills ? [] : [SILL_TAPE])];
@@ -103,7 +105,12 @@ export function LapPreparation({ vehicle, rimCheck, onStart }: LapPreparationPro
           : undefined
       }
       footer={
-        <Button label={rimCheck ? 'Start the rim check' : 'Start the lap'} icon="play" onPress={onStart} />
+        <Button
+          label={rimCheck ? 'Start the rim check' : 'Start the lap'}
+          icon="play"
+          disabled={mustSetProng}
+          onPress={onStart}
+        />
       }
     >
       <ProngMarkRow vehicleId={vehicle.id} />
