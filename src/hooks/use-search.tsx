@@ -1,10 +1,11 @@
-import { memo, type ReactElement, startTransition, useMemo, useState } from 'react';
+import { memo, type ReactElement, startTransition, useEffect, useMemo, useState } from 'react';
 
 import { TextBox } from '@/components/text-box';
 import { searchOf } from '@/lib/search';
 
 /** A shorter list is quicker to scan than to search. */
 const SEARCHABLE_FROM = 8;
+const PAUSE_MS = 80;
 
 interface SearchBoxProps {
   label: string;
@@ -12,18 +13,19 @@ interface SearchBoxProps {
   onSearch: (query: string) => void;
 }
 
-/** It holds its own text, so that a key shows at once and the list follows when it can. */
+/** It holds its own text, so that a key shows at once and the list follows at the first pause. */
 const SearchBox = memo(function SearchBox({ label, foundNothing, onSearch }: SearchBoxProps): ReactElement {
   const [text, setText] = useState('');
+  useEffect(() => {
+    const timer = setTimeout(() => startTransition(() => onSearch(text)), PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [text, onSearch]);
   return (
     <TextBox
       label={label}
       hint={foundNothing ? 'Nothing matches. Try fewer letters.' : undefined}
       value={text}
-      onChangeText={(typed) => {
-        setText(typed);
-        startTransition(() => onSearch(typed));
-      }}
+      onChangeText={setText}
       autoCorrect={false}
       returnKeyType="search"
     />

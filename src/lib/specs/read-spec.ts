@@ -62,6 +62,13 @@ function refuseUnclearDash(text: string, { shape }: Form, kind: SpecKind): void 
   }
 }
 
+/** Owners write a lone "2" for millimetres and "1/16" for inches, and seldom for degrees. */
+function refuseBareTarget(text: string, { amounts }: Form): void {
+  if (amounts.length !== 1 || amounts[0].unit !== 'degrees' || text.includes('°')) return;
+  if (amounts[0].size.gte(1) || text.includes('/'))
+    throw new SpecProblem('Is that in degrees, minutes, mm or inches? Add its unit.');
+}
+
 /** The form to go by, once any second one is found to agree. An angle outranks a length: it needs no diameter. */
 function readForm(
   text: string,
@@ -139,15 +146,7 @@ export function readToe(typed: string, sheet: ToeConvention): SpecReading {
   const text = spec.replace(DIAMETER, '').trim();
 
   const form = readForm(text, typed, 'toe', convention, statedMm);
-  // Owners write a lone "2" for millimetres and "1/16" for inches, and seldom for degrees.
-  const [lone, ...others] = form.amounts;
-  if (
-    others.length === 0 &&
-    lone?.unit === 'degrees' &&
-    !text.includes('°') &&
-    (lone.size.gte(1) || text.includes('/'))
-  )
-    throw new SpecProblem('Is that in degrees, minutes, mm or inches? Add its unit.');
+  refuseBareTarget(text, form);
   const totalsDeg = plausibleLimitsDeg(form, 'toe', convention).map((deg) => (perWheel ? 2 * deg : deg));
   const diameterMm = isLengthForm(form) ? convention.diameterMm : undefined;
   return {
