@@ -29,11 +29,13 @@ export const LapVerdict = memo(function LapVerdict({
       </AppText>
     );
   }
-  const verdict = headline(results);
+  const { title, state, outside } = headline(results);
+  // Or the front toe beside it would be taken for the cause.
+  const cause = outside.length > 0 && !outside.includes('front toe') ? `: ${outside.join(', ')}` : '';
   return (
     <AppText variant="small">
-      <AppText variant="label" tone={STATE_TONES[verdict.state]}>
-        {verdict.title}
+      <AppText variant="label" tone={STATE_TONES[state]}>
+        {title + cause}
       </AppText>
       {` · Front toe ${written(totalToeValue(results, 'front'), toeDisplay).figure}`}
     </AppText>

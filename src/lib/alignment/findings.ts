@@ -61,11 +61,18 @@ function headlineDetail(values: NamedValue[]): string {
     : `Every value is within ${targetsOf(values)}.`;
 }
 
-export function headline(results: AlignmentResults): Verdict & { title: string; detail: string } {
+export function headline(
+  results: AlignmentResults,
+): Verdict & { title: string; detail: string; outside: Subject[] } {
   const values = allValues(results);
   const verdict = verdictOn(values);
   const title = verdict.tooClose ? TOO_CLOSE_WORDS : TITLES[verdict.state];
-  return { ...verdict, title, detail: headlineDetail(values) };
+  return {
+    ...verdict,
+    title,
+    detail: headlineDetail(values),
+    outside: subjectsOf(values.filter(({ state }) => state !== 'in')),
+  };
 }
 
 /** What follows a sentence that gave the value. `outside` is for one that is clearly so. */

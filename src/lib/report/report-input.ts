@@ -13,8 +13,8 @@ export interface ReportedLap {
 export interface ReportInput extends ReportedLap {
   /** The lap to show as "before". */
   before: ReportedLap | null;
-  vehicle: { title: string; description: string; plate?: string; vin?: string; odometer?: string };
-  since?: SinceLap;
+  vehicle: { title: string; description: string; plate: string; vin: string; odometer: string };
+  since: SinceLap;
   notes: string;
   /** `logo` is a data URI. */
   shop: { name: string; contactLine: string; logo: string | null } | null;

@@ -23,7 +23,7 @@ function letterhead({ shop }: ReportInput): Markup | null {
   </div>`;
 }
 
-const party = (caption: string, name: string, details: (string | undefined)[]): Markup =>
+const party = (caption: string, name: string, details: string[]): Markup =>
   html`<div class="grow">
     <div class="caption">${caption}</div>
     <div class="strong">${userText(name, { widthMm: HALF_PAGE_MM, heightMm: 7, sizePt: 12 })}</div>
@@ -33,7 +33,7 @@ const party = (caption: string, name: string, details: (string | undefined)[]): 
 function vehicleParty({ vehicle, since }: ReportInput): Markup {
   const { title, description, plate, vin, odometer } = vehicle;
   // The vehicle keeps one reading, which may be from a later visit.
-  const odometerName = since?.outOfDate === 'measured-again' ? 'Latest odometer' : 'Odometer';
+  const odometerName = since.outOfDate === 'measured-again' ? 'Latest odometer' : 'Odometer';
   const numbers = [plate && `Plate ${plate}`, odometer && `${odometerName} ${odometer}`].filter(Boolean);
   return party('Vehicle', title, [description, numbers.join(' · '), vin && `VIN ${vin}`]);
 }
@@ -55,7 +55,7 @@ function verdictBox(input: ReportInput): Markup {
 }
 
 function sinceLap({ since, results, toeDisplay }: ReportInput): Markup | null {
-  const summary = since && sinceLapSummary(since, results, toeDisplay);
+  const summary = sinceLapSummary(since, results, toeDisplay);
   if (!summary) return null;
   return html`<div class="box">
     <p><b>${summary.title}.</b> ${summary.note}</p>
@@ -84,8 +84,8 @@ export function summaryPage(input: ReportInput): Markup {
   const { results, customer, since, toeDisplay } = input;
   const { cautions, remarks } = notesOf(results);
   // Turning by the figures of a car that has since changed would undo the work.
-  const isCurrent = !since?.outOfDate;
-  const isCrowded = input.shop !== null && (cautions.length > 0 || Boolean(since?.readings.length));
+  const isCurrent = !since.outOfDate;
+  const isCrowded = input.shop !== null && (cautions.length > 0 || since.readings.length > 0);
   return html`${letterhead(input)} ${pageTitle('Wheel alignment report', input)}
     <div class="row top">
       ${vehicleParty(input)} ${customer && party('Customer', customer.name, [customer.phone, customer.email])}
