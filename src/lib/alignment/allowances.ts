@@ -18,16 +18,19 @@ const RIMS = {
   steerAhead: 1,
 } as const;
 
+/**
+ * Half a wheel turn reverses a lip's odd harmonics, but not its even ones, such as a saddle shape. They are taken to
+ * be half of runout's variance.
+ */
+const LEFT_BY_RIM_CHECK = Math.SQRT1_2;
+
 type Kind =
   'frontToe' | 'rearToe' | 'totalToe' | 'thrust' | 'thrustLineToe' | 'steerAhead' | 'camber' | 'crossCamber';
 
-export function allowancesFor(lap: {
-  runoutRemoved: boolean;
-  withoutSills: boolean;
-}): Record<Kind, Allowance> {
+export function allowancesFor(lap: { rimChecked: boolean; withoutSills: boolean }): Record<Kind, Allowance> {
   const { runoutToe, runoutCamber, centerline } = ALLOWANCES_DEG;
   const of = (rimsDeg: number, sillsDeg = 0): Allowance => ({
-    rimsDeg: lap.runoutRemoved ? 0 : rimsDeg,
+    rimsDeg: lap.rimChecked ? LEFT_BY_RIM_CHECK * rimsDeg : rimsDeg,
     sillsDeg,
   });
   const fromCenterline = of(RIMS.wheel * runoutToe, centerline);

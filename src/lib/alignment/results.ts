@@ -109,7 +109,7 @@ export function deriveResults(input: AlignmentInput): AlignmentResults {
   const { measurement, spec, calibrationAgeDays, steeringRatio = DEFAULT_STEERING_RATIO } = input;
   const { angles, rimCheck } = applyRimCheck(measurement, input.rimCheck ?? null);
   const { withoutSills, seatChecked } = angles;
-  const allow = allowancesFor({ runoutRemoved: rimCheck.state === 'removed', withoutSills });
+  const allow = allowancesFor({ rimChecked: rimCheck.state === 'removed', withoutSills });
   const doubts = perWheel((wheel) => wheelDoubts(wheel, angles, rimCheck, calibrationAgeDays));
   const axleDoubts = perAxle((axle) => [
     ...doubts[AXLE_WHEELS[axle].left],

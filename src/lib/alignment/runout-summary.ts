@@ -12,7 +12,7 @@ export function rimCheckText(rimCheck: RimCheck): string {
     case 'none':
       return `Rim runout (wobble) has not been removed. The ± allows for ordinary rims; a bent one can add ${formatSize(USUAL_RUNOUT_DEG)} or more to its wheel.`;
     case 'removed':
-      return 'Rim runout has been removed: each value is from two laps, with the car rolled half a wheel turn in between.';
+      return 'Rim runout has been removed as far as half a wheel turn shows it: each value is from two laps. The ± allows for the rest.';
     case 'refused':
       return `Rim runout has not been removed, and the values are the first lap’s. ${rimCheck.reason}`;
   }
