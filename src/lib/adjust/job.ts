@@ -33,11 +33,13 @@ function changeIn(basis: Basis, wheel: Wheel, pair: Pair): { changeDeg: number; 
 export function movedWheel(lap: LapBasis, job: Job, wheel: Wheel, pair: Pair): Wheel | null {
   const reference = REFERENCE_OF[wheel];
   if (job.wheels[wheel]?.unread) return wheel;
-  if (job.wheels[reference]?.unread) return reference;
   const { changeDeg, intervalDeg } = changeIn({ ...lap, ...job }, wheel, pair);
-  if (Math.abs(changeDeg) < Math.max(ADJUST.surpriseDeg, ADJUST.clearChange * intervalDeg)) return wheel;
+  const referenceUnread = job.wheels[reference]?.unread;
+  if (Math.abs(changeDeg) < Math.max(ADJUST.surpriseDeg, ADJUST.clearChange * intervalDeg)) {
+    return referenceUnread ? reference : wheel;
+  }
   const rearUnseen = rearNeedsWork(lap.results) && !job.wheels[wheel] && !job.wheels[reference];
-  return axleOf(wheel) === 'rear' || rearUnseen ? null : wheel;
+  return axleOf(wheel) === 'rear' || referenceUnread || rearUnseen ? null : wheel;
 }
 
 /** The job with this wheel read anew, and with whatever the last correction has shown of its rod. */

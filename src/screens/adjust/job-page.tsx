@@ -33,17 +33,15 @@ const PREPARATION: ListPoint[] = [
   {
     icon: 'layers',
     title: 'Let the tire turn freely',
-    detail:
-      'Measure and adjust on slip plates. Or chalk the tire, and after each turn roll a yard back and forward to the mark.',
+    detail: 'Use slip plates. Or chalk the tire, and after each turn roll back, then forward to the mark.',
   },
   {
     icon: 'arrow-up',
     title: 'After jacking, measure again',
-    detail: 'Lower the car and roll it to settle, back to the mark. Then read the wheel here.',
+    detail: 'Lower it, roll it the same way, and read the wheel here.',
   },
 ];
 
-const REAR_FIRST = 'Set the rear first, if it adjusts: it moves the front targets.';
 const NEW_LAP_NEEDS_PLAN = 'Adjust and its checks are free. A new lap afterward needs a plan.';
 
 interface JobPageProps extends MeasuredAlignment {
@@ -64,6 +62,18 @@ function wheelState(
   if (work ? work.unread : isStale) return { set: false, text: 'May have been turned. Read it again.' };
   const { onTarget, text } = instructionAt(standing, wheel, display);
   return { set: onTarget, text: onTarget && work?.checked ? 'On target, locked and checked' : text };
+}
+
+function nextInJob(standing: Standing): string {
+  const isSet = (axle: Axle): boolean =>
+    wheelsOf(axle).every((wheel) => instructionAt(standing, wheel).onTarget);
+  if (rearNeedsWork(standing.results) && !isSet('rear')) {
+    return 'Set the rear first, if it adjusts: it moves the front targets.';
+  }
+  const unchecked = Object.values(standing.wheels).some(({ turned, checked }) => turned && !checked);
+  return unchecked && isSet('front')
+    ? 'Tighten the lock nuts, then do the last check.'
+    : 'Choose a wheel, and follow the voice.';
 }
 
 function AxleSection({
@@ -117,15 +127,15 @@ export function JobPage(props: JobPageProps): ReactElement {
   const { canMeasure } = usePlanRights();
   const offersRimCheck = useData((data) => rimCheckRefusal(data, alignment.id) === null);
   const inDoubt = useData((data) => referenceDoubt(data, alignment) !== null);
-  const rearFirst = rearNeedsWork(results);
-  const axles: Axle[] = rearFirst ? ['rear', 'front'] : ['front', 'rear'];
+  const hasBegun = readings.length > 0;
+  const axles: Axle[] = rearNeedsWork(results) ? ['rear', 'front'] : ['front', 'rear'];
   const adjustedUnread = outOfDate === 'adjusted' && !readings.some(({ turned }) => turned);
   return (
     <Page
       corner={<SimulatorMark />}
       eyebrow={vehicleTitle(vehicle)}
       title="Adjust"
-      intro={rearFirst ? REAR_FIRST : 'Choose a wheel, and follow the voice.'}
+      intro={nextInJob({ results, ...props.job })}
       footer={
         (outOfDate || inDoubt) && (
           <Button
@@ -146,13 +156,12 @@ export function JobPage(props: JobPageProps): ReactElement {
           onPress={() => openRimCheck(alignment)}
         />
       )}
+      {!hasBegun && <PointList points={PREPARATION} />}
       {axles.map((axle) => (
         <AxleSection key={axle} axle={axle} isStale={adjustedUnread && axle === 'front'} {...props} />
       ))}
-      <Section title="Before you turn">
-        <PointList points={PREPARATION} />
-        <RunNotice />
-      </Section>
+      {hasBegun && <PointList points={PREPARATION} />}
+      <RunNotice />
     </Page>
   );
 }

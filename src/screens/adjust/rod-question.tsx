@@ -27,12 +27,12 @@ export function RodQuestion({ wheel, onAnswer, onCancel }: RodQuestionProps): Re
     <Page
       eyebrow="Adjust"
       title={`Where is the ${ROD_NAMES[axleOf(wheel)]}?`}
-      intro="Look behind the wheel. It is kept for this vehicle."
+      intro="Asked once for this vehicle."
       footer={<Button label="Not now" kind="outline" onPress={onCancel} />}
     >
       {ROD_SIDES.map((side) => (
         <ChoiceCard key={side} title={ROD_PLACES[side]} onPress={() => onAnswer(side)}>
-          <RodPicture wheel={wheel} side={side} height={80} />
+          <RodPicture wheel={wheel} side={side} height={64} />
         </ChoiceCard>
       ))}
       <ChoiceCard

@@ -121,12 +121,13 @@ describe('the job', () => {
     expect(car.job.wheels.FL.recheckIntervalDeg).toBeCloseTo(0.02 * Math.SQRT2, 4);
   });
 
-  test('a reference that may have been turned since its reading takes the change itself', () => {
+  test('a reference that may have been turned since its reading takes a small change itself', () => {
     const car = garage({ FL: 0.45, RL: 0.675 });
     car.visit('RL').read(0.225);
-    expect(car.visit('FL').read(0.3).reading.toeDeg).toBeCloseTo(0.45);
+    expect(car.visit('FL').read(0.3).stage).toBe('question');
+    expect(car.visit('FL').read(-0.125).reading.toeDeg).toBeCloseTo(0.45);
     expect(car.job.wheels).toMatchObject({
-      RL: { toeDeg: expect.closeTo(0.15), turned: true },
+      RL: { toeDeg: expect.closeTo(0.575), turned: true },
       FL: { turned: false },
     });
   });
