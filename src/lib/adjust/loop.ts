@@ -113,7 +113,10 @@ export class AdjustLoop {
     this.reading = { ...this.shown(work), camberDeg: work.camberDeg };
     const { amountDeg, onTarget } = this.reading;
     const sure = recheck.intervalDeg <= ADJUST.sureIntervalDeg || recheck.walks >= ADJUST.mostWalks;
-    const repeat = !sure && Math.abs(amountDeg) < LIMITS.adjustBandDeg + recheck.intervalDeg;
+    const repeat =
+      !sure &&
+      (Math.abs(amountDeg) < LIMITS.adjustBandDeg + recheck.intervalDeg ||
+        recheck.intervalDeg > ADJUST.widestPairDeg);
     this.detour = repeat ? 'repeat' : null;
     this.stage = repeat ? 'reference' : onTarget ? 'done' : 'turn';
     this.save({

@@ -61,6 +61,7 @@ export class Rechecker {
     this.smoother = new Smoother(frontEnd, this.prior, noise ?? noiseIn(calibration));
   }
 
+  /** Only the white noise is refined: with so few moves, one bad one would be learnt as the phone's usual error. */
   get noise(): NoiseModel | null {
     return this.smoother.noise();
   }
@@ -76,11 +77,9 @@ export class Rechecker {
     this.holds = [];
   }
 
-  /** The user is under the car, so there is time to learn from the run so far. */
   laidDown(): void {
     this.holds = [];
     this.last = null;
-    this.smoother.learnNoise();
   }
 
   arrive(hold: Span): Arrival {
@@ -130,7 +129,7 @@ export class Rechecker {
       this.holds = holds.slice(-2);
       return this.read();
     }
-    if (!fit.sensorsAgree || recheck.pair.intervalDeg > ADJUST.widestPairDeg) return { kind: 'faulty' };
+    if (!fit.sensorsAgree) return { kind: 'faulty' };
     const levels = smoother.levels();
     this.cancelsDrift ||= holds.some((hold) => this.showsNoBias(hold, levels));
     const line = this.cancelsDrift

@@ -23,6 +23,8 @@ import { ADJUST } from './tuning';
 import type { AdjustView } from './view';
 
 const STOPPED = 'The sensors stopped. Start again.';
+const UNSTEADY =
+  'The gyroscope drifts too much to set toe just now. Let the phone settle out of the sun, and walk briskly between the wheels.';
 
 interface Listeners {
   onCue?: (cue: Cue) => void;
@@ -170,6 +172,8 @@ export class AdjustSession implements Session<AdjustView> {
     if (arrival.kind === 'faulty') return this.recover(null);
     if (arrival.kind !== 'reading') return this.redirect(arrival.kind);
     const { recheck, line } = arrival;
+    if (recheck.walks >= ADJUST.mostWalks && recheck.intervalDeg > ADJUST.greenWithinDeg)
+      return this.fail(UNSTEADY);
     this.faultsInARow = 0;
     this.stay = { from: hold.to, line };
     this.loop.read(recheck);

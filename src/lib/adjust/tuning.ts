@@ -20,13 +20,14 @@ export const ADJUST = {
   recentRests: 8,
   /** χ² of a hold against the earlier ones on its wheel, from which only the last two holds are used. */
   disagreeingChiSquared: 12,
-  /** A pair less certain than this is taken again, and the run stops after so many faults with no reading between. */
-  widestPairDeg: 0.15,
+  /** The run stops after so many faults with no reading between. */
   mostFaults: 3,
 
   /** A reading near the target is repeated until its interval is this narrow, or it rests on so many walks. */
   sureIntervalDeg: 0.025,
   mostWalks: 5,
+  /** So is any reading that is less certain than this. */
+  widestPairDeg: 0.15,
   /** A change is clear when it is this many of its intervals. */
   clearChange: 1.5,
   /** A wheel that was not being worked on has moved by more than a lock nut drags it. */
