@@ -68,7 +68,9 @@ test('Print leads from the fit check to a lap, with a small bed and staggered wh
   await answerFit(page, '180 × 180 or more');
   await fill(page, { Width: '91' });
   await field(page, 'Width').blur();
-  await see(page, /phones up to 88/);
+  await expect
+    .poll(() => shown(page, /phones up to 88/).count(), { message: 'at the field and in the verdict' })
+    .toBe(2);
   await look(page, 'fit refused');
   await fill(page, { Width: '88' });
   await tap(page, '18', 'radio');

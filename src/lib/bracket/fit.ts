@@ -51,7 +51,7 @@ export type FitVerdict =
   /** Null without a printer: the bracket is then bought or made. */
   | { kind: 'fits'; bed: BedId | null };
 
-function phoneMisfit(name: PhoneSizeName, sizeMm: number | null): string | null {
+export function phoneMisfit(name: PhoneSizeName, sizeMm: number | null): string | null {
   const { rangeMm, word } = PHONE_SIZES[name];
   if (sizeMm === null || (sizeMm >= rangeMm[0] && sizeMm <= rangeMm[1])) return null;
   return sizeMm > rangeMm[1]

@@ -15,6 +15,7 @@ import {
   PHONE_SIZE_NAMES,
   PHONE_SIZES,
   type PhoneSizeName,
+  phoneMisfit,
   readPhoneSize,
 } from '@/lib/bracket/fit';
 import { formatBothUnits } from '@/lib/bracket/words';
@@ -32,13 +33,16 @@ function PhoneSizeField({ name }: { name: PhoneSizeName }): ReactElement {
   const [text, setText] = useState(saved);
   const { label, rangeMm } = PHONE_SIZES[name];
   const sizeMm = readPhoneSize(name, text);
-  const unreadable = text === saved && text.trim() !== '' && sizeMm === null;
+  const problem =
+    sizeMm === null
+      ? `Give one number in millimeters, such as ${rangeMm[0] + 2}.`
+      : phoneMisfit(name, sizeMm);
 
   function type(typed: string): void {
     setText(typed.slice(0, LONGEST_TEXT));
     // A size that fits is kept at once. Any other may be half typed, so it is judged when the field is left.
-    const typedMm = readPhoneSize(name, typed) ?? NaN;
-    answerFit({ [name]: typedMm >= rangeMm[0] && typedMm <= rangeMm[1] ? typed.trim() : '' });
+    const typedMm = readPhoneSize(name, typed);
+    answerFit({ [name]: typedMm !== null && !phoneMisfit(name, typedMm) ? typed.trim() : '' });
   }
 
   return (
@@ -49,7 +53,7 @@ function PhoneSizeField({ name }: { name: PhoneSizeName }): ReactElement {
       onChangeText={type}
       onBlur={() => answerFit({ [name]: text })}
       hint={sizeMm === null ? `${rangeMm.join(' to ')} mm fits.` : formatBothUnits(sizeMm)}
-      error={unreadable ? `Give one number in millimeters, such as ${rangeMm[0] + 2}.` : undefined}
+      error={text === saved && text.trim() !== '' && problem ? problem : undefined}
     />
   );
 }
