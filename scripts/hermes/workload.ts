@@ -70,7 +70,8 @@ export function report({ measurement, text }: { measurement: LapMeasurement; tex
   return reportHtml({
     ...lap,
     before: lap,
-    vehicle: { title: text, description: text },
+    vehicle: { title: text, description: text, plate: text, vin: text, odometer: text },
+    since: { outOfDate: null, readings: [] },
     notes: text,
     shop: { name: text, contactLine: text, logo: null },
     customer: { name: text, phone: '555 0100', email: '' },
