@@ -4,7 +4,7 @@ import { screen } from '@testing-library/react-native';
 import { sampleMeasurement } from '@/state/dev/sample-data';
 
 import { PATHS } from '../support/routes';
-import { open, shows } from './support/app';
+import { open, shows, tap } from './support/app';
 
 const SHOP = {
   plan: 'mech_pro',
@@ -21,4 +21,11 @@ test.each(PATHS)('%s draws', async (path) => {
   expect(app.getPathname()).toBe(path);
   expect(screen.getAllByRole('heading').length).toBeGreaterThan(0);
   expect(shows(/^No such |^Something went wrong|^Could not be read/)).toBe(false);
+});
+
+test('a value of the results opens its sheet', async () => {
+  await open('/alignment/alignment-1', SHOP);
+  await tap(/total toe/i);
+  await tap('Close');
+  expect(shows(/^Close$/)).toBe(false);
 });
