@@ -3,10 +3,10 @@
  * interval and each allowance that bears on the value.
  */
 export const ALLOWANCES_DEG = {
-  /** One rim's lateral runout, in its own toe. Rims are independent. A rim check removes it. */
+  /** One rim's lateral runout, in its own toe. Rims are independent. A rim check halves its variance. */
   runoutToe: 0.05,
   /** The same in camber, which is read over the shorter rise of the center prong. */
   runoutCamber: 0.06,
   /** The centerline's direction, from sills that are not mirror images. */
-  centerline: 0.14,
+  centerline: 0.16,
 } as const;

@@ -1,7 +1,7 @@
 import { AXLE_WHEELS, perAxle, perWheel, type Wheel } from '../alignment/wheels';
 import type { Mixture } from '../estimator/mixture';
-import { halfWidthDeg, type Posterior, type Sum } from '../estimator/posterior';
-import { row } from '../inertial/rotation';
+import { halfWidthDeg, type Sum } from '../estimator/posterior';
+import { row, type Mat3 } from '../inertial/rotation';
 import { DEG_PER_RAD } from '../inertial/vector';
 import type { CarState } from './car-graph';
 import type { Drift } from './drift';
@@ -10,10 +10,10 @@ import { sideOf } from './mishaps';
 
 export type Angles = Omit<LapMeasurement, keyof Drift | 'readings'>;
 
-/** Reads the alignment, and how well it is known, out of the car's fit. `floor` has the car's frame and its floor. */
+/** Reads the alignment, and how well it is known, out of the car's fit. */
 export function anglesOf(
-  fit: Pick<Mixture, 'of'>,
-  floor: Posterior,
+  fit: Mixture,
+  worldFromCar: Mat3,
   car: CarState,
   repeatDiffDeg: Record<Wheel, number>,
 ): Angles {
@@ -21,7 +21,7 @@ export function anglesOf(
   const interval = (...sum: Sum): number => halfWidthDeg(fit.of(sum).variance);
   const toe = (wheel: Wheel, weight = 1): Sum[number] => [car.toe[wheel], weight];
   const thrust = (weight: number): Sum => [toe('RL', weight / 2), toe('RR', -weight / 2)];
-  const [noseUpRad, leftUpRad] = row(floor.get(car.frame), 2).map(Math.asin);
+  const [noseUpDeg, leftUpDeg] = row(worldFromCar, 2).map((rise) => Math.asin(rise) * DEG_PER_RAD);
 
   return {
     wheels: perWheel((wheel) => ({
@@ -30,11 +30,14 @@ export function anglesOf(
       camberDeg: deg([[car.camber[wheel], 1]]),
       camberIntervalDeg: interval([car.camber[wheel], 1]),
       floorSlopeDeg:
-        (sideOf(wheel) * (floor.get(car.across[wheel])[0] - leftUpRad) + floor.get(car.crown)[0]) *
-        DEG_PER_RAD,
+        deg([
+          [car.across[wheel], sideOf(wheel)],
+          [car.crown, 1],
+        ]) -
+        sideOf(wheel) * leftUpDeg,
       repeatDiffDeg: repeatDiffDeg[wheel],
     })),
-    floorPitchDeg: noseUpRad * DEG_PER_RAD,
+    floorPitchDeg: noseUpDeg,
     totalToeIntervalDeg: perAxle((axle) =>
       interval(toe(AXLE_WHEELS[axle].left), toe(AXLE_WHEELS[axle].right)),
     ),

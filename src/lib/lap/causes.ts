@@ -22,15 +22,18 @@ function mishapCause({ what, wheel }: Mishap): Finding {
   return { kind: what === 'wheel' ? 'wheel-moved' : what === 'sill' ? 'sill-revisit' : 'slip', wheel };
 }
 
-/** The one wheel that leaned differently in two rounds, if no other did. */
-export function oddLean({ comparisons }: LapFit): Finding | null {
-  const leans = comparisons[0]?.findings.filter(({ kind }) => kind === 'camber-revisit') ?? [];
-  return leans.length === 1 ? leans[0] : null;
-}
+const oddLeans = ({ comparisons }: LapFit): Finding[] =>
+  comparisons.at(-1)?.findings.filter(({ kind }) => kind === 'camber-revisit') ?? [];
 
-/** The phone's turn in its cradle, if that is the likeliest mishap and has these log odds. */
-export function slipIn({ mishap, tied }: LapFit, odds: number): { finding: Finding; rad: number } | null {
-  if (mishap.what !== 'slip' || mishap.firmOdds <= odds) return null;
+/** The one wheel that leaned differently in two rounds, if no other did. */
+export const oddLean = (fit: LapFit): Finding | null =>
+  oddLeans(fit).length === 1 ? oddLeans(fit)[0] : null;
+
+/** The phone's turn in its cradle, if that is the likeliest mishap, and has these log odds or changed two leans. */
+export function slipIn(fit: LapFit, odds: number): { finding: Finding; rad: number } | null {
+  const { mishap, tied } = fit;
+  const isShown = mishap.firmOdds > odds || (oddLeans(fit).length > 1 && mishap.odds > MISHAPS.odds.named);
+  if (mishap.what !== 'slip' || !isShown) return null;
   return {
     finding: mishapCause(mishap),
     rad: Math.hypot(...tied.given(mishap, [mishap.size]).get(mishap.size)),

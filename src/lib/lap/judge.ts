@@ -96,7 +96,7 @@ export class LapJudge {
     const changed = laterChange(fit);
     if (changed) return failed(...changed);
 
-    const angles = anglesOf(mixture, fit.tied.posterior, fit.car, repeatDiffDeg);
+    const angles = anglesOf(mixture, fit.tied.posterior.get(fit.car.frame), fit.car, repeatDiffDeg);
     const unfit = resultFindings(angles);
     const refusal =
       disagreement(fit) ?? (unfit.length > 0 && { findings: unfit, mayBeNoise: unfit.every(isMendable) });

@@ -38,14 +38,7 @@ export class TiedFit {
     surfaces: SurfaceLevels,
   ) {
     const mishaps = mishapsOf(lap);
-    const keep = [
-      ...this.results(),
-      ...WHEELS.map((wheel) => car.across[wheel]),
-      car.crown,
-      car.frame,
-      sensors.state.gyroMatrix,
-      ...mishaps.map(({ size }) => size),
-    ];
+    const keep = [...this.results(), car.frame, sensors.state.gyroMatrix, ...mishaps.map(({ size }) => size)];
     const factors = carFactors(lap, car, mishaps, () => NIL_RAD);
     this.posterior = new Problem(factors, keep, sensors.posterior).solve(surfaces).posterior;
     const floorHolds = lap.holds.filter(({ kind }) => kind === 'floor').length;
@@ -89,7 +82,11 @@ export class TiedFit {
   }
 
   private results(): Posterior['variables'] {
-    const { toe, camber } = this.car;
-    return [...WHEELS.flatMap((wheel) => [toe[wheel], camber[wheel]]), this.sensors.state.reseat];
+    const { toe, camber, across, crown } = this.car;
+    return [
+      ...WHEELS.flatMap((wheel) => [toe[wheel], camber[wheel], across[wheel]]),
+      crown,
+      this.sensors.state.reseat,
+    ];
   }
 }

@@ -12,7 +12,7 @@ const PLAIN = {
     'The gyroscope was too unsteady in this lap to fix the toe. Keep the moves short, and run Phone Check.',
   'toe-range':
     'A wheel points far from straight ahead. Center the steering, and keep the prongs on the metal lip.',
-  'sensors-disagree': SENSORS_DISAGREE,
+  'sensors-disagree': `${SENSORS_DISAGREE} If it happens again, calibrate.`,
   scale:
     'The walk round the car did not add up to a full turn. Let the phone settle to the temperature here, then calibrate again.',
   'other-mount': 'The phone sits far from where it was calibrated. Seat it firmly and calibrate again.',

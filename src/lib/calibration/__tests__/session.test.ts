@@ -1,9 +1,12 @@
 import { expect, it } from 'vitest';
-import { column, row } from '../../inertial/rotation';
-import { angleBetweenRad, DEG_PER_RAD } from '../../inertial/vector';
+import { apply, column, fromRotationVector, row } from '../../inertial/rotation';
+import { add, angleBetweenRad, DEG_PER_RAD } from '../../inertial/vector';
+import { Recording } from '../../recording/recording';
 import { driveCalibration } from '../../simulation/drive';
 import { createWorld } from '../../simulation/world';
+import { mean } from '../../statistics';
 import { mountOf, offsetsOf } from '../mount';
+import { CalibrationSession } from '../session';
 
 it.each([1, 2, 3])('finds a phone mounted at any angle in nine holds (seed %i)', (seed) => {
   const world = createWorld({ seed, phone: 'typical', mount: 'any' });
@@ -31,4 +34,39 @@ it('asks for a missing wedge', () => {
 it.each([0, 35, 90, -90])('keeps a mount whole through its offsets, at a roll of %i°', (rollOffsetDeg) => {
   const mount = mountOf({ pitchOffsetDeg: 20, rollOffsetDeg, yawBracketOffsetDeg: 180 });
   mountOf(offsetsOf(mount)).forEach((entry, i) => expect(entry).toBeCloseTo(mount[i], 12));
+});
+
+it.each([15, 28])('takes the first hold again if it was begun %i° off flat', (offDeg) => {
+  const world = createWorld({ seed: 2, mount: 'square' });
+  const recording = new Recording();
+  const { calibration } = driveCalibration(world, { tap: (push) => recording.recordInto(push) }).outcome;
+  const samples = [];
+  recording.play((...sample) => samples.push(sample));
+
+  // Four seconds at rest, tipped from the first hold, then the turn to it and the calibration from there on.
+  const isStill = (from) =>
+    samples.slice(from, from + 200).every(([, gx]) => Math.abs(gx - samples[from][1]) < 0.006);
+  const first = samples.findIndex((_, i) => isStill(i));
+  const [startS, ...flat] = samples[first];
+  const bias = [0, 1, 2].map((k) => mean(samples.slice(first, first + 200).map((sample) => sample[k + 1])));
+  const session = new CalibrationSession();
+  const offRad = offDeg / DEG_PER_RAD;
+  for (let i = 0; i < 500; i++) {
+    const [isTurning, leftRad] = [i >= 400, offRad * Math.min(1, (500 - i) / 100)];
+    const rate = samples[first + (i % 200)].slice(1, 4);
+    const gyro = isTurning ? add(bias, [-offRad, 0, 0]) : rate;
+    session.push(
+      startS - 5 + i / 100,
+      ...gyro,
+      ...apply(fromRotationVector([-leftRad, 0, 0]), flat.slice(3)),
+    );
+  }
+  expect(session.view()).toMatchObject({ hold: 'floor-half-turn', holdsTaken: 1 });
+  for (const sample of samples.slice(first)) session.push(...sample);
+  session.end();
+
+  const { outcome } = session.view();
+  expect(outcome.reasons).toBeUndefined();
+  const normals = [outcome.calibration, calibration].map((each) => column(mountOf(each), 2));
+  expect(angleBetweenRad(...normals) * DEG_PER_RAD).toBeLessThan(0.1);
 });
