@@ -52,6 +52,7 @@ function NoResultsPage({ alignment }: { alignment: Alignment }): ReactElement {
       title="Lap not finished"
       intro="It was stopped before the last reading, so it has no results."
     >
+      {alignment.reasons.length > 0 && <Notice message={alignment.reasons.join(' ')} />}
       <Button label="Re-measure" icon="refresh-cw" onPress={remeasure} />
     </Page>
   );

@@ -41,7 +41,7 @@ export function HistoryRow({ alignment, vehicle }: { alignment: Alignment; vehic
   );
   return (
     <View style={[cardStyle, styles.row]}>
-      {state === 'cancelled' ? (
+      {state === 'cancelled' && alignment.reasons.length === 0 ? (
         <View style={styles.summary}>{summary}</View>
       ) : (
         <Touchable style={styles.summary} onPress={() => router.push(`/alignment/${id}`)}>

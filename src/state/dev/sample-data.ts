@@ -109,7 +109,6 @@ export function sampleLap(
     simulated: false,
     confidence: null,
     rimChecked: false,
-    carSince: null,
     reasons: [],
     ...rest,
   };
