@@ -5,7 +5,7 @@ import { LIMITS } from '../limits';
 import { jobAfter, type LapBasis, movedWheel, withWork } from './job';
 import type { Job, WheelWork } from './job-record';
 import { lapShareDeg, type Pair, readingOf, REFERENCE_OF, reversed, type WheelReading } from './reading';
-import { correctionFor, flatsIn } from './rod';
+import { correctionFor, correctionOf } from './rod';
 import { toeRange } from './standing';
 import { ADJUST } from './tuning';
 import type { Detour, LiveToe, LoopView, ShownToe } from './view';
@@ -52,12 +52,11 @@ export class AdjustLoop {
   view(): LoopView {
     const { stage, detour, range, reading, live, onWheel, job } = this;
     const { wheel } = this.options;
-    const turning = stage === 'turn' && reading !== null;
-    const amountDeg = (live?.moved ? live : reading)?.amountDeg ?? 0;
-    const correction = turning && !live?.onTarget ? correctionFor(amountDeg, job.rods[axleOf(wheel)]) : null;
-    const wrongWay = turning && !live?.moved && (job.wheels[wheel]?.wrongWay ?? false);
-    const askedTurns = job.wheels[wheel]?.askedTurns;
-    const asked = askedTurns ? flatsIn(askedTurns) : null;
+    const [work, rod] = [job.wheels[wheel], job.rods[axleOf(wheel)]];
+    const toe = live?.moved ? live : reading;
+    const correction = stage === 'turn' && toe && !toe.onTarget ? correctionFor(toe.amountDeg, rod) : null;
+    const asked = work?.askedTurns ? correctionOf(work.askedTurns, rod) : null;
+    const wrongWay = asked !== null && work!.wrongWay;
     return { stage, detour, range, reading, live, onWheel, correction, asked, wrongWay };
   }
 

@@ -59,7 +59,7 @@ export function readingOf(basis: Basis, wheel: Wheel, pair: Pair): WheelReading 
     pair.intervalDeg,
     turnedWork(basis, reference)?.recheckIntervalDeg ?? 0,
   );
-  const allow = allowancesFor({ ...results, runoutRemoved: results.rimCheck.state === 'removed' });
+  const allow = allowancesFor({ ...results, rimChecked: results.rimCheck.state === 'removed' });
   // Sills move a front wheel and its target alike.
   const { rimsDeg, sillsDeg } = axleOf(wheel) === 'front' ? allow.thrustLineToe : allow.rearToe;
   return {

@@ -25,14 +25,11 @@ function roundedFlats(flats: number): number {
   return Math.max(1, Math.round(flats / step)) * step;
 }
 
-export const flatsIn = (turns: number): number => roundedFlats(FLATS_PER_TURN * Math.abs(turns));
-
-/** `amountDeg` is toe less its target. A longer rod behind the axle pushes the back of the tire out. */
-export function correctionFor(amountDeg: number, rod: Rod | undefined): Correction | null {
+/** `turns` is positive toward toe-in. A longer rod behind the axle pushes the back of the tire out. */
+export function correctionOf(turns: number, rod: Rod | undefined): Correction | null {
   if (!rod || rod.side === 'other') return null;
-  const degPerTurn = rod.pitch?.degPerTurn ?? ADJUST.guessedDegPerTurn;
-  const flats = flatsIn(amountDeg / degPerTurn);
-  const toeIn = amountDeg < 0;
+  const flats = roundedFlats(FLATS_PER_TURN * Math.abs(turns));
+  const toeIn = turns > 0;
   return {
     side: rod.side,
     action: toeIn === (rod.side === 'behind') ? 'lengthen' : 'shorten',
@@ -40,6 +37,10 @@ export function correctionFor(amountDeg: number, rod: Rod | undefined): Correcti
     turns: ((toeIn ? 1 : -1) * flats) / FLATS_PER_TURN,
   };
 }
+
+/** `amountDeg` is toe less its target. */
+export const correctionFor = (amountDeg: number, rod: Rod | undefined): Correction | null =>
+  correctionOf(-amountDeg / (rod?.pitch?.degPerTurn ?? ADJUST.guessedDegPerTurn), rod);
 
 /** What a correction did to the toe. */
 export interface Effect {
@@ -93,7 +94,7 @@ export function turnsText(flats: number, spoken = false): string {
   const whole = Math.floor(rest);
   const fraction = (spoken ? SPOKEN_FRACTIONS : FRACTIONS)[(rest - whole) * 4];
   const count = [whole || '', fraction].filter(Boolean).join(spoken ? ' and ' : '');
-  const unit = rest > 1 ? 'flats' : spoken && whole === 0 ? 'of a flat' : 'flat';
+  const unit = rest > 1 ? 'flats' : spoken && rest === 0.75 ? 'of a flat' : 'flat';
   return [turns > 0 && `${turns} ${turns > 1 ? 'turns' : 'turn'}`, rest > 0 && `${count} ${unit}`]
     .filter(Boolean)
     .join(' and ');

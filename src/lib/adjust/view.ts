@@ -43,8 +43,8 @@ export interface LoopView {
   onWheel: boolean;
   /** What to do to the rod, at `turn`. Null where there are no turns to count. */
   correction: Correction | null;
-  /** The flats that were asked for at the last reading, until the next. */
-  asked: number | null;
+  /** What was asked for at the last reading, until the next. */
+  asked: Correction | null;
   /** The last correction went the wrong way. */
   wrongWay: boolean;
 }

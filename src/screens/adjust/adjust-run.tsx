@@ -11,7 +11,6 @@ import { SpotPictures } from '@/components/measuring/spot-pictures';
 import { INTERRUPTIONS, StoppedPage } from '@/components/measuring/stopped-page';
 import { useRun } from '@/hooks/use-run';
 import { useSpoken } from '@/hooks/use-spoken';
-import { turnsText } from '@/lib/adjust/rod';
 import { AdjustSession } from '@/lib/adjust/session';
 import type { AdjustSetup } from '@/lib/adjust/setup';
 import type { AdjustView } from '@/lib/adjust/view';
@@ -24,7 +23,7 @@ import { saveNoise } from '@/state/gauge';
 import type { Calibration } from '@/state/records';
 
 import { MovedQuestion } from './moved-question';
-import { holdDetail, toeText, wheelName } from './prompts';
+import { correctionText, holdDetail, toeText, wheelName } from './prompts';
 import { ReadingPanel } from './reading-panel';
 
 const LEAVE_QUESTION = {
@@ -57,7 +56,9 @@ function HoldGuide({
   const { reading, asked, wheel } = view;
   const detail = holdDetail(view);
   useSpoken(`${wheelName(wheel)}. ${detail}`);
-  const reminder = reading ? toeText(reading, display) : asked && `Last asked for: ${turnsText(asked)}`;
+  const reminder = reading
+    ? toeText(reading, display)
+    : asked && `Last asked: ${correctionText(asked, view.wrongWay)}`;
   return (
     <>
       <HoldPrompt

@@ -101,10 +101,7 @@ describe('turns and flats', () => {
       '1 turn',
       '2 turns and 1 flat',
     ]);
-    expect([0.5, 1.5].map((flats) => turnsText(flats, true))).toEqual([
-      'a half of a flat',
-      '1 and a half flats',
-    ]);
+    expect([0.5, 1.5].map((flats) => turnsText(flats, true))).toEqual(['a half flat', '1 and a half flats']);
   });
 });
 
