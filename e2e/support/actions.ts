@@ -33,6 +33,7 @@ export function coverEachTap() {
   const cover = ({ clientX, clientY }) => {
     if (window.doubleTapping) return;
     const spot = document.body.appendChild(document.createElement('div'));
+    spot.className = 'tap-cover';
     spot.style.cssText = `position:fixed; z-index:99999; width:84px; height:84px; left:${clientX - 42}px; top:${clientY - 42}px`;
     spot.animate([], 450).onfinish = () => spot.remove();
   };
@@ -43,7 +44,8 @@ export function coverEachTap() {
 export async function doubleTap(page: Page, name: Words, apartMs = 130) {
   const button = await control(page, name, 'button');
   await page.evaluate('doubleTapping = true');
-  await button.click({ trial: true });
+  await page.locator('.tap-cover').last().waitFor({ state: 'detached' });
+  await button.scrollIntoViewIfNeeded();
   const { x, y, width, height } = (await button.boundingBox())!;
   const session = await page.context().newCDPSession(page);
   // The touches carry their own times, so that a slow machine cannot pull them apart.
