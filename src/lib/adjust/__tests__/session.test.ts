@@ -29,8 +29,11 @@ function measured(phone, setting) {
   const user = { lapS: 160, pauseChance: 0, fumbleChance: 0 };
   const world = createWorld({ seed: 3, phone, setting, car: CAR, user });
   const { calibration, noise } = driveCalibration(world).outcome;
-  const lap = new LapSession(calibration, undefined, { noise });
-  const { measurement } = walkLap(world, lap).outcome;
+  let lap, measurement;
+  for (let run = 0; !measurement && run < 5; run++) {
+    lap = new LapSession(calibration, undefined, { noise });
+    ({ measurement } = walkLap(world, lap, { run }).outcome);
+  }
   const wheels = perWheel((wheel) => ({ ...measurement.wheels[wheel], toeDeg: CAR.toeDeg[wheel] }));
   return { world, calibration, noise: lap.learnt().noise, measurement: { ...measurement, wheels } };
 }
