@@ -132,10 +132,13 @@ export class Rechecker {
     if (!fit.sensorsAgree) return { kind: 'faulty' };
     const levels = smoother.levels();
     this.cancelsDrift ||= holds.some((hold) => this.showsNoBias(hold, levels));
-    const line = this.cancelsDrift
-      ? null
-      : new LiveLine(this.frontEnd.ticks, fit, recheck, levels, wheel, measurement);
-    return { kind: 'reading', recheck: { ...recheck.pair, walks: holds.length - 1 }, line };
+    const walks = holds.length - 1;
+    if (this.cancelsDrift) {
+      const intervalDeg = recheck.pair.intervalDeg * (1 + ADJUST.cancelledDriftShare / Math.sqrt(walks));
+      return { kind: 'reading', recheck: { ...recheck.pair, intervalDeg, walks }, line: null };
+    }
+    const line = new LiveLine(this.frontEnd.ticks, fit, recheck, levels, wheel, measurement);
+    return { kind: 'reading', recheck: { ...recheck.pair, walks }, line };
   }
 
   /**

@@ -42,7 +42,9 @@ export const ADJUST = {
   liveEveryS: 0.25,
   liftGuardS: 0.25,
   /** A gyroscope that reads under this many times its noise at rest has its drift cancelled, and gets no live line. */
-  leastBiasNoises: 4,
+  leastBiasNoises: 8,
+  /** Its rests no longer show the bias of the walk between them, which adds this share to one walk's interval. */
+  cancelledDriftShare: 1.1,
   /** What a hand's tremor adds to the line. */
   tremorDeg: 0.01,
   /** A prong has left the lip when the lean changes by this, plus what caster makes of the turn. */
