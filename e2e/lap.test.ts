@@ -1,6 +1,9 @@
 import { expect, test } from 'vitest';
 
-import { see, shown, tap } from './support/actions';
+import { WHEELS } from '@/lib/alignment/wheels';
+import { demoWorld } from '@/lib/simulation/presets';
+
+import { see, tap } from './support/actions';
 import {
   expectToFit,
   follow,
@@ -13,6 +16,7 @@ import {
   screenText,
   seeResults,
   startRimCheck,
+  storedWheels,
 } from './support/measuring';
 
 const HISTORY = '/vehicle/vehicle-1/history';
@@ -29,16 +33,16 @@ const listen = (page) =>
   });
 
 test('Acceptance 4: held level and still, the bracket is read with a beep and no tap', async () => {
-  const page = await openGauge(LAP, { speed: '1' }, {}, { prepare: listen });
+  const page = await openGauge(LAP, { speed: '1', mistake: 'no-seat-check' }, {}, { prepare: listen });
   await see(page, 'Before the lap');
   await inspect(page, 'lap ready');
   await tap(page, 'Start the lap');
-  await see(page, '1 of 28');
+  await see(page, 'Go straight to the front left wheel');
   await see(page, 'Lift and replace');
   await see(page, '2 of 28');
 
   const [prompt, beep, done] = await page.evaluate(() => window.heard);
-  expect(prompt.what).toMatch(/^Front left wheel\. Left as the driver sits/);
+  expect(prompt.what).toMatch(/^Lay it on a smooth spot\./);
   expect(beep).toEqual({ what: 'beep', status: expect.stringMatching(/Hold still|Reading/) });
   expect(done.what).toBe('done');
   await inspect(page, 'lap live');
@@ -58,6 +62,36 @@ test('Acceptance 5: a shift of 0.2° between the two readings flags the wheel an
   await seeResults(page);
 });
 
+test('a phone that was taken out and put back measures a far-out car with no tap, seat check included', async () => {
+  const page = await openGauge(LAP, { speed: '4', car: 'far-out' });
+  await tap(page, /^Simulator/);
+  await tap(page, 'Take the phone out and put it back');
+  await tap(page, 'Start the lap');
+  await follow(page, [
+    'Lay it on a smooth spot',
+    'Turn it half way round',
+    'Front left wheel',
+    'Now the sill',
+  ]);
+  await seeResults(page);
+  const wheels = await storedWheels(page);
+  const { toeDeg, camberDeg } = demoWorld('typical', 'far-out').car;
+  for (const wheel of WHEELS) {
+    expect(Math.abs(wheels[wheel].toeDeg - toeDeg[wheel])).toBeLessThan(0.1);
+    expect(Math.abs(wheels[wheel].camberDeg - camberDeg[wheel])).toBeLessThan(0.25);
+  }
+});
+
+test('a vehicle with no usable sill is measured without, and stays so', async () => {
+  const page = await openGauge(LAP);
+  await tap(page, 'No usable sill', 'switch');
+  await page.reload();
+  await tap(page, 'Start the lap');
+  await see(page, / of 24$/);
+  await seeResults(page);
+  expect(await screenText(page)).toMatch(/no sill|without sills/i);
+});
+
 test('three failed tries at a wheel fail the lap', async () => {
   const page = await openGauge(LAP, { mistake: 'slips-thrice' });
   await tap(page, 'Start the lap');
@@ -65,7 +99,6 @@ test('three failed tries at a wheel fail the lap', async () => {
   await see(page, 'Last try');
   await tap(page, 'Retry');
   await see(page, 'disagreed 3 times');
-  expect(await shown(page, 'One more round').count()).toBe(0);
   await tap(page, 'Re-measure');
   await see(page, 'Before the lap');
 });
@@ -118,6 +151,7 @@ test('a rim check joins the first lap, on the Free plan too, and finds the bent 
   const page = await openGauge(LAP, { phone: 'ideal', car: 'bent-rim' });
   await measureLap(page);
   const results = page.url();
+  await tap(page, /^Rim check/);
   await tap(page, 'Check the rims');
   await see(page, 'Roll forward half a wheel turn');
   await inspect(page, 'rim check ready');

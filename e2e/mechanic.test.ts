@@ -89,7 +89,8 @@ async function alignAndReport(page) {
   await tap(page, 'Save');
 
   await tap(page, 'Adjust');
-  await tap(page, /^front right/i);
+  await tap(page, /^Front right/);
+  await tap(page, /Behind the axle/);
   await see(page, /^On target$/, RUN_MS);
   await tap(page, 'Done with this wheel');
   await tap(page, 'Check with a new lap');
@@ -132,7 +133,7 @@ async function measureNewCustomer(page, customer: string, make: string) {
   await goHome(page);
   await tap(page, 'Add vehicle');
   await fill(page, { Make: make, 'Find or add a customer': customer });
-  await see(page, 'Save adds a new customer with this name.');
+  await tap(page, 'Add as a new customer');
   await tap(page, 'Save');
   await tap(page, 'Measure');
   await measureLap(page);

@@ -53,6 +53,8 @@ export const CAPTURE = {
   /** A pose is nudged once it has been held this long, and a missing lift after this long. */
   nudgeS: 0.7,
   liftNudgeS: 2,
+  /** A pose is judged once in this many ticks, which is still quicker than its smoothing. */
+  judgeTicks: 3,
 } as const;
 
 export const RESTS = {
@@ -236,7 +238,7 @@ export const LAP_GATES = {
   /** The bias's wander is named as a cause from this share of the Allan deviation. */
   wanderShare: 0.3,
   /** The rests before a hold that its bias is taken from; more would add time and no accuracy. */
-  recentRests: 8,
+  recentRests: 5,
 } as const;
 
 export const LAP_POSES = {

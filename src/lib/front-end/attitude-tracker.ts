@@ -9,6 +9,7 @@ import {
 } from '../inertial/rotation';
 import type { SensorModel } from '../inertial/sensor-model';
 import { dot, norm, unit, UNIT_Z, type Vec3 } from '../inertial/vector';
+import { CAPTURE } from '../tuning';
 import type { RestDetector } from './rest-detector';
 import type { TickLog } from './ticks';
 
@@ -42,6 +43,7 @@ export class AttitudeTracker {
     const { bias, since } = this.detector;
     if (!bias) return;
     if (since !== null) {
+      if (this.ticks.length % CAPTURE.judgeTicks !== 0) return;
       const levelling = shortestTurn(apply(this.worldFromPhone, this.pose.up), UNIT_Z);
       this.worldFromPhone = multiply(fromRotationVector(levelling), this.worldFromPhone);
       return;

@@ -98,6 +98,7 @@ export class HoldCapture {
   }
 
   private settle(rest: Span | null): void {
+    if (rest && rest.to % CAPTURE.judgeTicks !== 0) return;
     this.phase = 'place';
     this.hold = null;
     if (!rest) {

@@ -69,7 +69,11 @@ export class LapSession implements Session<LapView> {
         taken: (hold) => (this.isSeatCheck(hold.pose) ? this.takeSeatCheck(hold) : this.take(hold)),
         fault: (fault) => this.meet(fault),
       },
-      onCue,
+      (cue) => {
+        onCue(cue);
+        // The second between the beep and the reading's end is free, so the verdict after it has less to do.
+        if (cue === 'beep') this.judge.smoother.catchUp();
+      },
     );
     this.judge = new LapJudge(this.capture.frontEnd, { ...calibration, seatMovedDeg }, noise);
     this.poses = new LapPoses(this.judge.phoneFromBracket);
@@ -140,7 +144,6 @@ export class LapSession implements Session<LapView> {
     this.refusals = { misplaced: 0, offLevel: 0 };
     if (stanceOf(hold.kind) === 'wheel') this.lastOnWheel = hold;
     this.holds.push(hold);
-    this.judge.smoother.catchUp();
     if (hold.kind === 'A' && last) this.checkWinding(last, hold);
     if (hold.kind === 'B') this.checkRepeat(last!, hold);
     if (hold.kind === 'floor') this.endVisit(hold.wheel);
