@@ -89,7 +89,7 @@ test('a vehicle with no usable sill is measured without, and stays so', async ()
   await tap(page, 'Start the lap');
   await see(page, / of 24$/);
   await seeResults(page);
-  expect(await screenText(page)).toMatch(/no sill|without sills/i);
+  expect(await screenText(page)).toMatch(/Thrust\s+Needs sills/);
 });
 
 test('three failed tries at a wheel fail the lap', async () => {
@@ -124,8 +124,8 @@ test('steering that moves is warned of at the wheel, and named when the lap fail
 test('Acceptance 7: with RL at +0.20° and RR at 0.00°, thrust is +0.10° and names the rear left', async () => {
   const page = await openGauge(LAP, { phone: 'ideal', car: 'thrust' });
   await measureLap(page);
-  expect(await screenText(page)).toMatch(/Thrust angle[^°]*\+0\.10°\s+Points right/);
-  await see(page, 'the rear left wheel (RL)');
+  expect(await screenText(page)).toMatch(/Thrust right\s+\+0\.10°/);
+  await see(page, 'mostly from RL');
   await see(page, 'Simulated');
 });
 

@@ -76,7 +76,7 @@ async function addCustomerWithSpecs(page) {
   await tap(page, 'Save');
   await see(page, /No result yet/);
   expect(await screenText(page)).toMatch(
-    /Customer A.*0\.00° to \+0\.33°.*−1\.92° to −0\.42°.*\+0\.08° to \+0\.50°.*−1\.50° to 0\.00°.*−0\.17° to \+0\.17°/s,
+    /Customer A.*0°00′ to \+0°20′.*−1\.92° to −0\.42°.*\+0°05′ to \+0°30′.*−1\.50° to 0\.00°.*−0\.17° to \+0\.17°/s,
   );
 }
 
@@ -123,7 +123,7 @@ async function expectBrandedReport(page) {
   expect(pages[0]).toMatch(
     /Shop A Mobile.*555-0100.*2016 VW Golf +Customer A.*555-0199.*Values in range.*needs no work/s,
   );
-  expect(pages[1]).toContain('0.00° to +0.33°');
+  expect(pages[1]).toContain('0°00′ to +0°20′');
   expect(pages[2]).toMatch(/Front right toe +−0\.3\d° +Out of range.*In range.*Closer to target/);
   expect(pages[2]).toContain('Replaced the right tie rod end.');
   expect(pages.join()).not.toContain('Pays late');

@@ -5,17 +5,25 @@ import { row, type Mat3 } from '../inertial/rotation';
 import { DEG_PER_RAD } from '../inertial/vector';
 import type { CarState } from './car-graph';
 import type { Drift } from './drift';
-import type { LapMeasurement } from './measurement';
+import type { LapMeasurement, Reading } from './measurement';
 import { sideOf } from './mishaps';
 
 export type Angles = Omit<LapMeasurement, keyof Drift | 'readings'>;
+
+/** As the whole lap has it, which knows the bias better than the repeat check did at the wheel. B follows its A. */
+const repeatDiffDeg = (readings: readonly Reading[], wheel: Wheel): number =>
+  Math.max(
+    ...readings.map((it, i) =>
+      it.wheel === wheel && it.kind === 'B' ? Math.abs(it.headingDeg - readings[i - 1].headingDeg) : 0,
+    ),
+  );
 
 /** Reads the alignment, and how well it is known, out of the car's fit. */
 export function anglesOf(
   fit: Mixture,
   worldFromCar: Mat3,
   car: CarState,
-  repeatDiffDeg: Record<Wheel, number>,
+  readings: readonly Reading[],
 ): Angles {
   const deg = (sum: Sum): number => fit.of(sum).mean * DEG_PER_RAD;
   const interval = (...sum: Sum): number => halfWidthDeg(fit.of(sum).variance);
@@ -35,7 +43,7 @@ export function anglesOf(
           [car.crown, 1],
         ]) -
         sideOf(wheel) * leftUpDeg,
-      repeatDiffDeg: repeatDiffDeg[wheel],
+      repeatDiffDeg: repeatDiffDeg(readings, wheel),
     })),
     floorPitchDeg: noseUpDeg,
     totalToeIntervalDeg: perAxle((axle) =>

@@ -1,4 +1,3 @@
-import type { Wheel } from '../alignment/wheels';
 import { priorFrom } from '../calibration/priors';
 import type { SensorCalibration } from '../calibration/record';
 import { Mixture } from '../estimator/mixture';
@@ -63,7 +62,7 @@ export class LapJudge {
   }
 
   /** `lap` ends with a whole visit. */
-  visit(lap: TakenLap, repeatDiffDeg: Record<Wheel, number>): Verdict {
+  visit(lap: TakenLap): Verdict {
     const { wheel, round } = lap.holds[lap.holds.length - 1];
     // Learning the noise levels is slow, so it is spread over the two visits before each round's verdict.
     const sensors = this.fitSensors(lap, wheel === 'RL');
@@ -85,18 +84,19 @@ export class LapJudge {
     }
     const stale = endsRound ? calibrationFinding(fit) : null;
     if (stale) return failed(stale);
-    if (isWhole) return this.wholeRounds(lap, fit, repeatDiffDeg);
+    if (isWhole) return this.wholeRounds(lap, fit);
     const isBroken = fit.comparisons[0]?.findings.length > 0;
     return { state: 'go-on', doubtful: isBroken && (lean !== null || fit.mishap.firmOdds > sure) };
   }
 
-  private wholeRounds(lap: TakenLap, fit: LapFit, repeatDiffDeg: Record<Wheel, number>): Verdict {
+  private wholeRounds(lap: TakenLap, fit: LapFit): Verdict {
     const mixture = fit.tied.mixture();
     this.noteSeat(mixture, fit);
     const changed = laterChange(fit);
     if (changed) return failed(...changed);
 
-    const angles = anglesOf(mixture, fit.tied.posterior.get(fit.car.frame), fit.car, repeatDiffDeg);
+    const [{ readings, drift }] = fit.comparisons;
+    const angles = anglesOf(mixture, fit.tied.posterior.get(fit.car.frame), fit.car, readings);
     const unfit = resultFindings(angles);
     const refusal =
       disagreement(fit) ?? (unfit.length > 0 && { findings: unfit, mayBeNoise: unfit.every(isMendable) });
@@ -105,7 +105,6 @@ export class LapJudge {
         ? { state: 'another-round' }
         : failed(...refusal.findings);
     }
-    const [{ readings, drift }] = fit.comparisons;
     const taken = { withoutSills: lap.withoutSills, seatChecked: lap.seatCheck.length > 0 };
     return { state: 'complete', measurement: { ...angles, ...drift, ...taken, readings } };
   }

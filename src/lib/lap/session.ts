@@ -1,4 +1,4 @@
-import { isLeft, perWheel, type Wheel } from '../alignment/wheels';
+import { isLeft, type Wheel } from '../alignment/wheels';
 import type { SensorCalibration } from '../calibration/record';
 import type { RunFault } from '../capture/faults';
 import { levelNudge, levelOf } from '../capture/level';
@@ -38,7 +38,6 @@ export class LapSession implements Session<LapView> {
   private readonly withoutSills: boolean;
   private readonly round: ReturnType<typeof roundOf>;
   private readonly holds: LapHold[] = [];
-  private readonly repeatDiffDeg = perWheel(() => 0);
   private stage: Stage = { name: 'seat-check', first: null };
   private seatCheck: Hold[] = [];
   private lastOnWheel: LapHold | undefined;
@@ -152,10 +151,7 @@ export class LapSession implements Session<LapView> {
   private checkRepeat(a: LapHold, b: LapHold): void {
     const { wheel } = b;
     const { diffDeg, cause } = this.judge.repeat(a, b);
-    if (diffDeg <= LIMITS.repeatDeg) {
-      this.repeatDiffDeg[wheel] = Math.max(this.repeatDiffDeg[wheel], diffDeg);
-      return;
-    }
+    if (diffDeg <= LIMITS.repeatDeg) return;
     this.holds.splice(-2);
     const triesLeft = LIMITS.repeatTries - ++this.failedTries;
     if (triesLeft === 0)
@@ -174,7 +170,7 @@ export class LapSession implements Session<LapView> {
     const { holds, seatCheck, withoutSills } = this;
     this.failedTries = 0;
     this.suspicion = null;
-    const verdict = this.judge.visit({ holds, seatCheck, withoutSills }, this.repeatDiffDeg);
+    const verdict = this.judge.visit({ holds, seatCheck, withoutSills });
     this.poses.phoneFromBracket = this.judge.phoneFromBracket;
     if (verdict.state === 'complete') return this.finish(verdict);
     if (verdict.state === 'failed') return this.fail(...verdict.findings);
