@@ -37,12 +37,12 @@ test('Acceptance 4: held level and still, the bracket is read with a beep and no
   await see(page, 'Before the lap');
   await inspect(page, 'lap ready');
   await tap(page, 'Start the lap');
-  await see(page, 'Go straight to the front left wheel');
+  await see(page, 'To skip, go to the front left wheel');
   await see(page, 'Lift and replace');
   await see(page, '2 of 28');
 
   const [prompt, beep, done] = await page.evaluate(() => window.heard);
-  expect(prompt.what).toMatch(/^Lay it on a smooth spot\./);
+  expect(prompt.what).toMatch(/^On a smooth spot\./);
   expect(beep).toEqual({ what: 'beep', status: expect.stringMatching(/Hold still|Reading/) });
   expect(done.what).toBe('done');
   await inspect(page, 'lap live');
@@ -68,8 +68,8 @@ test('a phone that was taken out and put back measures a far-out car with no tap
   await tap(page, 'Take the phone out and put it back');
   await tap(page, 'Start the lap');
   await follow(page, [
-    'Lay it on a smooth spot',
-    'Turn it half way round',
+    'On a smooth spot',
+    'Half a turn',
     'Front left wheel',
     'Now the sill',
   ]);

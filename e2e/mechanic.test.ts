@@ -84,7 +84,7 @@ async function alignAndReport(page) {
   await tap(page, 'Measure');
   await measureLap(page);
   await see(page, 'Needs attention');
-  await tap(page, /Add notes/);
+  await tap(page, /^Notes/);
   await tap(page, 'Before', 'radio');
   await tap(page, 'Save');
 

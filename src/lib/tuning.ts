@@ -210,6 +210,7 @@ export const CAR = {
 export const MISHAPS = {
   wheel: { rad: 0.2 * DEG, chance: 0.003 },
   sill: { rad: 0.4 * DEG, chance: 0.01 },
+  floor: { rad: 0.7 * DEG, chance: 0.005 },
   steering: { rad: 0.3 * DEG, chance: 0.005 },
   car: { rad: 0.3 * DEG, chance: 0.001 },
   slip: { rad: 0.25 * DEG, chance: 0.001 },

@@ -83,7 +83,8 @@ export function learnFromLap(
 ): void {
   const { calibration } = useData.getState();
   if (calibration?.id !== calibrationId) return;
-  saveNoise(noise, calibration);
+  // Whatever spoilt a lap may have passed for noise.
+  if (outcome?.state === 'complete') saveNoise(noise, calibration);
   const isEnded = outcome?.state === 'failed' && outcome.remedy === 'calibrate';
   commit({
     calibration: {

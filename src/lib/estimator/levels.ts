@@ -21,22 +21,23 @@ export interface LearntLevels<Name extends string> {
   expected: Levels<Name>;
 }
 
-/** Climbs each noise level in turn to where the evidence and its prior make it likeliest. */
+/** Climbs each named noise level in turn, from where an earlier search left it, to where the evidence and its prior make it likeliest. */
 export function learnLevels<Name extends string>(
   priors: Record<Name, LevelPrior>,
   logLikelihood: (levels: Levels<Name>) => number,
-  start: Levels<Name> = usualLevels(priors),
+  earlier: LearntLevels<Name> = { likeliest: usualLevels(priors), expected: usualLevels(priors) },
+  names: readonly Name[] = Object.keys(priors) as Name[],
 ): LearntLevels<Name> {
-  const [likeliest, expected] = [{ ...start }, { ...start }];
-  let best = logLikelihood(start);
-  for (const name of Object.keys(priors) as Name[]) {
+  const [likeliest, expected] = [{ ...earlier.likeliest }, { ...earlier.expected }];
+  let best = logLikelihood(likeliest);
+  for (const name of names) {
     const { usual, spread, least, most } = priors[name];
     const trialAt = (level: number, fit: number): { level: number; fit: number; score: number } => ({
       level,
       fit,
       score: fit - (Math.log(level / usual) / spread) ** 2 / 2,
     });
-    const trials = [trialAt(start[name], best)];
+    const trials = [trialAt(likeliest[name], best)];
     let top = trials[0];
     for (const step of [STEP, 1 / STEP]) {
       for (let level = top.level * step; level >= least && level <= most; level *= step) {

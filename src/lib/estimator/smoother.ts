@@ -121,14 +121,14 @@ export class Smoother {
     this.atRest = learnLevels(
       priors.atRest,
       (atRest) => rates.solve(this.levels({ atRest })).posterior.logLikelihood,
-      this.atRest?.likeliest,
+      this.atRest,
     );
     if (!legs.some(({ move }) => move)) return;
     const whole = new Problem(sensorGraph(legs, state).factors, [], state.prior);
     this.inMotion = learnLevels(
       priors.inMotion,
       (inMotion) => whole.solve(this.levels({ inMotion })).posterior.logLikelihood,
-      this.inMotion?.likeliest,
+      this.inMotion,
     );
   }
 

@@ -8,7 +8,7 @@ import { column, fromColumns, Z, type Mat3 } from '../inertial/rotation';
 import { add, cross, scale, unit, type Vec3 } from '../inertial/vector';
 import { CAR, type SURFACES } from '../tuning';
 import { floorFactor, sillFactor, wheelFactor, type Placement } from './factors';
-import { shareInToe, sideOf, type Mishap } from './mishaps';
+import { shareInToe, sideOf, type Mishap, type MishapKind } from './mishaps';
 import { stanceOf, type LapHold, type TakenLap } from './order';
 
 export type SurfaceLevels = Levels<keyof typeof SURFACES>;
@@ -112,30 +112,33 @@ export function carFactors(
   const placed = (pose: Variable<Mat3>, turn = slip): Placement => ({ pose, slip: turn, car: car.frame });
   lap.holds.forEach((hold, i) => {
     const begun = mishaps.filter((mishap) => mishap.hold === i);
-    const sizeOf = (kind: string): VectorVariable | undefined =>
+    const sizeOf = (kind: MishapKind): VectorVariable | undefined =>
       begun.find(({ what }) => what === kind)?.size;
     factors.push(...begun.map((mishap) => priorFactor(mishap.size, sigmaOf(mishap))));
     if (i === 0 && lap.seatPoses.length > 0) {
       factors.push(...seatCheckFactors([placed(lap.seatPoses[0]), placed(lap.seatPoses[1], sizeOf('spot'))]));
     }
-    const [before, more] = [slip, sizeOf('slip')];
-    if (more) {
-      slip = zeroVariable(2);
+    const plus = (more: VectorVariable | undefined): VectorVariable => {
+      if (!more) return slip;
+      const turn = zeroVariable(2);
       factors.push(
         sumFactor(
           [
-            [slip, 1],
-            [before, -1],
+            [turn, 1],
+            [slip, -1],
             [more, -1],
           ],
           () => [0, 0],
         ),
       );
-    }
+      return turn;
+    };
+    slip = plus(sizeOf('slip'));
+    const placement = placed(lap.poses[i], plus(sizeOf('floor')));
     const extraToe = mishaps
       .map((mishap) => [mishap.size, shareInToe(mishap, hold, i)] as const)
       .filter(([, share]) => share !== 0);
-    factors.push(holdFactor(hold, placed(lap.poses[i]), car, extraToe));
+    factors.push(holdFactor(hold, placement, car, extraToe));
   });
   // Without a centerline, the thrust line takes its place.
   if (lap.withoutSills)

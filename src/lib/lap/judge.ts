@@ -71,7 +71,8 @@ export class LapJudge {
     const endsRound = wheel === 'FR';
     if (round === 1 && !endsRound) return { state: 'go-on', doubtful: false };
 
-    const fit = fitLap(lap, sensors, this.seats, { earlier: this.surfaces, learns: wheel === 'RR' });
+    const names = wheel === 'RR' ? 'all' : endsRound ? (['floorMm'] as const) : [];
+    const fit = fitLap(lap, sensors, this.seats, { earlier: this.surfaces, names });
     this.surfaces = fit.surfaces;
     const isWhole = endsRound && round > 1;
     const { sure, stopping } = MISHAPS.odds;

@@ -6,7 +6,7 @@ import { roundFindings, type Comparison } from './gates';
 import type { TakenLap } from './order';
 import type { Seat } from './seat';
 import { TiedFit, type WeighedMishap } from './tied-fit';
-import { UntiedFit, type LearntSurfaces } from './untied-fit';
+import { UntiedFit, type LearntSurfaces, type SurfaceSearch } from './untied-fit';
 
 /** A lap of at least one round, fitted as far as it has come. */
 export interface LapFit {
@@ -27,7 +27,7 @@ export function fitLap(
   taken: TakenLap,
   sensors: SensorFit,
   seats: readonly Seat[],
-  surfaces: ConstructorParameters<typeof UntiedFit>[3],
+  surfaces: SurfaceSearch,
 ): LapFit {
   const { seatCheck, holds } = taken;
   const [seatPoses, poses] = [
@@ -49,6 +49,10 @@ export function fitLap(
       return { ...comparison, findings: roundFindings(comparison) };
     })
     .sort((a, b) => a.findings.length - b.findings.length || a.drift.spreadDeg - b.drift.spreadDeg);
-  const mishap = tied.mishaps.find(({ what }) => what !== 'spot')!;
+  // Grit under a prong on the floor spoils no heading. A slip that it explains as well is no slip.
+  const grit = tied.mishaps.findIndex(({ what }) => what === 'floor');
+  const mishap = tied.mishaps.find(
+    ({ what }, i) => what !== 'spot' && what !== 'floor' && (what !== 'slip' || i < grit),
+  )!;
   return { sensors, car, surfaces: untied.surfaces, tied, round, comparisons, mishap };
 }

@@ -5,10 +5,10 @@ import { stanceOf, type LapHold, type TakenLap } from './order';
 import type { LapStep } from './view';
 
 /**
- * `wheel`, `sill`: one visit read wrong. `steering`, `car`, `slip`: from one hold on, the front wheels turned, the car
+ * `wheel`, `sill`, `floor`: one visit read wrong. `steering`, `car`, `slip`: from one hold on, the front wheels turned, the car
  * did, or the phone did in its cradle. `spot`: the seat check's two holds were not on one spot.
  */
-export type MishapKind = 'wheel' | 'sill' | 'steering' | 'car' | 'slip' | 'spot';
+export type MishapKind = 'wheel' | 'sill' | 'floor' | 'steering' | 'car' | 'slip' | 'spot';
 
 /** Something that may have happened part way round, as an unknown that is usually nil. */
 export interface Mishap extends LapStep {
@@ -18,6 +18,9 @@ export interface Mishap extends LapStep {
   size: VectorVariable;
   chance: number;
 }
+
+/** These turn the bracket about its X and Y. The others change one heading. */
+const TILTS: MishapKind[] = ['floor', 'slip', 'spot'];
 
 export const sideOf = (wheel: Wheel): number => (isLeft(wheel) ? 1 : -1);
 
@@ -36,6 +39,7 @@ export function mishapsOf({ holds, seatCheck }: TakenLap): Mishap[] {
     const possible: Record<MishapKind, boolean> = {
       wheel: kind === 'A',
       sill: kind === 'sill',
+      floor: kind === 'floor',
       steering: isFrontVisit(step) && mayBeSteered,
       car: kind === 'A' && hold > 0,
       // A slip between A and B fails the repeat, and both are taken again.
@@ -48,7 +52,7 @@ export function mishapsOf({ holds, seatCheck }: TakenLap): Mishap[] {
         ...step,
         what,
         hold,
-        size: zeroVariable(what === 'slip' || what === 'spot' ? 2 : 1),
+        size: zeroVariable(TILTS.includes(what) ? 2 : 1),
         chance: what === 'slip' && isBetweenRounds(step) ? MISHAPS.unseenSlipChance : MISHAPS[what].chance,
       }));
   });

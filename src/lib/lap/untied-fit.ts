@@ -1,5 +1,6 @@
 import { WHEELS } from '../alignment/wheels';
 import { levelOf } from '../capture/level';
+import type { Factor } from '../estimator/factor';
 import { sumFactor } from '../estimator/factors/linear';
 import { learnLevels, type LearntLevels } from '../estimator/levels';
 import type { Posterior, Sum } from '../estimator/posterior';
@@ -9,7 +10,7 @@ import { row } from '../inertial/rotation';
 import { DEG_PER_RAD } from '../inertial/vector';
 import { mean } from '../statistics';
 import { CAR, MISHAPS, SURFACES } from '../tuning';
-import { carFactors, type CarState, type PosedLap } from './car-graph';
+import { carFactors, type CarState, type PosedLap, type SurfaceLevels } from './car-graph';
 import { toeOf } from './factors';
 import type { Reading } from './measurement';
 import { isBetweenRounds, mishapsOf, sideOf, type Mishap } from './mishaps';
@@ -19,6 +20,23 @@ import { stanceOf } from './order';
 export type Pair = readonly [number, number];
 
 export type LearntSurfaces = LearntLevels<keyof typeof SURFACES>;
+
+/** Where the search for the surfaces' levels stands, and which of them to move. The first search moves all. */
+export interface SurfaceSearch {
+  earlier: LearntSurfaces | undefined;
+  names: readonly (keyof SurfaceLevels)[] | 'all';
+}
+
+function learnSurfaces(
+  factors: Factor<SurfaceLevels>[],
+  prior: Posterior,
+  { earlier, names }: SurfaceSearch,
+): LearntSurfaces {
+  if (earlier && names.length === 0) return earlier;
+  const problem = new Problem(factors, [], prior);
+  const moving = earlier && names !== 'all' ? names : undefined;
+  return learnLevels(SURFACES, (levels) => problem.solve(levels).posterior.logLikelihood, earlier, moving);
+}
 
 /**
  * The fit that the gates judge. It knows all but that a wheel's visits agree, so it cannot hide a wheel that moved:
@@ -33,7 +51,7 @@ export class UntiedFit {
     private readonly lap: PosedLap,
     private readonly car: CarState,
     private readonly sensors: SensorFit,
-    surfaces: { earlier: LearntSurfaces | undefined; learns: boolean },
+    surfaces: SurfaceSearch,
   ) {
     const free = mishapsOf(lap).filter(
       (it) => it.what === 'wheel' || (it.what === 'slip' && isBetweenRounds(it)),
@@ -42,15 +60,7 @@ export class UntiedFit {
     const factors = carFactors(lap, car, free, ({ what }) =>
       what === 'wheel' ? CAR.unknownRad : MISHAPS.slip.rad,
     );
-    const likelihood =
-      surfaces.learns || !surfaces.earlier ? new Problem(factors, [], sensors.posterior) : null;
-    this.surfaces = likelihood
-      ? learnLevels(
-          SURFACES,
-          (levels) => likelihood.solve(levels).posterior.logLikelihood,
-          surfaces.earlier?.likeliest,
-        )
-      : surfaces.earlier!;
+    this.surfaces = learnSurfaces(factors, sensors.posterior, surfaces);
     const keep = [...WHEELS.map((wheel) => car.toe[wheel]), ...this.visits.map(({ size }) => size)];
     this.posterior = new Problem(factors, keep, sensors.posterior).solve(this.surfaces.likeliest).posterior;
   }

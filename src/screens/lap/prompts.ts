@@ -54,13 +54,13 @@ export function promptFor(step: LapStep): LapPrompt {
 export const SEAT_CHECK_PROMPTS: Record<NonNullable<LapView['seatCheck']>, Omit<LapPrompt, 'spot'>> = {
   first: {
     stage: 'Seat check, for camber',
-    title: 'Lay it on a smooth spot',
-    detail: 'On its prongs. Toe only? Go straight to the front left wheel.',
+    title: 'On a smooth spot',
+    detail: 'Lay it on its prongs. To skip, go to the front left wheel.',
   },
   'half-turn': {
     stage: 'Seat check, for camber',
-    title: 'Turn it half way round',
-    detail: 'Lift it, and set it down on the same spot.',
+    title: 'Half a turn',
+    detail: 'Lift it, turn it round, and set it on the same spot.',
   },
 };
 
