@@ -57,6 +57,7 @@ class Calibrator {
   private readonly worldFromWall: Mat3;
   private readonly halfTurnSign: number;
   private headingDeg = 0;
+  private floorSpinDeg = 0;
 
   constructor(
     private readonly rig: Rig,
@@ -87,11 +88,14 @@ class Calibrator {
     const moveS = hands.timeFor(HOLDS[hold].moveS);
     if (fault) yield* strikePhoneFault(rig, hands, fault, moveS);
     yield* hands.place(pose, onWall(hold) ? 'pressed' : 'none', moveS);
-    return yield* hands.holdUntil(
+    const taken = yield* hands.holdUntil(
       () => view().holdsTaken !== holdsTaken || view().outcome !== null,
       view,
       fault?.kind === 'rocking-floor' ? () => this.rock(pose, fault.size) : undefined,
     );
+    // Asked again for half a turn, the user turns it from where it lies.
+    if (!taken && !fault && hold === 'floor-half-turn') this.floorSpinDeg += 180;
+    return taken;
   }
 
   /** A loose tile or a board tips under the bracket every few seconds. */
@@ -111,7 +115,8 @@ class Calibrator {
   private poseFor(hold: CalibrationHold, fault: CalibrationFault | undefined): Pose {
     const { random, world } = this.rig;
     const { lean, spin } = HOLDS[hold];
-    const spinDeg = spin * (onWall(hold) ? 1 : this.halfTurnSign) + random.normal(ROOM_DEG.spin);
+    const spinDeg =
+      (onWall(hold) ? spin : this.floorSpinDeg + spin * this.halfTurnSign) + random.normal(ROOM_DEG.spin);
     const roughnessMm =
       (onWall(hold) ? world.placing.smoothMm : world.placing.floorMm) * world.user.imprecision;
     return restingOn(

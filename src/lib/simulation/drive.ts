@@ -47,17 +47,6 @@ export function driveCalibration(
   return session.view();
 }
 
-/** `walkLap` takes its place. */
-export function driveLap(
-  stream: SampleStream,
-  session: Session<LapView>,
-  _extraRounds: number,
-  watcher: Watcher<LapView> = {},
-): LapOutcome[] {
-  drive(stream, session, watcher, (view) => view.outcome !== null);
-  return [session.view().outcome!];
-}
-
 export interface WalkedLap {
   outcome: LapOutcome;
   /** The round in which it ended. */
