@@ -4,6 +4,7 @@ import { sampleMeasurement } from '@/state/dev/sample-data';
 
 import { screenshot, see, shown, tap } from './support/actions';
 import {
+  calibrate,
   expectToFit,
   goToBackground,
   inspect,
@@ -11,6 +12,7 @@ import {
   measureLap,
   openGauge,
   RUN_MS,
+  shareAndReplay,
   startRimCheck,
   storedWheels,
 } from './support/measuring';
@@ -29,7 +31,9 @@ async function finishWheel(page) {
 }
 
 test('Acceptance 8: with FL at 0.25° and a target of 0.05°, the live line says out 0.20°, then turns green', async () => {
-  const page = await openGauge(LAP, { speed: '10', phone: 'ideal', car: 'toe-in' });
+  const page = await openGauge(LAP, { speed: '10', phone: 'ideal', car: 'toe-in' }, { calibration: null });
+  await tap(page, 'Calibrate');
+  await calibrate(page);
   await measureLap(page);
   await tap(page, 'Adjust');
   await see(page, 'A new lap afterward needs a plan');
@@ -48,13 +52,17 @@ test('Acceptance 8: with FL at 0.25° and a target of 0.05°, the live line says
   expect(await shown(page, 'Check the rims first').count()).toBe(0);
 
   await tap(page, 'Back');
-  await page.reload();
   await see(page, 'Adjusted since this lap');
   await see(page, /Front left: Toe \+0\.0\d° ±0\.\d\d°, on target/);
   await inspect(page, 'results after adjusting');
   await tap(page, /^Rim check/);
   await see(page, 'a rim check would take that for a bent rim');
   expect(await shown(page, /^Check the rims$|Turn the front of the tire/).count()).toBe(0);
+
+  await tap(page, 'Back');
+  await tap(page, /Gauge/, 'tab');
+  const { adjust } = await shareAndReplay(page);
+  expect(adjust.FL.at(-1).toe).toBeCloseTo(0.05, 1);
 });
 
 test('one person takes a car with rear and front toe out to all in range, and the next lap agrees', async () => {
@@ -64,7 +72,7 @@ test('one person takes a car with rear and front toe out to all in range, and th
   await tap(page, 'Adjust');
   await see(page, 'Set the rear first');
 
-  await tap(page, /^Rear left/);
+  await tap(page, 'Set the rear left');
   await tap(page, /^Ahead of the axle/);
   await see(page, /^Lengthen the rod about/, RUN_MS);
   await goToBackground(page);

@@ -15,7 +15,7 @@ import { instructionAt, type Standing } from '@/lib/adjust/standing';
 import { rearNeedsWork } from '@/lib/alignment/adjustment';
 import type { ToeDisplay } from '@/lib/alignment/format';
 import { capitalized, wheelsOf, wheelTitle } from '@/lib/alignment/values';
-import type { Axle, Wheel } from '@/lib/alignment/wheels';
+import { type Axle, type Wheel, WHEEL_NAMES } from '@/lib/alignment/wheels';
 import { measureAgain, openRimCheck } from '@/services/vehicle-routes';
 import { referenceDoubt, rimCheckRefusal, useSinceLap } from '@/state/car-account';
 import { usePlanRights } from '@/state/plan';
@@ -129,21 +129,31 @@ export function JobPage(props: JobPageProps): ReactElement {
   const inDoubt = useData((data) => referenceDoubt(data, alignment) !== null);
   const hasBegun = readings.length > 0;
   const axles: Axle[] = rearNeedsWork(results) ? ['rear', 'front'] : ['front', 'rear'];
+  const standing = { results, ...props.job };
+  const first = wheelsOf(axles[0]).find((wheel) => !instructionAt(standing, wheel).onTarget);
   const adjustedUnread = outOfDate === 'adjusted' && !readings.some(({ turned }) => turned);
   return (
     <Page
       corner={<SimulatorMark />}
       eyebrow={vehicleTitle(vehicle)}
       title="Adjust"
-      intro={nextInJob({ results, ...props.job })}
+      intro={nextInJob(standing)}
       footer={
-        (outOfDate || inDoubt) && (
+        outOfDate || inDoubt ? (
           <Button
             label="Check with a new lap"
             icon="refresh-cw"
             kind="outline"
             onPress={() => measureAgain(vehicle.id)}
           />
+        ) : (
+          first && (
+            <Button
+              label={`Set the ${WHEEL_NAMES[first]}`}
+              icon="tool"
+              onPress={() => props.onWheel(first)}
+            />
+          )
         )
       }
     >
