@@ -179,8 +179,8 @@ export const SENSOR_PRIORS = {
 
 /** How the phone may sit against its calibration: 1σ of its turn about the bracket's X and Y, and the odds. */
 export const SEATS = {
-  untouched: { rad: 0.01 * DEG, chance: 0.3 },
-  putBack: { rad: 0.3 * DEG, chance: 0.65 },
+  untouched: { rad: 0.01 * DEG, chance: 0.45 },
+  putBack: { rad: 0.3 * DEG, chance: 0.5 },
   askew: { rad: 1.5 * DEG, chance: 0.05 },
   /** Below this chance that it is untouched, later laps no longer allow for that. */
   leastUntouched: 0.03,
@@ -194,7 +194,7 @@ export const SURFACES = {
   camberMm: { usual: 0.02, spread: 0.6, least: 0.01, most: 0.4 },
   sillMm: { usual: 0.045, spread: 0.9, least: 0.02, most: 1.5 },
   floorMm: { usual: 0.1, spread: 1, least: 0.03, most: 1 },
-  smoothMm: { usual: 0.06, spread: 0.6, least: 0.04, most: 1 },
+  smoothMm: { usual: 0.05, spread: 0.6, least: 0.025, most: 1 },
   unevenRad: { usual: 0.04 * DEG, spread: 1.2, least: 0.01 * DEG, most: 1 * DEG },
 } as const satisfies Record<string, LevelPrior>;
 
