@@ -217,7 +217,7 @@ export const MISHAPS = {
   /** The seat check's second hold was not on the spot of its first. */
   spot: { rad: 1 * DEG, chance: 0.02 },
   /** A slip between two rounds passes for scale error and breaks no gate, so it is allowed for far more. */
-  unseenSlipChance: 0.25,
+  unseenSlipChance: 0.5,
   /** One less likely than this, after the evidence, is left out of the result. */
   negligible: 0.002,
   /** Log odds against noise from which a mishap is named, is too large for noise, and stops the lap at once. */

@@ -26,8 +26,19 @@ export function roughMount(taken: TakenPoses): Mat3 {
   return fromColumns(x, cross(z, x), z);
 }
 
-/** Not on the surface that `floor` was on. */
-export const isElsewhere = (pose: Pose, floor: Pose): boolean => apartDeg(pose.up, floor.up) >= FLAT_DEG;
+const isElsewhere = (pose: Pose, floor: Pose): boolean => apartDeg(pose.up, floor.up) >= FLAT_DEG;
+
+/**
+ * The mount may be at any angle, so nothing shows that the first hold on the floor was flat, or the first on the
+ * wall upright, but a second that agrees with it. One that does not takes its place: this names the hold replaced.
+ */
+export function holdReplacedBy(pose: Pose, due: CalibrationHold, taken: TakenPoses): CalibrationHold | null {
+  if (taken[due]) return null;
+  if (due === 'floor-half-turn') return isElsewhere(pose, taken.floor!) ? 'floor' : null;
+  if (due !== 'wall-after-circle') return null;
+  const isOnWall = judgePose('wall', pose, { ...taken, wall: undefined }) === null;
+  return isOnWall && apartDeg(pose.up, taken.wall!.up) > TURN_DEG ? 'wall' : null;
+}
 
 /** What is wrong with a pose for this hold, judged against the holds before it, since the mount is not known yet. */
 export function judgePose(hold: CalibrationHold, pose: Pose, taken: TakenPoses): string | null {

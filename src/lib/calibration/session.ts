@@ -5,7 +5,7 @@ import type { Pose } from '../front-end/attitude-tracker';
 import { HoldCapture, type Hold } from '../front-end/hold-capture';
 import type { SampleListener } from '../inertial/sample';
 import { SensorModel } from '../inertial/sensor-model';
-import { isElsewhere, judgePose, type TakenPoses } from './poses';
+import { holdReplacedBy, judgePose, type TakenPoses } from './poses';
 import { solveCalibration } from './solve';
 import {
   CALIBRATION_HOLDS,
@@ -39,7 +39,7 @@ export class CalibrationSession implements Session<CalibrationView> {
     this.capture = new HoldCapture(
       new SensorModel(),
       {
-        judge: (pose) => judgePose(this.holdFor(pose), pose, this.isFirstAgain(pose) ? {} : this.poses),
+        judge: (pose) => (this.replacedBy(pose) ? null : judgePose(this.stage.wanted[0], pose, this.poses)),
         refused: () => (this.lastRefusal ??= this.capture.view().nudge),
         taken: (hold) => this.take(hold),
         fault: (fault) => this.finish({ state: 'failed', reasons: [FAULT_REASONS[fault]] }),
@@ -73,22 +73,12 @@ export class CalibrationSession implements Session<CalibrationView> {
     this.finish({ state: 'failed', reasons });
   }
 
-  /**
-   * The mount may be at any angle, so nothing shows that the first hold was flat but a second that agrees with it.
-   * One that does not takes its place.
-   */
-  private isFirstAgain(pose: Pose): boolean {
-    return (
-      this.stage.wanted[0] === 'floor-half-turn' && !this.poses.wall && isElsewhere(pose, this.poses.floor!)
-    );
-  }
-
-  private holdFor(pose: Pose): CalibrationHold {
-    return this.isFirstAgain(pose) ? 'floor' : this.stage.wanted[0];
+  private replacedBy(pose: Pose): CalibrationHold | null {
+    return holdReplacedBy(pose, this.stage.wanted[0], this.poses);
   }
 
   private take(hold: Hold): void {
-    const name = this.holdFor(hold.pose);
+    const name = this.replacedBy(hold.pose) ?? this.stage.wanted[0];
     const wanted = this.stage.wanted.filter((each) => each !== name);
     this.holds[name] = hold;
     this.poses[name] = hold.pose;

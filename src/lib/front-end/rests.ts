@@ -14,6 +14,8 @@ export interface Rest extends Knots {
   still: Span;
   /** On a wheel, sill or wall, where a hand holds it. */
   upright: boolean;
+  /** A later part of a long, flat rest, when no hand is on it. */
+  isLaidDown: boolean;
   middleS: number;
   durationS: number;
   /** The gyroscope's raw mean between the knots, and in the still part alone. */
@@ -105,6 +107,8 @@ export class RestLog {
       // In a scrap the bracket may still be on its way, without turning, so its force is not gravity.
       if (ticks.spanS(piece) < RESTS.scrapS)
         rest.gravity = { ...rest.gravity, accel: up, variance: UNKNOWN_FORCE };
+      // Minutes in one pose add nothing but the accelerometer's slow drift.
+      if (rest.isLaidDown) rest.gravity = { ...rest.gravity, variance: UNKNOWN_FORCE };
       return { rest, scatter };
     });
   }
@@ -141,11 +145,14 @@ export class RestLog {
     const stillRate = ticks.meanRate(still);
     const scatter = scatterOf(ticks, still);
     const { tremor, wobble } = unsteadinessOf(scatter, edges.square, edges.density);
-    const atKnot = (fades: boolean): number => (fades ? tremor / RESTS.fadeS : RESTS.cutRad ** 2);
+    const isLaidDown = !upright && !fadesIn && ticks.spanS(piece) > RESTS.pieceS.least / 2;
+    const atCut = upright || ticks.spanS(piece) < RESTS.pieceS.least / 2 ? RESTS.cutRad ** 2 : 0;
+    const atKnot = (fades: boolean): number => (fades ? tremor / RESTS.fadeS : atCut);
     const rest: Rest = {
       ...knots,
       still,
       upright,
+      isLaidDown,
       middleS: (ticks.startS(from) + ticks.startS(to)) / 2,
       durationS,
       rate,

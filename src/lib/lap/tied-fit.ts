@@ -12,7 +12,7 @@ import { overSeats, type Account, type Seat } from './seat';
 export interface WeighedMishap extends Mishap {
   /** How much likelier it makes the evidence than noise alone does, as a logarithm. */
   odds: number;
-  /** The same, allowing for how poorly the scatter that it shows against is known. */
+  /** The same, allowing for how poorly the scatter that it shows against is known. A lap fails only on this. */
   firmOdds: number;
 }
 
@@ -54,7 +54,7 @@ export class TiedFit {
   mixture(): Mixture<Account> {
     const { seats, sensors } = this;
     const keep = this.results();
-    const oddsOf = ({ firmOdds, chance }: WeighedMishap): number => firmOdds + Math.log(chance);
+    const oddsOf = ({ odds, chance }: WeighedMishap): number => odds + Math.log(chance);
     const least = Math.max(0, ...this.mishaps.map(oddsOf)) + Math.log(MISHAPS.negligible);
     const accounts = [
       { posterior: this.posterior, chance: 1 },
@@ -62,7 +62,7 @@ export class TiedFit {
         .filter((mishap) => oddsOf(mishap) > least)
         .map((mishap) => ({
           posterior: this.given(mishap, keep),
-          chance: mishap.chance * Math.exp(mishap.firmOdds - mishap.odds),
+          chance: mishap.chance,
         })),
     ];
     return new Mixture(accounts.flatMap((account) => overSeats(account, seats, sensors.state.reseat, keep)));

@@ -24,6 +24,13 @@ it('repeats only the hold that was off the wall', () => {
   expect(holdsTaken).toBe(10);
 });
 
+it('takes the first hold on the wall again if it was upside down', () => {
+  const fault = { kind: 'wrong-flip', at: 0.4, size: 1 };
+  const { outcome, holdsTaken } = driveCalibration(createWorld({ seed: 1 }), { fault });
+  expect(outcome.state).toBe('complete');
+  expect(holdsTaken).toBe(10);
+});
+
 it('asks for a missing wedge', () => {
   const nudges = new Set();
   const fault = { kind: 'missing-wedge', at: 0, size: 1 };

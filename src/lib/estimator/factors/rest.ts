@@ -30,7 +30,7 @@ const times = (matrix: readonly number[], k: number): number[] => matrix.map((en
 function turnVariances(rest: Rest, isTurning: boolean, { flatCreep }: SensorLevels): number[] {
   const { durationS, slideRad, tremorVariance, upright } = rest;
   const shared = tremorVariance + (isTurning ? (BIAS_STEPS.sizeRadPerS * durationS) ** 2 : 0);
-  const creepRad = (upright ? SEATING.uprightCreepRadPerS : flatCreep) * durationS;
+  const creepRad = (upright ? SEATING.uprightCreepRadPerS : rest.isLaidDown ? 0 : flatCreep) * durationS;
   const [x, y] = SEATING.slideRock.map((share) => (share * slideRad) ** 2);
   return [shared + x, shared + y, shared + creepRad ** 2 + (2 * slideRad) ** 2];
 }

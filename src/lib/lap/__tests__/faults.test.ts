@@ -28,7 +28,10 @@ it('lets the bracket lie for five minutes between two wheels', () => {
   const paused = seeds(2).map((seed) =>
     walk({ seed, user: BRISK }, { pause: { afterHolds: 7, seconds: 300 } }),
   );
-  withNumbers(paused).forEach((lap) => expectRight(lap));
+  for (const lap of withNumbers(paused)) {
+    expectRight(lap);
+    expect(lap.measurement.totalToeIntervalDeg.front).toBeLessThan(0.065);
+  }
 });
 
 it.each([
