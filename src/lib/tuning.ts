@@ -172,7 +172,7 @@ export const SENSOR_PRIORS = {
     mountRad: 0.01 * DEG,
   },
   /** 1σ of each change in the first second of a run, as the phone warms or cools, and how soon that dies away. */
-  warming: { biasRadPerS: 1e-4 * DEG, gyroScale: 6e-7, accelBiasMS2: 2e-5, timeConstantS: 600 },
+  warming: { biasRadPerS: 1e-4 * DEG, gyroScale: 1.1e-6, accelBiasMS2: 2e-5, timeConstantS: 600 },
   /** 1σ of each part of the Earth's rotation, whose direction is not known. */
   earthRadPerS: 0.0025 * DEG,
 } as const;
