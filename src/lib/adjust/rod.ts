@@ -3,6 +3,7 @@ import type { Job, Rod, RodSide } from './job-record';
 import { ADJUST } from './tuning';
 
 export const FLATS_PER_TURN = 6;
+const LEAST_FLATS = 1 / 8;
 
 /** A rod's pitch does not depend on where it is. */
 export const withRodSide = (job: Job, axle: Axle, side: Rod['side']): Job => ({
@@ -19,10 +20,11 @@ export interface Correction {
   turns: number;
 }
 
-/** As finely as a wrench is judged by eye: quarters of a flat, then halves, then whole flats. */
+/** As finely as a wrench is judged by eye. The least is an eighth of a flat: an inch at the end of its handle. */
 function roundedFlats(flats: number): number {
-  const step = flats < 1 ? 0.25 : flats < 3 ? 0.5 : 1;
-  return Math.max(1, Math.round(flats / step)) * step;
+  if (flats < 1.5 * LEAST_FLATS) return LEAST_FLATS;
+  const step = flats < 3 ? 0.25 : flats < 12 ? 0.5 : 1;
+  return Math.round(flats / step) * step;
 }
 
 /** `turns` is positive toward toe-in. A longer rod behind the axle pushes the back of the tire out. */
@@ -89,6 +91,7 @@ const SPOKEN_FRACTIONS = ['', 'a quarter', 'a half', 'three quarters'];
 
 /** "1 turn and 2½ flats"; spoken, "1 turn and 2 and a half flats". */
 export function turnsText(flats: number, spoken = false): string {
+  if (flats === LEAST_FLATS) return spoken ? 'an eighth of a flat' : '⅛ flat';
   const turns = Math.floor(flats / FLATS_PER_TURN);
   const rest = flats - turns * FLATS_PER_TURN;
   const whole = Math.floor(rest);

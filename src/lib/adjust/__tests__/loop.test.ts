@@ -70,7 +70,7 @@ describe('turns and flats', () => {
   test('the first correction shows the degrees a turn, which the other wheel then uses', () => {
     const car = garage({ FL: -1.15, FR: 1.05 });
     car.visit('FL').read(-1.2);
-    expect(car.visit('FL').read(-0.7).correction).toMatchObject({ action: 'lengthen', flats: 8 });
+    expect(car.visit('FL').read(-0.7).correction).toMatchObject({ action: 'lengthen', flats: 8.5 });
     expect(car.job.rods.front.pitch.degPerTurn).toBeCloseTo(0.5);
     expect(car.visit('FR').read(1).correction).toMatchObject({ action: 'shorten', flats: 12 });
     expect(car.job.rods.rear.pitch).toBeNull();
@@ -94,7 +94,8 @@ describe('turns and flats', () => {
   });
 
   test('are written and spoken as a mechanic would', () => {
-    expect([0.25, 1, 2.5, 6, 13].map((flats) => turnsText(flats))).toEqual([
+    expect([0.125, 0.25, 1, 2.5, 6, 13].map((flats) => turnsText(flats))).toEqual([
+      '⅛ flat',
       '¼ flat',
       '1 flat',
       '2½ flats',
@@ -185,7 +186,7 @@ describe('the job', () => {
         car.lap.results,
         DEFAULT_TOE_DISPLAY,
       ).rows.map((row) => row.text);
-    expect(text()).toEqual(['Toe +0.05° ±0.08°, on target when locked. Camber −0.75°']);
+    expect(text()).toEqual(['Toe +0.05° ±0.07°, on target when locked. Camber −0.75°']);
     car.visit('FR').read(0.1);
     expect(text()).toEqual([
       expect.stringContaining('on target. '),
