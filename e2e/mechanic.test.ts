@@ -97,8 +97,8 @@ async function alignAndReport(page) {
   await measureLap(page);
 
   await tap(page, /Compare/);
-  await see(page, /Values in range: \d before, 1[12] after/);
-  await page.getByRole('group', { name: /^Front right toe: change \+0\.4\d°, Closer to target/ }).waitFor();
+  await see(page, /Values in range: 10 before, 13 after/);
+  await page.getByRole('group', { name: /^Front right toe: change \+0°2\d′, Closer to target/ }).waitFor();
   await inspect(page, 'mechanic compare');
   await tap(page, 'Back');
 
@@ -119,12 +119,11 @@ async function expectBrandedReport(page) {
   keepPdf(pdf, 'mechanic report');
   const pages = pdfPages(pdf);
   expect(pages).toHaveLength(3);
+  expect(pages[0]).toMatch(/cross camber/i);
   expect(pdfPictures(pdf)).toMatchObject([{ page: 1 }]);
-  expect(pages[0]).toMatch(
-    /Shop A Mobile.*555-0100.*2016 VW Golf +Customer A.*555-0199.*Values in range.*needs no work/s,
-  );
+  expect(pages[0]).toMatch(/Shop A Mobile.*555-0100.*2016 VW Golf +Customer A.*555-0199.*Values in range/s);
   expect(pages[1]).toContain('0°00′ to +0°20′');
-  expect(pages[2]).toMatch(/Front right toe +−0\.3\d° +Out of range.*In range.*Closer to target/);
+  expect(pages[2]).toMatch(/Front right toe +−0°2\d′ +Out of range.*In range.*Closer to target/);
   expect(pages[2]).toContain('Replaced the right tie rod end.');
   expect(pages.join()).not.toContain('Pays late');
 }
@@ -185,7 +184,7 @@ async function lapseAndRenew(page) {
   await see(page, 'Newest first');
   expect(await screenText(page)).toMatch(/After.*Before/s);
   await inspect(page, 'mechanic history');
-  await tap(page, /[AP]M After/);
+  await tap(page, /[AP]M .* After/);
   await tap(page, 'Report');
   await see(page, 'Shop A Mobile Alignment');
 
