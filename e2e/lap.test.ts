@@ -67,12 +67,7 @@ test('a phone that was taken out and put back measures a far-out car with no tap
   await tap(page, /^Simulator/);
   await tap(page, 'Take the phone out and put it back');
   await tap(page, 'Start the lap');
-  await follow(page, [
-    'On a smooth spot',
-    'Half a turn',
-    'Front left wheel',
-    'Now the sill',
-  ]);
+  await follow(page, ['On a smooth spot', 'Half a turn', 'Front left wheel', 'Now the sill']);
   await seeResults(page);
   const wheels = await storedWheels(page);
   const { toeDeg, camberDeg } = demoWorld('typical', 'far-out').car;

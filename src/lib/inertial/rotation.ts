@@ -63,8 +63,7 @@ export function toRotationVector(m: Mat3): Vec3 {
   return sine === 0 ? axis : scale(axis, Math.atan2(sine, (m[0] + m[4] + m[8] - 1) / 2) / sine);
 }
 
-const perpendicularTo = (v: Vec3): Vec3 =>
-  unit(cross(v, Math.abs(v[0]) < Math.abs(v[1]) ? UNIT_X : UNIT_Y));
+const perpendicularTo = (v: Vec3): Vec3 => unit(cross(v, Math.abs(v[0]) < Math.abs(v[1]) ? UNIT_X : UNIT_Y));
 
 /** The rotation vector of the shortest turn that takes the direction `from` to `to`. */
 export function shortestTurn(from: Vec3, to: Vec3): Vec3 {
