@@ -6,7 +6,7 @@ export const ALLOWANCES_DEG = {
   /** One rim's lateral runout, in its own toe. Rims are independent. A rim check halves its variance. */
   runoutToe: 0.047,
   /** The same in camber, which is read over the shorter rise of the center prong. */
-  runoutCamber: 0.08,
+  runoutCamber: 0.11,
   /** The centerline's direction, from sills that are not mirror images. */
   centerline: 0.16,
 } as const;
