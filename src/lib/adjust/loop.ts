@@ -169,7 +169,8 @@ export class AdjustLoop {
     this.lifted();
   }
 
-  private endLine(): void {
+  /** A wheel that was seen to turn must then be read again. */
+  endLine(): void {
     const { live, followed, reading } = this;
     this.live = this.followed = null;
     if (!live?.moved || !followed || !reading) return;

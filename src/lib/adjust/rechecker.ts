@@ -1,7 +1,7 @@
 import { axleOf, isLeft, type Wheel } from '../alignment/wheels';
 import { priorFrom } from '../calibration/priors';
 import type { SensorCalibration } from '../calibration/record';
-import type { NoiseModel, SensorLevels } from '../estimator/noise-model';
+import type { NoiseModel } from '../estimator/noise-model';
 import type { SensorPrior } from '../estimator/sensor-state';
 import { Smoother } from '../estimator/smoother';
 import type { FrontEnd } from '../front-end/front-end';
@@ -45,7 +45,8 @@ export class Rechecker {
   private holds: Span[] = [];
   /** The last hold, as far as the bracket has rested there. */
   private last: { rest: Span; place: Place | null } | null = null;
-  private cancelsDrift = false;
+  private whiteRadPerS = 0;
+  private hasShownNoBias = false;
 
   constructor(
     private readonly frontEnd: FrontEnd,
@@ -131,9 +132,9 @@ export class Rechecker {
     }
     if (!fit.sensorsAgree) return { kind: 'faulty' };
     const levels = smoother.levels();
-    this.cancelsDrift ||= holds.some((hold) => this.showsNoBias(hold, levels));
+    this.whiteRadPerS = rms(levels.white);
     const walks = holds.length - 1;
-    if (this.cancelsDrift) {
+    if (holds.some((hold) => this.cancelsDrift(hold))) {
       const intervalDeg = recheck.pair.intervalDeg * (1 + ADJUST.cancelledDriftShare / Math.sqrt(walks));
       return { kind: 'reading', recheck: { ...recheck.pair, intervalDeg, walks }, line: null };
     }
@@ -143,10 +144,13 @@ export class Rechecker {
 
   /**
    * A system that cancels the gyroscope's drift at rest cancels a slow turn too. It shows as no bias at all, on the
-   * two axes that a hand does not creep about.
+   * two axes that a hand does not creep about. Once seen, it holds for the run.
    */
-  private showsNoBias(hold: Span, { white }: SensorLevels): boolean {
-    const normal = column(this.prior.phoneFromBracket, Z);
-    return norm(cross(this.frontEnd.ticks.meanRate(hold), normal)) < ADJUST.leastBiasNoises * rms(white);
+  cancelsDrift(rest: Span): boolean {
+    const { ticks } = this.frontEnd;
+    const from = ticks.offset(rest.to, -ADJUST.noBiasS);
+    if (from < rest.from) return this.hasShownNoBias;
+    const rate = cross(ticks.meanRate({ from, to: rest.to }), column(this.prior.phoneFromBracket, Z));
+    return (this.hasShownNoBias ||= norm(rate) < ADJUST.leastBiasNoises * this.whiteRadPerS);
   }
 }

@@ -136,7 +136,7 @@ export class AdjustSession implements Session<AdjustView> {
     const rest = openRest && ticks.spanS(openRest) >= ADJUST.restS ? openRest : null;
     if (phase === 'lift') {
       if (rest) this.rechecker.stayed(rest);
-      if (stay?.line && openRest) this.follow(stay.line, ticks.offset(ticks.length, -ADJUST.liftGuardS));
+      if (stay?.line && openRest) this.follow(stay.line, openRest);
       return;
     }
     if (stay) this.endStay(stay.from);
@@ -153,11 +153,13 @@ export class AdjustSession implements Session<AdjustView> {
     }
   }
 
-  private follow(line: LiveLine, to: number): void {
-    const pair = line.advance(to);
+  private follow(line: LiveLine, rest: Span): void {
+    const pair = line.advance(this.capture.frontEnd.ticks.offset(rest.to, -ADJUST.liftGuardS));
     if (pair === null) return;
     if (pair === 'unseated') this.loop.lifted();
-    if (pair === 'unseated' || !this.loop.follow(pair)) this.stay!.line = null;
+    else if (this.rechecker.cancelsDrift(rest)) this.loop.endLine();
+    else if (this.loop.follow(pair)) return;
+    this.stay!.line = null;
   }
 
   private endStay(from: number): void {

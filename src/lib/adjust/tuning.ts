@@ -43,6 +43,8 @@ export const ADJUST = {
   liftGuardS: 0.25,
   /** A gyroscope that reads under this many times its noise at rest has its drift cancelled, and gets no live line. */
   leastBiasNoises: 8,
+  /** Judged over this much of each hold's end, and again while the line runs, as the system may take a while. */
+  noBiasS: 1.4,
   /** Its rests no longer show the bias of the walk between them, which adds this share to one walk's interval. */
   cancelledDriftShare: 1.1,
   /** What a hand's tremor adds to the line. */
