@@ -25,8 +25,8 @@ export type AdjustReplay = Partial<Record<Wheel, ShownToe[]>>;
 function play(recording: Recording, session: AdjustSession): ShownToe[] {
   const shown: ShownToe[] = [];
   let looks: (ShownToe | null)[] = [];
-  const endHold = (): void => {
-    const last = looks[Math.max(0, looks.length - LOOKS_BEFORE_LIFT)];
+  const endHold = (looksBack: number): void => {
+    const last = looks[Math.max(0, looks.length - looksBack)];
     if (last) shown.push(last);
     looks = [];
   };
@@ -40,9 +40,9 @@ function play(recording: Recording, session: AdjustSession): ShownToe[] {
     const { live, reading, onWheel } = session.view();
     const toe = live ?? reading;
     if (onWheel) looks.push(toe && { t, toe: toe.toeDeg, interval: toe.intervalDeg });
-    else endHold();
+    else endHold(LOOKS_BEFORE_LIFT);
   });
-  endHold();
+  endHold(1);
   return shown;
 }
 
