@@ -45,10 +45,11 @@ test('purchases raise the plan, outlast a restart, and come back with Restore', 
   await tap(page, 'Buy Extra vehicle');
   await see(page, '1 of 6');
   await screenshot(page, 'plans bought');
-  const [toast, back] = await Promise.all(
-    ['You have room', /^Back$/].map((words) => shown(page, words).boundingBox()),
-  );
-  expect(toast.y).toBeGreaterThan(back.y + back.height + 20);
+  const back = await shown(page, /^Back$/).boundingBox();
+  // It slides out from under the top bar.
+  await expect
+    .poll(async () => (await shown(page, 'You have room').boundingBox()).y)
+    .toBeGreaterThan(back.y + back.height + 20);
   await page.reload();
   await see(page, '1 of 6');
   expect(await forSale(page)).toEqual([
