@@ -1,9 +1,18 @@
 import { vectorAt, type SensorModel } from '../inertial/sensor-model';
 import { add, cross, scale, subtract, type Vec3 } from '../inertial/vector';
 
-/** The fields of one tick: a few samples summed, still raw. */
-const FIELD = { end: 0, duration: 1, angle: 2, moment: 5, accel: 8, doubt: 11 } as const;
-const STRIDE = 12;
+/** The fields of one tick: a few samples summed, still raw. The totals run from the start, for quick means. */
+const FIELD = {
+  end: 0,
+  duration: 1,
+  angle: 2,
+  moment: 5,
+  accel: 8,
+  doubt: 11,
+  totalAngle: 12,
+  totalAccel: 15,
+} as const;
+const STRIDE = 18;
 
 export interface Tick {
   endS: number;
@@ -24,7 +33,7 @@ export interface Span {
   to: number;
 }
 
-/** Every tick of a run, about 4 KB a second whatever the sample rate. */
+/** Every tick of a run, about 6 KB a second whatever the sample rate. */
 export class TickLog {
   length = 0;
   private data = new Float64Array(STRIDE * 4096);
@@ -39,9 +48,14 @@ export class TickLog {
     const { data } = this;
     data[at + FIELD.end] = tick.endS;
     data[at + FIELD.duration] = tick.durationS;
-    data.set(tick.angle, at + FIELD.angle);
-    data.set(tick.moment, at + FIELD.moment);
-    data.set(tick.accel, at + FIELD.accel);
+    for (let k = 0, to = at; k < 3; k++, to++) {
+      data[to + FIELD.angle] = tick.angle[k];
+      data[to + FIELD.moment] = tick.moment[k];
+      data[to + FIELD.accel] = tick.accel[k];
+      data[to + FIELD.totalAngle] = (at && data[to - STRIDE + FIELD.totalAngle]) + tick.angle[k];
+      data[to + FIELD.totalAccel] =
+        (at && data[to - STRIDE + FIELD.totalAccel]) + tick.accel[k] * tick.durationS;
+    }
     data[at + FIELD.doubt] = tick.doubt;
   }
 
@@ -94,14 +108,28 @@ export class TickLog {
   }
 
   meanRate(span: Span, weight?: (tick: number) => number): Vec3 {
-    return this.mean(span, FIELD.angle, weight);
+    return weight ? this.weightedMean(span, FIELD.angle, weight) : this.mean(span, FIELD.totalAngle);
   }
 
   meanAccel(span: Span, weight?: (tick: number) => number): Vec3 {
-    return this.mean(span, FIELD.accel, weight);
+    return weight ? this.weightedMean(span, FIELD.accel, weight) : this.mean(span, FIELD.totalAccel);
   }
 
-  private mean({ from, to }: Span, field: number, weight?: (tick: number) => number): Vec3 {
+  private mean(span: Span, total: number): Vec3 {
+    const { data } = this;
+    const first = (span.from - 1) * STRIDE + total;
+    const last = (span.to - 1) * STRIDE + total;
+    const seconds = this.spanS(span);
+    return span.from === 0
+      ? scale(vectorAt(data, last), 1 / seconds)
+      : [
+          (data[last] - data[first]) / seconds,
+          (data[last + 1] - data[first + 1]) / seconds,
+          (data[last + 2] - data[first + 2]) / seconds,
+        ];
+  }
+
+  private weightedMean({ from, to }: Span, field: number, weight: (tick: number) => number): Vec3 {
     const { data } = this;
     let x = 0;
     let y = 0;
@@ -109,7 +137,7 @@ export class TickLog {
     let total = 0;
     for (let i = from; i < to; i++) {
       const at = i * STRIDE + field;
-      const share = weight ? weight(i) : 1;
+      const share = weight(i);
       const seconds = share * data[i * STRIDE + FIELD.duration];
       const k = field === FIELD.angle ? share : seconds;
       x += k * data[at];
