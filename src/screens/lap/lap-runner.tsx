@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useEffect, useEffectEvent, useState } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
 
 import { FailedLapPanel } from '@/components/failed-lap-panel';
 import { ShareRecordingButton } from '@/components/measuring/share-recording-button';
@@ -62,15 +62,15 @@ export function LapRunner(props: LapRunnerProps): ReactElement {
       ? { state: 'cancelled', reasons: [INTERRUPTIONS[interruption]] }
       : view.outcome;
 
-  const end = useEffectEvent(() => {
-    if (!outcome) return;
+  const hasEnded = useRef(false);
+  useEffect(() => {
+    if (!outcome || hasEnded.current) return;
+    hasEnded.current = true;
     if (view.outcome) keepRecording('lap', calibration.id, recording, setup);
     learnFromLap(calibration.id, session.learnt(), outcome);
     if (outcome.state === 'complete') release();
     onEnd(outcome);
   });
-  const isOver = outcome !== null;
-  useEffect(() => end(), [isOver]);
 
   useSpoken(outcome?.state === 'failed' ? `Lap inconsistent. ${outcome.reasons.at(-1)}` : null);
 
