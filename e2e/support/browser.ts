@@ -27,14 +27,21 @@ interface OpenOptions {
   outsideRequests?: string[];
 }
 
+/** An init script. Playwright's `storageState` writes from a page that it then closes, and can lose a large value. */
+function seedOnce({ origin, entries }) {
+  if (location.origin !== origin || sessionStorage.getItem('seeded')) return;
+  sessionStorage.setItem('seeded', 'yes');
+  for (const [name, value] of entries) localStorage.setItem(name, value);
+}
+
 /** Opens the app on a phone of its own. The test fails on a page error or a request that leaves the app. */
 export async function openApp(path = '/', options: OpenOptions = {}) {
   const { storage = {}, viewport = SMALL_PHONE, prepare, outsideRequests = [] } = options;
   const origin = inject('appUrl');
-  const localStorage = Object.entries(storage).map(([name, value]) => ({
+  const entries = Object.entries(storage).map(([name, value]) => [
     name,
-    value: typeof value === 'string' ? value : JSON.stringify(value),
-  }));
+    typeof value === 'string' ? value : JSON.stringify(value),
+  ]);
   const context = await (
     await getBrowser()
   ).newContext({
@@ -43,7 +50,6 @@ export async function openApp(path = '/', options: OpenOptions = {}) {
     locale: 'en-US',
     hasTouch: true,
     reducedMotion: 'reduce',
-    storageState: { cookies: [], origins: [{ origin, localStorage }] },
   });
   context.setDefaultTimeout(30_000);
 
@@ -68,6 +74,7 @@ export async function openApp(path = '/', options: OpenOptions = {}) {
     expect(stopped, 'requests that left the app').toEqual(outsideRequests);
   });
 
+  await page.addInitScript(seedOnce, { origin, entries });
   await page.addInitScript(coverEachTap);
   await prepare?.(page);
   await page.goto(path);
