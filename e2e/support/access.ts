@@ -37,12 +37,12 @@ function smallTargets(page: Page) {
     );
 }
 
-/** No serious axe finding, no target under 48 points and no spoilt text on the screen as it stands. */
+/** A list places its rows a moment after it has measured them. */
+export const expectTextToSettle = (page: Page) =>
+  expect.poll(() => textLayoutProblems(page), { message: page.url() }).toEqual([]);
+
+/** No serious axe finding, no target under 48 points and no spoilt text on the screen. */
 export async function expectAccessible(page: Page) {
-  const problems = [
-    ...(await axeFindings(page)),
-    ...(await smallTargets(page)),
-    ...(await textLayoutProblems(page)),
-  ];
-  expect(problems, page.url()).toEqual([]);
+  expect([...(await axeFindings(page)), ...(await smallTargets(page))], page.url()).toEqual([]);
+  await expectTextToSettle(page);
 }
