@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 
-import type { CaptureView, LevelView } from '@/lib/capture/view';
+import { isHolding, type CaptureView, type LevelView } from '@/lib/capture/view';
 
 import { LevelBubbles } from './level-bubbles';
 import { StillnessMeter } from './stillness-meter';
 
 /** The stillness meter, with the bubbles where the hold has a level. */
 export function HoldGauges({ view }: { view: CaptureView & { level?: LevelView } }): ReactElement {
-  const atRest = view.phase === 'settling' || view.phase === 'reading' || view.stillness > 0.9;
+  const atRest = isHolding(view) || view.stillness > 0.9;
   const meter = <StillnessMeter stillness={view.stillness} atRest={atRest} />;
   return view.level ? <LevelBubbles level={view.level}>{meter}</LevelBubbles> : meter;
 }

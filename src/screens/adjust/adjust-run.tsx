@@ -16,6 +16,7 @@ import type { AdjustSetup } from '@/lib/adjust/setup';
 import type { AdjustView } from '@/lib/adjust/view';
 import type { ToeDisplay } from '@/lib/alignment/format';
 import { camberRange } from '@/lib/alignment/spec';
+import { isHolding } from '@/lib/capture/view';
 import { keepRecording } from '@/services/recordings';
 import { measureAgain } from '@/services/vehicle-routes';
 import { saveJob } from '@/state/car-account';
@@ -96,7 +97,7 @@ export function AdjustRun(props: AdjustRunProps): ReactElement {
     {
       activity: (started) => ({ kind: 'adjust', wheel, view: () => started.view() }),
       isOver: ({ failure }) => failure !== null,
-      isHolding: ({ phase }) => phase === 'settling' || phase === 'reading',
+      isHolding,
       leaveQuestion: LEAVE_QUESTION,
     },
   );
